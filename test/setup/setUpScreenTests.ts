@@ -1,0 +1,40 @@
+import { notifyManager } from '@tanstack/react-query';
+import { act, configure } from '@testing-library/react-native';
+
+// Jest has no require.context; this builds the same context from the route files.
+jest.mock('@/routeContext', () => ({
+  routeContext: jest
+    .requireActual('expo-router/internal/testing')
+    .requireContext(`${__dirname}/../../src/app`),
+}));
+
+jest.mock('expo-linking', () => ({
+  ...jest.requireActual('expo-linking'),
+  createURL: (path: string) => `arcada://${path}`,
+}));
+jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
+jest.mock('react-native-reanimated', () => ({
+  ...jest.requireActual('react-native-reanimated/mock'),
+  useReducedMotion: () => false,
+}));
+jest.mock('@gorhom/bottom-sheet', () => ({
+  __esModule: true,
+  ...jest.requireActual('@gorhom/bottom-sheet/mock'),
+}));
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
+);
+// Metro bundles this source file; in the CommonJS build, some gesture callbacks are not worklets.
+jest.mock('react-native-gesture-handler/ReanimatedSwipeable', () =>
+  jest.requireActual('react-native-gesture-handler/src/components/ReanimatedSwipeable'),
+);
+// FlashList renders no rows without native layout.
+jest.mock('@shopify/flash-list', () => ({
+  FlashList: jest.requireActual('react-native').FlatList,
+}));
+
+configure({ asyncUtilTimeout: 20_000 });
+
+// Queries notify their components from a timer, which is outside of the test's act() scopes.
+notifyManager.setNotifyFunction((notify) => act(notify));
