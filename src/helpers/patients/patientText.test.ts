@@ -1,0 +1,39 @@
+import { LOCALIZERS } from '@/i18n/localizer';
+
+import { formatActivityDate, formatPatientAge, formatPatientSummary } from './patientText';
+import { buildPatient } from '../../../test/builders/records';
+
+const TODAY = '2027-01-09';
+
+describe('formatPatientAge', () => {
+  it.each([
+    ['en', '2025-12-09', '1 year 1 month'],
+    ['pt', '2013-01-09', '14 anos e 0 meses'],
+    ['es', '2012-10-09', '14 años y 3 meses'],
+  ])('uses the plural forms of %s', (language, birthDate, expected) => {
+    expect(formatPatientAge(LOCALIZERS[language], buildPatient({ birthDate }), TODAY)).toBe(
+      expected,
+    );
+  });
+});
+
+describe('formatPatientSummary', () => {
+  it('omits an unknown age', () => {
+    const patient = buildPatient({ chartNumber: '2041', sex: 'F' });
+
+    expect(formatPatientSummary(LOCALIZERS.en, patient, TODAY)).toBe('Chart 2041 · Female');
+  });
+});
+
+describe('formatActivityDate', () => {
+  it.each([
+    ['2027-01-09T00:01', 'Today'],
+    ['2027-01-08T23:59', 'Yesterday'],
+    ['2027-01-04T12:00', 'Jan 4'],
+    ['2026-12-18T12:00', 'Dec 18, 2026'],
+  ])('formats local time %s as %s', (localTime, expected) => {
+    expect(formatActivityDate(LOCALIZERS.en, new Date(localTime).toISOString(), TODAY)).toBe(
+      expected,
+    );
+  });
+});
