@@ -1,0 +1,39 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+
+/** Keeps the toast above the tab bar and above an ActionBar. */
+const BOTTOM_OFFSET = 92;
+
+export interface ToastProps {
+  message: string;
+  isError: boolean;
+}
+
+export function Toast({ message, isError }: ToastProps): ReactNode {
+  const insets = useSafeAreaInsets();
+  return (
+    <View
+      pointerEvents="none"
+      className="absolute inset-x-4 items-center"
+      style={{ bottom: insets.bottom + BOTTOM_OFFSET }}
+    >
+      <View className="max-w-full flex-row items-center gap-2 rounded-control bg-text px-4 py-3">
+        <Icon icon={isError ? CircleAlert : CircleCheck} color="background" size={18} />
+        <AppText
+          role={isError ? 'alert' : 'status'}
+          weight="medium"
+          color="background"
+          className="max-w-md shrink"
+        >
+          {message}
+        </AppText>
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,52 @@
+import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { MOTION_DURATION_MS } from '@/tokens/layout';
+
+const ANIMATION_CONFIG = { duration: MOTION_DURATION_MS };
+
+// The library's own handle and background have English accessibility labels.
+function PanelHandle(): ReactNode {
+  return (
+    <View className="items-center py-2">
+      <View className="h-1 w-10 rounded-full bg-border" />
+    </View>
+  );
+}
+
+function PanelBackground(): ReactNode {
+  return <View pointerEvents="none" className="absolute inset-0 rounded-t-sheet bg-card" />;
+}
+
+interface BottomPanelProps {
+  canSwipeToClose: boolean;
+  onClose: () => void;
+  children: ReactNode;
+}
+
+export function BottomPanel({ canSwipeToClose, onClose, children }: BottomPanelProps): ReactNode {
+  const insets = useSafeAreaInsets();
+  return (
+    <BottomSheet
+      accessible={false}
+      accessibilityRole={null}
+      accessibilityLabel={null}
+      animationConfigs={ANIMATION_CONFIG}
+      topInset={insets.top + 12}
+      enablePanDownToClose={canSwipeToClose}
+      enableContentPanningGesture={false}
+      enableOverDrag={false}
+      onClose={onClose}
+      handleComponent={PanelHandle}
+      backgroundComponent={PanelBackground}
+    >
+      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+        <View className="gap-4 px-4" style={{ paddingBottom: insets.bottom + 16 }}>
+          {children}
+        </View>
+      </BottomSheetScrollView>
+    </BottomSheet>
+  );
+}
