@@ -1,0 +1,15 @@
+import { Tabs } from 'expo-router/js-tabs';
+import type { ReactNode } from 'react';
+
+import { TabBar } from '@/components/shell/TabBar';
+import { useHasSideTabs } from '@/hooks/navigation/useHasSideTabs';
+
+export default function TabLayout(): ReactNode {
+  const tabBarPosition = useHasSideTabs() ? 'left' : 'bottom';
+  return (
+    <Tabs
+      screenOptions={{ headerShown: false, tabBarPosition }}
+      tabBar={(props) => <TabBar {...props} />}
+    />
+  );
+}

@@ -1,0 +1,9 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { PatientBrowserScreen } from '@/components/patients/PatientBrowserScreen';
+
+export default function PatientsRoute(): ReactNode {
+  const { patientId } = useLocalSearchParams<{ patientId?: string }>();
+  return <PatientBrowserScreen selectedPatientId={patientId} />;
+}

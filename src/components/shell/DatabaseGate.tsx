@@ -1,0 +1,44 @@
+import { useQuery } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+
+import { BrandMark } from '@/components/ui/BrandMark';
+import { ErrorState } from '@/components/ui/ErrorState';
+import { Screen } from '@/components/ui/Screen';
+import { useLocalizer } from '@/i18n/useLocalizer';
+import { NewerDatabaseError } from '@/interfaces/Repository';
+import { useDependencies } from '@/providers/dependenciesContext';
+import { ServicesContext } from '@/providers/servicesContext';
+import { openServiceContext } from '@/services/openServiceContext';
+
+/** Renders `children` once the database is open. */
+export function DatabaseGate({ children }: { children: ReactNode }): ReactNode {
+  const { t } = useLocalizer();
+  const dependencies = useDependencies();
+  const {
+    data: context,
+    error,
+    refetch,
+  } = useQuery({
+    queryKey: ['serviceContext'],
+    queryFn: () => openServiceContext(dependencies),
+  });
+
+  if (context) return <ServicesContext value={context}>{children}</ServicesContext>;
+  if (error) {
+    const cause = error instanceof NewerDatabaseError ? 'newerVersion' : 'openError';
+    return (
+      <Screen>
+        <ErrorState
+          title={t('common:database.title')}
+          message={t(`common:database.${cause}`)}
+          onRetry={refetch}
+        />
+      </Screen>
+    );
+  }
+  return (
+    <Screen className="items-center justify-center">
+      <BrandMark size={96} />
+    </Screen>
+  );
+}

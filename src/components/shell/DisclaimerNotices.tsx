@@ -1,0 +1,38 @@
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import Stethoscope from 'lucide-react-native/icons/stethoscope';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { Card } from '@/components/ui/Card';
+import { IconTile } from '@/components/ui/IconTile';
+import { useLocalizer } from '@/i18n/useLocalizer';
+
+export function DisclaimerNotices(): ReactNode {
+  const { t } = useLocalizer();
+  const notices = [
+    {
+      icon: Stethoscope,
+      title: t('common:disclaimer.title'),
+      message: t('common:disclaimer.notice'),
+    },
+    {
+      icon: ShieldCheck,
+      title: t('common:disclaimer.privacyTitle'),
+      message: t('common:disclaimer.privacyMessage'),
+    },
+  ];
+  return (
+    <View className="gap-2">
+      {notices.map(({ icon, title, message }) => (
+        <Card key={title} className="flex-row gap-3">
+          <IconTile icon={icon} />
+          <View className="flex-1 gap-0.5">
+            <AppText weight="semibold">{title}</AppText>
+            <AppText color="textMuted">{message}</AppText>
+          </View>
+        </Card>
+      ))}
+    </View>
+  );
+}

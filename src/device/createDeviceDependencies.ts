@@ -1,0 +1,19 @@
+import type { AppDependencies } from '@/interfaces/AppDependencies';
+
+import { deviceFilePicker } from './deviceFilePicker';
+import { deviceFileStore } from './deviceFileStore';
+import { EXPO_DEPENDENCIES } from './expoDependencies';
+import { NativeDatePicker } from './NativeDatePicker';
+import { NativePager } from './NativePager';
+import { runWithScreenAwake } from './runWithScreenAwake';
+
+export function createDeviceDependencies(): AppDependencies {
+  return {
+    ...EXPO_DEPENDENCIES,
+    fileStore: deviceFileStore,
+    filePicker: deviceFilePicker,
+    runWithScreenAwake,
+    Pager: NativePager,
+    DatePicker: NativeDatePicker,
+  };
+}

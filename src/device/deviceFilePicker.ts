@@ -1,0 +1,42 @@
+import { getDocumentAsync } from 'expo-document-picker';
+import { Directory, type File } from 'expo-file-system';
+
+import type { FilePicker, PickedDirectory, PickedEntry } from '@/interfaces/FilePicker';
+
+/** The codes of PickerCancelledException (Android) and FilePickingCancelledException (iOS). */
+const CANCELLATION_CODES: unknown[] = ['ERR_PICKER_CANCELLED', 'ERR_FILE_PICKING_CANCELLED'];
+
+function toPickedDirectory(directory: Directory): PickedDirectory {
+  return {
+    kind: 'directory',
+    name: directory.name,
+    listEntries: async () => directory.list().map(toPickedEntry),
+  };
+}
+
+function toPickedEntry(entry: Directory | File): PickedEntry {
+  if (entry instanceof Directory) return toPickedDirectory(entry);
+  return { kind: 'file', name: entry.name, sizeBytes: entry.size ?? 0, uri: entry.uri };
+}
+
+export const deviceFilePicker: FilePicker = {
+  async pickFiles() {
+    const { assets } = await getDocumentAsync({ multiple: true, copyToCacheDirectory: false });
+    return (assets ?? []).map(({ name, size, uri }) => ({
+      kind: 'file',
+      name,
+      sizeBytes: size ?? 0,
+      uri,
+    }));
+  },
+
+  async pickDirectory() {
+    try {
+      return toPickedDirectory(await Directory.pickDirectoryAsync());
+    } catch (error) {
+      if (error instanceof Error && 'code' in error && CANCELLATION_CODES.includes(error.code))
+        return null;
+      throw error;
+    }
+  },
+};

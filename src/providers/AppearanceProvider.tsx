@@ -1,0 +1,27 @@
+import { DefaultTheme, ThemeProvider } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import type { ReactNode } from 'react';
+import { useColorScheme } from 'react-native';
+
+import { ThemeScope } from '@/components/ui/ThemeScope';
+import { PALETTES } from '@/tokens/colors';
+
+import { useSettings } from './SettingsProvider';
+
+export function AppearanceProvider({ children }: { children: ReactNode }): ReactNode {
+  const { appearance } = useSettings().settings;
+  const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const scheme = appearance === 'system' ? systemScheme : appearance;
+  const navigationTheme = {
+    ...DefaultTheme,
+    dark: scheme === 'dark',
+    colors: { ...DefaultTheme.colors, background: PALETTES[scheme].background },
+  };
+
+  return (
+    <ThemeScope scheme={scheme} className="flex-1">
+      <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
+      <ThemeProvider value={navigationTheme}>{children}</ThemeProvider>
+    </ThemeScope>
+  );
+}

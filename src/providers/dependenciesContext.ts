@@ -1,0 +1,6 @@
+import type { AppDependencies } from '@/interfaces/AppDependencies';
+
+import { createRequiredContext } from './createRequiredContext';
+
+export const [DependenciesContext, useDependencies] =
+  createRequiredContext<AppDependencies>('Dependencies');

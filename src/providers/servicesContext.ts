@@ -1,0 +1,6 @@
+import type { ServiceContext } from '@/services/ServiceContext';
+
+import { createRequiredContext } from './createRequiredContext';
+
+export const [ServicesContext, useServiceContext] =
+  createRequiredContext<ServiceContext>('Services');

@@ -1,0 +1,52 @@
+import { screen, waitFor } from '@testing-library/react-native';
+
+import { buildAnalysisRecord, buildMediaFile, buildPatient } from '../builders/records';
+import { enterText, pressButton, renderApp, TABLET_SIZE } from './support/renderApp';
+
+const patient = buildPatient({ name: 'João Conceição', chartNumber: '2041' });
+const otherPatient = buildPatient({ name: 'Maria Lima' });
+const records = {
+  patients: [patient, otherPatient],
+  analyses: [buildAnalysisRecord(patient.id), buildAnalysisRecord(patient.id)],
+  mediaFiles: [buildMediaFile(patient.id)],
+};
+
+describe('patient list', () => {
+  it('shows only the patients that match the search', async () => {
+    await renderApp({ records });
+    await enterText('Name or chart number', 'joao');
+
+    await waitFor(() => expect(screen.queryByText('Maria Lima')).not.toBeOnTheScreen());
+    expect(screen.getByText('João Conceição')).toBeOnTheScreen();
+  });
+
+  it('shows a message when no patient matches', async () => {
+    await renderApp({ records });
+    await enterText('Name or chart number', 'zzz');
+
+    expect(await screen.findByText('No matching patient')).toBeOnTheScreen();
+  });
+
+  it('counts the linked records in the delete confirmation', async () => {
+    await renderApp({ records });
+    await pressButton('Delete João Conceição');
+
+    expect(await screen.findByText(/2 analyses and 1 file/)).toBeOnTheScreen();
+  });
+
+  it('keeps the patient when deletion is cancelled', async () => {
+    const { repository } = await renderApp({ records });
+    await pressButton('Delete João Conceição');
+    await pressButton('Cancel');
+
+    expect(await repository.getPatient(patient.id)).toEqual(patient);
+  });
+
+  it('shows the detail beside the list on a tablet', async () => {
+    await renderApp({ records, windowSize: TABLET_SIZE });
+    await pressButton(/^João Conceição/);
+
+    expect(await screen.findByRole('heading', { name: 'João Conceição' })).toBeOnTheScreen();
+    expect(screen.getByText('Maria Lima')).toBeOnTheScreen();
+  });
+});
