@@ -1,0 +1,13 @@
+import '@/polyfills';
+import '@expo/metro-runtime';
+import './preview.css';
+
+import { registerRootComponent } from 'expo';
+
+import { AppRoot } from '@/AppRoot';
+
+import { createPreviewDependencies } from './createPreviewDependencies';
+
+const dependencies = createPreviewDependencies();
+
+registerRootComponent(() => <AppRoot dependencies={dependencies} />);

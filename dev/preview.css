@@ -1,0 +1,10 @@
+/* A phone draws no focus ring around a text input; the app shows focus with the border color. */
+input:focus,
+textarea:focus {
+  outline: none;
+}
+
+/* Unlike a phone, a browser scrolls a clipped view to reveal a control in a sheet that is opening. */
+[role='dialog'] [style*='overflow: hidden'] {
+  overflow: clip !important;
+}

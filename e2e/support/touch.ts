@@ -1,0 +1,37 @@
+import type { Page } from '@playwright/test';
+
+export interface Point {
+  x: number;
+  y: number;
+}
+
+const MOVE_STEP_COUNT = 8;
+
+/** Moves one finger along each path at the same time. `beforeRelease` runs while they are down. */
+export async function dragFingers(
+  page: Page,
+  paths: { from: Point; to: Point }[],
+  beforeRelease = async () => {},
+) {
+  const session = await page.context().newCDPSession(page);
+  const getTouchPoints = (fraction: number) =>
+    paths.map(({ from, to }, id) => ({
+      id,
+      x: from.x + (to.x - from.x) * fraction,
+      y: from.y + (to.y - from.y) * fraction,
+    }));
+
+  await session.send('Input.dispatchTouchEvent', {
+    type: 'touchStart',
+    touchPoints: getTouchPoints(0),
+  });
+  for (let step = 1; step <= MOVE_STEP_COUNT; step++) {
+    await session.send('Input.dispatchTouchEvent', {
+      type: 'touchMove',
+      touchPoints: getTouchPoints(step / MOVE_STEP_COUNT),
+    });
+  }
+  await beforeRelease();
+  await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+  await session.detach();
+}
