@@ -1,3 +1,5 @@
+import { setTimeout as delay } from 'node:timers/promises';
+
 import type { Page } from '@playwright/test';
 
 export interface Point {
@@ -6,6 +8,9 @@ export interface Point {
 }
 
 const MOVE_STEP_COUNT = 8;
+
+/** A finger that lifts while moving starts a fling, and Chromium drops the tap that stops it. */
+const HOLD_DURATION_MS = 150;
 
 /** Moves one finger along each path at the same time. `beforeRelease` runs while they are down. */
 export async function dragFingers(
@@ -32,6 +37,7 @@ export async function dragFingers(
     });
   }
   await beforeRelease();
+  await delay(HOLD_DURATION_MS);
   await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
   await session.detach();
 }
