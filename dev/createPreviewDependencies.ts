@@ -4,6 +4,7 @@ import type { AppDependencies } from '@/interfaces/AppDependencies';
 import { BrowserDatePicker } from './standIns/BrowserDatePicker';
 import { browserFilePicker } from './standIns/browserFilePicker';
 import { browserFileStore } from './standIns/browserFileStore';
+import { browserOwnerAuthenticator } from './standIns/browserOwnerAuthenticator';
 import { BrowserPager } from './standIns/BrowserPager';
 
 export function createPreviewDependencies(): AppDependencies {
@@ -11,7 +12,12 @@ export function createPreviewDependencies(): AppDependencies {
     ...EXPO_DEPENDENCIES,
     fileStore: browserFileStore,
     filePicker: browserFilePicker,
+    ownerAuthenticator: browserOwnerAuthenticator,
     runWithScreenAwake: (task) => task(),
+    setNativeAppearance: (appearance) => {
+      document.documentElement.style.colorScheme =
+        appearance === 'system' ? 'light dark' : appearance;
+    },
     Pager: BrowserPager,
     DatePicker: BrowserDatePicker,
   };

@@ -1,7 +1,10 @@
+import { Appearance } from 'react-native';
+
 import type { AppDependencies } from '@/interfaces/AppDependencies';
 
 import { deviceFilePicker } from './deviceFilePicker';
 import { deviceFileStore } from './deviceFileStore';
+import { deviceOwnerAuthenticator } from './deviceOwnerAuthenticator';
 import { EXPO_DEPENDENCIES } from './expoDependencies';
 import { NativeDatePicker } from './NativeDatePicker';
 import { NativePager } from './NativePager';
@@ -12,7 +15,10 @@ export function createDeviceDependencies(): AppDependencies {
     ...EXPO_DEPENDENCIES,
     fileStore: deviceFileStore,
     filePicker: deviceFilePicker,
+    ownerAuthenticator: deviceOwnerAuthenticator,
     runWithScreenAwake,
+    setNativeAppearance: (appearance) =>
+      Appearance.setColorScheme(appearance === 'system' ? 'unspecified' : appearance),
     Pager: NativePager,
     DatePicker: NativeDatePicker,
   };

@@ -1,8 +1,11 @@
 import type { ComponentType } from 'react';
 
+import type { Settings } from '@/domain/settings/settings';
+
 import type { FilePicker } from './FilePicker';
 import type { FileStore } from './FileStore';
 import type { DatePickerProps, PagerProps } from './NativeComponents';
+import type { OwnerAuthenticator } from './OwnerAuthenticator';
 import type { Repository } from './Repository';
 import type { SettingsStorage } from './SettingsStorage';
 
@@ -12,6 +15,7 @@ export interface AppDependencies {
   settingsStorage: SettingsStorage;
   fileStore: FileStore;
   filePicker: FilePicker;
+  ownerAuthenticator: OwnerAuthenticator;
   /** Returns a new UUID. */
   createId(): string;
   /** ISO 639-1 codes, in the user's order of preference. */
@@ -20,6 +24,8 @@ export interface AppDependencies {
   totalMemoryBytes: number | null;
   /** Keeps the screen on while `task` runs. */
   runWithScreenAwake<Result>(task: () => Promise<Result>): Promise<Result>;
+  /** Sets the color scheme of what the system draws: pickers, share sheets and the keyboard. */
+  setNativeAppearance(appearance: Settings['appearance']): void;
   Pager: ComponentType<PagerProps>;
   DatePicker: ComponentType<DatePickerProps>;
 }

@@ -21,9 +21,11 @@ export function createFakeDependencies() {
     openRepository: jest.fn(async () => context.repository),
     settingsStorage: new FakeSettingsStorage(),
     filePicker: { pickFiles: jest.fn(async () => []), pickDirectory: jest.fn(async () => null) },
+    ownerAuthenticator: { requestAuthentication: jest.fn(async () => 'authenticated') },
     getDeviceLanguageCodes: jest.fn(() => ['en']),
     totalMemoryBytes: 4 * 2 ** 30,
     runWithScreenAwake: jest.fn((task) => task()),
+    setNativeAppearance: jest.fn(),
     Pager: FakePager,
     DatePicker: FakeDatePicker,
   };

@@ -7,11 +7,15 @@ export const APPEARANCES = ['system', 'light', 'dark'] as const;
 
 /** Each field has its own default, so one missing or invalid value does not reset the others. */
 export const settingsSchema = z.object({
+  formatVersion: z.literal(1).catch(1),
   /** Null until the user chooses a language; the app then follows the device. */
   language: z.enum(LANGUAGES).nullable().catch(null),
   defaultProbability: z.literal([50, 55, 60, 65, 70, 75, 80, 85, 90, 95]).catch(75),
   disclaimerAccepted: z.boolean().catch(false),
   appearance: z.enum(APPEARANCES).catch('system'),
+  isAppLockEnabled: z.boolean().catch(false),
+  /** When a backup of all patients last completed. */
+  lastBackupAt: z.iso.datetime().nullable().catch(null),
 });
 
 export type Settings = z.infer<typeof settingsSchema>;

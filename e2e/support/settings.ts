@@ -1,0 +1,22 @@
+import { expect, type Page } from '@playwright/test';
+
+import { getButton } from './app';
+
+/** Opens the Settings tab from any tab. */
+export async function openSettings(page: Page) {
+  await page.getByRole('tab', { name: 'Settings' }).tap();
+  await expect(page.getByRole('heading', { name: 'Settings' })).toBeVisible();
+}
+
+export function getStorageUsed(page: Page) {
+  return page.getByLabel(/^Storage used:/);
+}
+
+/** Deletes all data from Settings, accepts the disclaimer again, and ends on Patients. */
+export async function deleteAllData(page: Page) {
+  await getButton(page, 'Delete all data').tap();
+  await page.getByRole('textbox', { name: 'Type DELETE to confirm' }).fill('DELETE');
+  await getButton(page, 'Delete everything').tap();
+  await getButton(page, 'I understand').tap();
+  await expect(page.getByRole('heading', { name: 'Patients', exact: true })).toBeVisible();
+}

@@ -1,0 +1,107 @@
+import type { LucideIcon } from 'lucide-react-native';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactNode } from 'react';
+import { Pressable, Switch, View } from 'react-native';
+
+import { PALETTES, type Tone } from '@/tokens/colors';
+
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+import { IconTile } from './IconTile';
+import { useTheme } from './ThemeScope';
+
+interface RowContentProps {
+  icon: LucideIcon;
+  tone?: Tone;
+  label: string;
+  description?: string;
+  value?: string;
+}
+
+function RowContent({
+  icon,
+  tone,
+  label,
+  description,
+  value,
+  children,
+}: RowContentProps & { children?: ReactNode }): ReactNode {
+  return (
+    <View className="flex-row items-center gap-3 px-4 py-3">
+      <IconTile icon={icon} tone={tone} size={36} />
+      <View className="flex-1">
+        <AppText weight="semibold" color={tone === 'danger' ? 'danger' : 'text'}>
+          {label}
+        </AppText>
+        {description !== undefined && (
+          <AppText variant="caption" color="textMuted">
+            {description}
+          </AppText>
+        )}
+      </View>
+      {value !== undefined && <AppText color="textMuted">{value}</AppText>}
+      {children}
+    </View>
+  );
+}
+
+/** A row of a RowGroup. With `onPress`, it is a button. */
+export function GroupRow({
+  onPress,
+  ...contentProps
+}: RowContentProps & { onPress?: () => void }): ReactNode {
+  const { label, description, value } = contentProps;
+  const accessibilityProps = {
+    'aria-label': value === undefined ? label : `${label}: ${value}`,
+    accessibilityHint: description,
+  };
+  if (!onPress) {
+    return (
+      <View accessible role="group" {...accessibilityProps}>
+        <RowContent {...contentProps} />
+      </View>
+    );
+  }
+  return (
+    <Pressable
+      role="button"
+      {...accessibilityProps}
+      onPress={() => onPress()}
+      className="active:bg-fill"
+    >
+      <RowContent {...contentProps}>
+        <Icon icon={ChevronRight} color="textMuted" size={18} />
+      </RowContent>
+    </Pressable>
+  );
+}
+
+interface SwitchRowProps extends RowContentProps {
+  isOn: boolean;
+  onChange: (isOn: boolean) => void;
+}
+
+/** The whole row is the control, because the platform's switch is smaller than a touch target. */
+export function SwitchRow({ isOn, onChange, ...contentProps }: SwitchRowProps): ReactNode {
+  const { colors } = useTheme();
+  return (
+    <Pressable
+      role="switch"
+      aria-checked={isOn}
+      aria-label={contentProps.label}
+      accessibilityHint={contentProps.description}
+      onPress={() => onChange(!isOn)}
+      className="active:bg-fill"
+    >
+      <RowContent {...contentProps}>
+        <View aria-hidden pointerEvents="none">
+          <Switch
+            value={isOn}
+            thumbColor={PALETTES.light.card}
+            trackColor={{ false: colors.inputBorder, true: colors.primary }}
+          />
+        </View>
+      </RowContent>
+    </Pressable>
+  );
+}
