@@ -1,0 +1,122 @@
+import { AsciiScanner, createKeyword } from './AsciiScanner';
+import { RECORD_BYTES } from './binaryRecords';
+import type { ByteSource } from '../../media/byteSource';
+import type { ReportProgress } from '../../task/progress';
+import { ModelError } from '../modelError';
+
+/** Hermes parses this much text in about 5 ms. It also limits the length of one statement. */
+export const ASCII_CHUNK_BYTES = 128 * 1024;
+
+const BYTE_ORDER_MARK = createKeyword('\xEF\xBB\xBF');
+const SOLID = createKeyword('solid');
+const FACET = createKeyword('facet');
+const NORMAL = createKeyword('normal');
+const OUTER = createKeyword('outer');
+const LOOP = createKeyword('loop');
+const VERTEX = createKeyword('vertex');
+const END = createKeyword('end');
+
+type Statement = 'solid' | 'facet' | 'endsolid';
+
+interface ParsedChunk {
+  corners: Float32Array;
+  /** The length of the chunk's complete statements. The next chunk starts after them. */
+  parsedBytes: number;
+  lastStatement: Statement | null;
+  /** What follows the complete statements. */
+  remainder: 'whitespace' | 'incomplete' | 'invalid';
+}
+
+/** Passes the file's triangles to `addTriangles` in batches, as nine coordinates each. */
+export async function parseAsciiStl(
+  source: ByteSource,
+  addTriangles: (corners: Float32Array) => void,
+  reportProgress: ReportProgress,
+): Promise<void> {
+  const cornerBuffer = new Float32Array(Math.ceil(ASCII_CHUNK_BYTES / RECORD_BYTES) * 9);
+  let offset = 0;
+  let isLastChunk = false;
+  let isComplete = false;
+  let lastStatement: Statement | null = null;
+
+  while (!isLastChunk) {
+    isLastChunk = offset + ASCII_CHUNK_BYTES >= source.sizeBytes;
+    const bytes = await source.readBytes(offset, ASCII_CHUNK_BYTES);
+    const chunk = parseChunk(bytes, isLastChunk, cornerBuffer);
+    offset += chunk.parsedBytes;
+    if (chunk.remainder === 'invalid' || (chunk.parsedBytes === 0 && !isLastChunk)) {
+      throw new ModelError('model_malformed', `Invalid ASCII STL statement at offset ${offset}`);
+    }
+    addTriangles(chunk.corners);
+    lastStatement = chunk.lastStatement ?? lastStatement;
+    isComplete = lastStatement === 'endsolid' && chunk.remainder === 'whitespace';
+    await reportProgress(offset / source.sizeBytes);
+  }
+
+  if (!isComplete) {
+    throw new ModelError(
+      'model_truncated',
+      `ASCII STL ends at byteLength ${source.sizeBytes} without endsolid`,
+    );
+  }
+}
+
+function parseChunk(bytes: Uint8Array, isLastChunk: boolean, buffer: Float32Array): ParsedChunk {
+  const scanner = new AsciiScanner(bytes);
+  let coordinateCount = 0;
+  let parsedBytes = 0;
+  let lastStatement: Statement | null = null;
+
+  let statement = readStatement(scanner, buffer, coordinateCount);
+  // A statement that reaches the end of a chunk may continue in the next chunk.
+  while (statement && (isLastChunk || !scanner.isAtEnd())) {
+    if (statement === 'facet') coordinateCount += 9;
+    lastStatement = statement;
+    parsedBytes = scanner.offset;
+    statement = readStatement(scanner, buffer, coordinateCount);
+  }
+
+  const corners = buffer.subarray(0, coordinateCount);
+  if (scanner.isBlankFrom(parsedBytes)) {
+    return { corners, parsedBytes: bytes.length, lastStatement, remainder: 'whitespace' };
+  }
+  // The rejected token is incomplete, not invalid, if the chunk ends inside it.
+  scanner.skipTokens(1);
+  const remainder = scanner.isAtEnd() ? 'incomplete' : 'invalid';
+  return { corners, parsedBytes, lastStatement, remainder };
+}
+
+/** Returns null, with `scanner` at the rejected token, when no whole statement comes next. */
+function readStatement(
+  scanner: AsciiScanner,
+  corners: Float32Array,
+  cornersOffset: number,
+): Statement | null {
+  if (scanner.acceptKeyword(FACET)) {
+    return readFacet(scanner, corners, cornersOffset) ? 'facet' : null;
+  }
+  // Concatenated files have a byte order mark before each solid.
+  scanner.acceptKeyword(BYTE_ORDER_MARK);
+  const isEnd = scanner.acceptKeyword(END);
+  if (!scanner.acceptKeyword(SOLID)) return null;
+  scanner.skipToLineEnd();
+  return isEnd ? 'endsolid' : 'solid';
+}
+
+function readFacet(scanner: AsciiScanner, corners: Float32Array, cornersOffset: number): boolean {
+  // Stored normals are unused, and exporters spell an undefined one as NaN, -nan(ind) or 1.#QNAN.
+  if (scanner.acceptKeyword(NORMAL)) scanner.skipTokens(3);
+  if (!scanner.acceptKeyword(OUTER) || !scanner.acceptKeyword(LOOP)) return false;
+  for (let offset = cornersOffset; offset < cornersOffset + 9; offset += 3) {
+    if (!scanner.acceptKeyword(VERTEX)) return false;
+    corners[offset] = scanner.readNumber();
+    corners[offset + 1] = scanner.readNumber();
+    corners[offset + 2] = scanner.readNumber();
+  }
+  return (
+    scanner.acceptKeyword(END) &&
+    scanner.acceptKeyword(LOOP) &&
+    scanner.acceptKeyword(END) &&
+    scanner.acceptKeyword(FACET)
+  );
+}
