@@ -1,5 +1,7 @@
 import { z } from 'zod';
 
+import { MOYERS_PROBABILITIES } from '../analysis/moyersTable';
+
 export const LANGUAGES = ['pt', 'en', 'es'] as const;
 export type Language = (typeof LANGUAGES)[number];
 
@@ -10,7 +12,7 @@ export const settingsSchema = z.object({
   formatVersion: z.literal(1).catch(1),
   /** Null until the user chooses a language; the app then follows the device. */
   language: z.enum(LANGUAGES).nullable().catch(null),
-  defaultProbability: z.literal([50, 55, 60, 65, 70, 75, 80, 85, 90, 95]).catch(75),
+  defaultProbability: z.literal(MOYERS_PROBABILITIES).catch(75),
   disclaimerAccepted: z.boolean().catch(false),
   appearance: z.enum(APPEARANCES).catch('system'),
   isAppLockEnabled: z.boolean().catch(false),
