@@ -7,9 +7,27 @@ import type { Language } from '@/domain/settings/settings';
 
 /** The app's language selects the conventions. The device's region has no effect on them. */
 const LOCALES = {
-  en: { tag: 'en-US', dayjsLocale: 'en', datePattern: 'MMM D, YYYY', monthDayPattern: 'MMM D' },
-  pt: { tag: 'pt-BR', dayjsLocale: 'pt-br', datePattern: 'D MMM YYYY', monthDayPattern: 'D MMM' },
-  es: { tag: 'es-ES', dayjsLocale: 'es', datePattern: 'D MMM YYYY', monthDayPattern: 'D MMM' },
+  en: {
+    tag: 'en-US',
+    dayjsLocale: 'en',
+    datePattern: 'MMM D, YYYY',
+    monthDayPattern: 'MMM D',
+    timePattern: 'h:mm A',
+  },
+  pt: {
+    tag: 'pt-BR',
+    dayjsLocale: 'pt-br',
+    datePattern: 'D MMM YYYY',
+    monthDayPattern: 'D MMM',
+    timePattern: 'HH:mm',
+  },
+  es: {
+    tag: 'es-ES',
+    dayjsLocale: 'es',
+    datePattern: 'D MMM YYYY',
+    monthDayPattern: 'D MMM',
+    timePattern: 'H:mm',
+  },
 };
 
 const SIZE_UNITS = ['B', 'kB', 'MB', 'GB'];
@@ -29,10 +47,11 @@ export interface Formatters {
   /** `date` is a CalendarDate or an ISO timestamp. */
   formatDate(date: string): string;
   formatMonthDay(date: string): string;
+  formatTime(timestamp: string): string;
 }
 
 export function createFormatters(language: Language): Formatters {
-  const { tag, dayjsLocale, datePattern, monthDayPattern } = LOCALES[language];
+  const { tag, dayjsLocale, datePattern, monthDayPattern, timePattern } = LOCALES[language];
   // Indexed by fractionDigitCount. Constructing an Intl.NumberFormat is slow on Hermes.
   const numberFormats: Intl.NumberFormat[] = [];
 
@@ -73,5 +92,6 @@ export function createFormatters(language: Language): Formatters {
     formatFileSize,
     formatDate: (date) => dayjs(date).locale(dayjsLocale).format(datePattern),
     formatMonthDay: (date) => dayjs(date).locale(dayjsLocale).format(monthDayPattern),
+    formatTime: (timestamp) => dayjs(timestamp).locale(dayjsLocale).format(timePattern),
   };
 }

@@ -16,6 +16,10 @@ const LIGHT_COLORS = {
   warning: '#935708',
   warningSoft: '#fdf1d9',
   modelSurface: '#e9ddc8',
+  toothCrown: '#ffffff',
+  toothRoot: '#f2ebdd',
+  toothRootOutline: '#ddd0b6',
+  normBand: '#9cc7aa',
   backdrop: '#0b101180',
   shadow: '#087a7047',
 };
@@ -42,6 +46,10 @@ const DARK_COLORS: Palette = {
   warning: '#f5bf54',
   warningSoft: '#372a10',
   modelSurface: '#e9ddc8',
+  toothCrown: '#d9e1e0',
+  toothRoot: '#363c39',
+  toothRootOutline: '#4b524c',
+  normBand: '#2f6b47',
   backdrop: '#000000a6',
   shadow: '#00000080',
 };
