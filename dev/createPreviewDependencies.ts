@@ -2,6 +2,7 @@ import { EXPO_DEPENDENCIES } from '@/device/expoDependencies';
 import type { AppDependencies } from '@/interfaces/AppDependencies';
 
 import { BrowserDatePicker } from './standIns/BrowserDatePicker';
+import { browserDocumentSharer } from './standIns/browserDocumentSharer';
 import { browserFilePicker } from './standIns/browserFilePicker';
 import { browserFileStore } from './standIns/browserFileStore';
 import { browserOwnerAuthenticator } from './standIns/browserOwnerAuthenticator';
@@ -12,6 +13,7 @@ export function createPreviewDependencies(): AppDependencies {
     ...EXPO_DEPENDENCIES,
     fileStore: browserFileStore,
     filePicker: browserFilePicker,
+    documentSharer: browserDocumentSharer,
     ownerAuthenticator: browserOwnerAuthenticator,
     runWithScreenAwake: (task) => task(),
     setNativeAppearance: (appearance) => {

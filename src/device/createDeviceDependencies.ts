@@ -2,6 +2,7 @@ import { Appearance } from 'react-native';
 
 import type { AppDependencies } from '@/interfaces/AppDependencies';
 
+import { deviceDocumentSharer } from './deviceDocumentSharer';
 import { deviceFilePicker } from './deviceFilePicker';
 import { deviceFileStore } from './deviceFileStore';
 import { deviceOwnerAuthenticator } from './deviceOwnerAuthenticator';
@@ -15,6 +16,7 @@ export function createDeviceDependencies(): AppDependencies {
     ...EXPO_DEPENDENCIES,
     fileStore: deviceFileStore,
     filePicker: deviceFilePicker,
+    documentSharer: deviceDocumentSharer,
     ownerAuthenticator: deviceOwnerAuthenticator,
     runWithScreenAwake,
     setNativeAppearance: (appearance) =>

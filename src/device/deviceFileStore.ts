@@ -3,6 +3,8 @@ import { Platform } from 'react-native';
 
 import { DiskFullError, FileNotFoundError, type FileStore } from '@/interfaces/FileStore';
 
+import { getPrintCacheDirectory } from './printCache';
+
 /** File systems refuse writes slightly before the reported free space reaches zero. */
 const FREE_SPACE_MARGIN_BYTES = 16_000_000;
 
@@ -95,5 +97,7 @@ export const deviceFileStore: FileStore = {
 
   async clearCache() {
     for (const entry of listIosPickerCopies()) entry.delete();
+    const printDirectory = getPrintCacheDirectory();
+    if (printDirectory.exists) printDirectory.delete();
   },
 };

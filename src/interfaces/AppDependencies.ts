@@ -2,6 +2,7 @@ import type { ComponentType } from 'react';
 
 import type { Settings } from '@/domain/settings/settings';
 
+import type { DocumentSharer } from './DocumentSharer';
 import type { FilePicker } from './FilePicker';
 import type { FileStore } from './FileStore';
 import type { DatePickerProps, PagerProps } from './NativeComponents';
@@ -15,6 +16,7 @@ export interface AppDependencies {
   settingsStorage: SettingsStorage;
   fileStore: FileStore;
   filePicker: FilePicker;
+  documentSharer: DocumentSharer;
   ownerAuthenticator: OwnerAuthenticator;
   /** Returns a new UUID. */
   createId(): string;

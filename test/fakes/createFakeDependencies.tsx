@@ -22,6 +22,7 @@ export function createFakeDependencies() {
     settingsStorage: new FakeSettingsStorage(),
     filePicker: { pickFiles: jest.fn(async () => []), pickDirectory: jest.fn(async () => null) },
     ownerAuthenticator: { requestAuthentication: jest.fn(async () => 'authenticated') },
+    documentSharer: { sharePdf: jest.fn(async () => {}) },
     getDeviceLanguageCodes: jest.fn(() => ['en']),
     totalMemoryBytes: 4 * 2 ** 30,
     runWithScreenAwake: jest.fn((task) => task()),
