@@ -1,5 +1,5 @@
 import { normalizeVector, type Vector3 } from '@/domain/math/vector3';
-import { getAreaVector, splitIntoTriangles } from '@/domain/mesh/triangle';
+import { getAreaVector, splitIntoTriangles, type Triangle } from '@/domain/mesh/triangle';
 
 const HEADER_BYTES = 84;
 const TRIANGLE_COUNT_OFFSET = 80;
@@ -12,35 +12,38 @@ const NORMAL_BYTES = 12;
  */
 export function encodeBinaryStl(corners: ArrayLike<number>): Uint8Array<ArrayBuffer> {
   const triangleCount = corners.length / 9;
-  const view = new DataView(new ArrayBuffer(HEADER_BYTES + triangleCount * RECORD_BYTES));
-  view.setUint32(TRIANGLE_COUNT_OFFSET, triangleCount, true);
+  const bytes = new Uint8Array(HEADER_BYTES + triangleCount * RECORD_BYTES);
+  bytes.set(encodeBinaryHeader(triangleCount));
+  const view = new DataView(bytes.buffer);
   for (let triangleIndex = 0; triangleIndex < triangleCount; triangleIndex++) {
     const offset = HEADER_BYTES + triangleIndex * RECORD_BYTES + NORMAL_BYTES;
     for (let index = 0; index < 9; index++) {
       view.setFloat32(offset + index * 4, corners[triangleIndex * 9 + index], true);
     }
   }
-  return new Uint8Array(view.buffer);
+  return bytes;
 }
 
-/** Returns the text of an ASCII STL file, with numbers in the customary `%e` notation. */
-export function formatAsciiStl(corners: ArrayLike<number>): string {
-  const lines = ['solid model'];
-  for (const triangle of splitIntoTriangles(corners)) {
-    lines.push(
-      `  facet normal ${formatVector(normalizeVector(getAreaVector(triangle)))}`,
-      '    outer loop',
-      ...triangle.map((vertex) => `      vertex ${formatVector(vertex)}`),
-      '    endloop',
-      '  endfacet',
-    );
-  }
-  lines.push('endsolid model', '');
-  return lines.join('\n');
+export function encodeBinaryHeader(triangleCount: number): Uint8Array {
+  const header = new Uint8Array(HEADER_BYTES);
+  new DataView(header.buffer).setUint32(TRIANGLE_COUNT_OFFSET, triangleCount, true);
+  return header;
 }
 
 export function encodeAsciiStl(corners: ArrayLike<number>): Uint8Array<ArrayBuffer> {
-  return new TextEncoder().encode(formatAsciiStl(corners));
+  const facets = splitIntoTriangles(corners).map(formatFacet).join('');
+  return new TextEncoder().encode(`solid model\n${facets}endsolid model\n`);
+}
+
+/** Numbers are in the customary `%e` notation. */
+export function formatFacet(triangle: Triangle): string {
+  return [
+    `  facet normal ${formatVector(normalizeVector(getAreaVector(triangle)))}`,
+    '    outer loop',
+    ...triangle.map((vertex) => `      vertex ${formatVector(vertex)}`),
+    '    endloop',
+    '  endfacet\n',
+  ].join('\n');
 }
 
 function formatVector(vector: Vector3): string {

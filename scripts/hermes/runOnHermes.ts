@@ -1,0 +1,19 @@
+import { bundleForHermes } from './bundleForHermes';
+import { executeOnHermes } from './executeOnHermes';
+
+const bundlesByPath = new Map<string, Promise<string>>();
+
+/**
+ * Calls an exported function of the module at the absolute `modulePath` on Hermes, and awaits it.
+ * Each argument is JSON or a Uint8Array. The result is JSON.
+ */
+export async function runOnHermes<Result>(
+  modulePath: string,
+  exportName: string,
+  ...args: unknown[]
+): Promise<Result> {
+  const bundle = bundlesByPath.get(modulePath) ?? bundleForHermes(modulePath);
+  bundlesByPath.set(modulePath, bundle);
+  const { result } = await executeOnHermes<Result>(await bundle, exportName, args);
+  return result;
+}
