@@ -2,6 +2,7 @@ import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 
+import { PrivacyGroup } from '@/components/privacy/PrivacyGroup';
 import { TabHeader, TabScreen } from '@/components/shell/TabScreen';
 import { useWindowLayout } from '@/components/ui/useWindowLayout';
 import { useLocalizer } from '@/i18n/useLocalizer';
@@ -22,6 +23,7 @@ export function PreferencesScreen(): ReactNode {
           <View className={clsx('gap-6', isWide && 'flex-row')}>
             <View className={columnClassName}>
               <GeneralGroup />
+              <PrivacyGroup />
             </View>
             <View className={columnClassName}>
               <StorageGroup />

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
+import { PrivacyGate } from '@/components/privacy/PrivacyGate';
 import { AppearanceProvider } from '@/providers/AppearanceProvider';
 import { DialogProvider } from '@/providers/DialogProvider';
 import { LanguageProvider } from '@/providers/LanguageProvider';
@@ -11,7 +12,7 @@ import { DatabaseGate } from './DatabaseGate';
 import { DisclaimerGate } from './DisclaimerGate';
 import { FontGate } from './FontGate';
 
-/** The launch sequence, outermost first: settings, fonts, database, disclaimer. */
+/** The launch sequence, outermost first: settings, fonts, database, app lock, disclaimer. */
 export function AppShell({ children }: { children: ReactNode }): ReactNode {
   return (
     <GestureHandlerRootView>
@@ -21,9 +22,11 @@ export function AppShell({ children }: { children: ReactNode }): ReactNode {
             <AppearanceProvider>
               <FontGate>
                 <DatabaseGate>
-                  <DialogProvider>
-                    <DisclaimerGate>{children}</DisclaimerGate>
-                  </DialogProvider>
+                  <PrivacyGate>
+                    <DialogProvider>
+                      <DisclaimerGate>{children}</DisclaimerGate>
+                    </DialogProvider>
+                  </PrivacyGate>
                 </DatabaseGate>
               </FontGate>
             </AppearanceProvider>

@@ -1,17 +1,10 @@
 import { Portal } from '@gorhom/portal';
-import { type ReactNode, useEffect, useEffectEvent } from 'react';
-import {
-  BackHandler,
-  Keyboard,
-  KeyboardAvoidingView,
-  Platform,
-  Pressable,
-  StyleSheet,
-  View,
-} from 'react-native';
+import type { ReactNode } from 'react';
+import { KeyboardAvoidingView, Pressable, StyleSheet, View } from 'react-native';
 
 import { ThemeScope, useTheme } from '../ThemeScope';
 import { useIsTopOverlay } from './OverlayHost';
+import { useModalLayer } from './useModalLayer';
 
 interface OverlayProps {
   label: string;
@@ -23,20 +16,8 @@ interface OverlayProps {
 export function Overlay({ label, onRequestClose, children }: OverlayProps): ReactNode {
   const { scheme } = useTheme();
   const isTopOverlay = useIsTopOverlay();
-  const handleHardwareBackPress = useEffectEvent(() => {
-    onRequestClose();
-    return true;
-  });
-
-  useEffect(() => {
-    // KeyboardAvoidingView reacts only to a keyboard that opens after it mounts.
-    Keyboard.dismiss();
-    if (Platform.OS !== 'android') return;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () =>
-      handleHardwareBackPress(),
-    );
-    return () => subscription.remove();
-  }, []);
+  // This dismisses the keyboard: KeyboardAvoidingView reacts only to one that opens after it mounts.
+  useModalLayer(onRequestClose);
 
   return (
     <Portal>

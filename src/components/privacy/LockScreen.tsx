@@ -1,0 +1,62 @@
+import LockOpen from 'lucide-react-native/icons/lock-open';
+import { type ReactNode, useEffect, useEffectEvent } from 'react';
+import { BackHandler, View } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { Banner } from '@/components/ui/Banner';
+import { BrandMark } from '@/components/ui/BrandMark';
+import { Button } from '@/components/ui/Button';
+import { useModalLayer } from '@/components/ui/overlay/useModalLayer';
+import { Screen } from '@/components/ui/Screen';
+import { useSubmission } from '@/components/ui/useSubmission';
+import { useLocalizer } from '@/i18n/useLocalizer';
+import { useDependencies } from '@/providers/dependenciesContext';
+import type { AppLockState } from '@/stores/appLockStore';
+
+export function LockScreen({
+  isPromptPending,
+  requestUnlock,
+}: Pick<AppLockState, 'isPromptPending' | 'requestUnlock'>): ReactNode {
+  const { t } = useLocalizer();
+  const { ownerAuthenticator } = useDependencies();
+
+  async function verifyOwner(): Promise<boolean> {
+    const result = await ownerAuthenticator.requestAuthentication(t('privacy:lock.prompt'));
+    // "unavailable" unlocks too: removing the device's passcode must not lock the owner out.
+    return result !== 'rejected';
+  }
+
+  const { submit, isSubmitting, hasFailed } = useSubmission(() => requestUnlock(verifyOwner));
+  const showPrompt = useEffectEvent(submit);
+
+  useEffect(() => {
+    if (isPromptPending) void showPrompt();
+  }, [isPromptPending]);
+  useModalLayer(() => BackHandler.exitApp());
+
+  return (
+    <View className="absolute inset-0">
+      <Screen className="items-center justify-center p-6">
+        <View className="w-full max-w-80 items-center gap-4">
+          <BrandMark size={80} />
+          <View className="gap-1">
+            <AppText role="heading" variant="heading" className="text-center">
+              {t('privacy:lock.title')}
+            </AppText>
+            <AppText color="textMuted" className="text-center">
+              {t('privacy:lock.message')}
+            </AppText>
+          </View>
+          {hasFailed && <Banner tone="danger" message={t('privacy:lock.error')} />}
+          <Button
+            icon={LockOpen}
+            label={t('privacy:lock.unlock')}
+            isBusy={isSubmitting}
+            onPress={() => submit()}
+            className="self-stretch"
+          />
+        </View>
+      </Screen>
+    </View>
+  );
+}
