@@ -1,16 +1,6 @@
-const fs = require('node:fs');
-const path = require('node:path');
+const { AndroidConfig, withAndroidManifest } = require('expo/config-plugins');
 
-const { AndroidConfig, withAndroidManifest, withDangerousMod } = require('expo/config-plugins');
-
-function copyRules(config) {
-  const { platformProjectRoot } = config.modRequest;
-  fs.cpSync(
-    path.join(__dirname, 'dataExtractionRules.xml'),
-    path.join(platformProjectRoot, 'app/src/main/res/xml/data_extraction_rules.xml'),
-  );
-  return config;
-}
+const withAndroidFile = require('./withAndroidFile');
 
 function referenceRules(config) {
   const application = AndroidConfig.Manifest.getMainApplicationOrThrow(config.modResults);
@@ -20,4 +10,7 @@ function referenceRules(config) {
 
 /** From Android 12, `allowBackup: false` no longer disables device-to-device transfer. */
 module.exports = (config) =>
-  withAndroidManifest(withDangerousMod(config, ['android', copyRules]), referenceRules);
+  withAndroidFile(withAndroidManifest(config, referenceRules), {
+    sourceName: 'dataExtractionRules.xml',
+    destinationPath: 'app/src/main/res/xml/data_extraction_rules.xml',
+  });
