@@ -1,5 +1,6 @@
 import type { AppDependencies } from '@/interfaces/AppDependencies';
 
+import { recoverStorage } from './files/recoverStorage';
 import type { ServiceContext } from './ServiceContext';
 
 /** Runs once per launch, before any screen reads a record. */
@@ -8,5 +9,7 @@ export async function openServiceContext({
   fileStore,
   createId,
 }: Pick<AppDependencies, 'openRepository' | 'fileStore' | 'createId'>): Promise<ServiceContext> {
-  return { repository: await openRepository(), fileStore, createId };
+  const context = { repository: await openRepository(), fileStore, createId };
+  await recoverStorage(context);
+  return context;
 }

@@ -9,6 +9,7 @@ import { useWindowLayout } from '@/components/ui/useWindowLayout';
 import { navigateBack } from '@/hooks/navigation/navigateBack';
 import { usePatientQuery } from '@/hooks/patients/patientQueries';
 
+import { PatientActions } from './PatientActions';
 import { PatientEditControls } from './PatientEditControls';
 import { PatientRecordTabs } from './PatientRecordTabs';
 import { PatientSummary } from './PatientSummary';
@@ -31,7 +32,8 @@ export function PatientRecordScreen({ patientId }: { patientId: string }): React
               <PatientSummary patient={patient} />
             </ScrollView>
           </View>
-          <View className="flex-1 px-4 pt-3">
+          <View className="flex-1 gap-3 px-4 pt-3">
+            <PatientActions patientId={patientId} />
             <PatientRecordTabs patientId={patientId} />
           </View>
         </Screen>

@@ -7,6 +7,7 @@ import { StatusMessage } from '@/components/ui/StatusMessage';
 import { usePatientQuery } from '@/hooks/patients/patientQueries';
 import { useLocalizer } from '@/i18n/useLocalizer';
 
+import { PatientActions } from './PatientActions';
 import { PatientEditControls } from './PatientEditControls';
 import { PatientMetrics } from './PatientMetrics';
 import { PatientRecordTabs } from './PatientRecordTabs';
@@ -31,6 +32,7 @@ function PatientRecord({ patientId }: { patientId: string }): ReactNode {
       {(patient) => (
         <>
           <PatientSummary patient={patient} controls={<PatientEditControls patient={patient} />} />
+          <PatientActions patientId={patientId} />
           <PatientMetrics patientId={patientId} />
           <PatientRecordTabs patientId={patientId} />
         </>

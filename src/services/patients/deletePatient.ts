@@ -1,3 +1,5 @@
+import { cancelImports } from '../files/activeImports';
+import { deleteUnreferencedPaths } from '../files/deleteUnreferencedPaths';
 import type { ServiceContext } from '../ServiceContext';
 
 /** Deletes the records before the files, so that no record ever points to a missing file. */
@@ -5,7 +7,8 @@ export async function deletePatient(
   { repository, fileStore }: ServiceContext,
   patientId: string,
 ): Promise<void> {
-  const mediaFiles = await repository.listMediaFiles(patientId);
+  await cancelImports((record) => record.patientId === patientId);
+  const paths = (await repository.listMediaFiles(patientId)).map(({ path }) => path);
   await repository.deletePatient(patientId);
-  for (const { path } of mediaFiles) await fileStore.deletePath(path);
+  await deleteUnreferencedPaths(fileStore, paths);
 }

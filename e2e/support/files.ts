@@ -1,0 +1,37 @@
+import type { FileChooser, Page } from '@playwright/test';
+
+import { getButton } from './app';
+
+async function openPicker(page: Page, menuItemName: string): Promise<FileChooser> {
+  await getButton(page, 'Import file').tap();
+  const fileChooser = page.waitForEvent('filechooser');
+  await getButton(page, menuItemName).tap();
+  return fileChooser;
+}
+
+/** Starts an import from Patient detail. */
+export async function importFiles(page: Page, files: { name: string; bytes: Uint8Array }[]) {
+  const fileChooser = await openPicker(page, 'Choose files');
+  await fileChooser.setFiles(
+    files.map(({ name, bytes }) => ({
+      name,
+      mimeType: 'application/octet-stream',
+      buffer: Buffer.from(bytes),
+    })),
+  );
+}
+
+export async function importDirectory(page: Page, path: string) {
+  const fileChooser = await openPicker(page, 'Choose a folder');
+  await fileChooser.setFiles(path);
+}
+
+/** Only the row of a ready file is a button. */
+export function getReadyFileRow(page: Page, name: string) {
+  return page.getByRole('button').filter({ hasText: name });
+}
+
+/** Waits until the file's import has finished, and opens its viewer. */
+export async function openFile(page: Page, name: string) {
+  await getReadyFileRow(page, name).tap({ timeout: 120_000 });
+}

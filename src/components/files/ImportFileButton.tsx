@@ -1,0 +1,54 @@
+import FilePlus from 'lucide-react-native/icons/file-plus';
+import Files from 'lucide-react-native/icons/files';
+import FolderOpen from 'lucide-react-native/icons/folder-open';
+import { type ReactNode, useState } from 'react';
+
+import { Button } from '@/components/ui/Button';
+import { type MenuItem, MenuSheet } from '@/components/ui/MenuSheet';
+import { useFileImport } from '@/hooks/files/useFileImport';
+import { useLocalizer } from '@/i18n/useLocalizer';
+
+interface ImportFileButtonProps {
+  patientId: string;
+  className?: string;
+}
+
+export function ImportFileButton({ patientId, className }: ImportFileButtonProps): ReactNode {
+  const { t } = useLocalizer();
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
+  const startImport = useFileImport(patientId);
+
+  const menuItems: MenuItem[] = [
+    {
+      label: t('files:import.files'),
+      description: t('files:import.filesDescription'),
+      icon: Files,
+      onPress: () => startImport('files'),
+    },
+    {
+      label: t('files:import.directory'),
+      description: t('files:import.directoryDescription'),
+      icon: FolderOpen,
+      onPress: () => startImport('directory'),
+    },
+  ];
+
+  return (
+    <>
+      <Button
+        variant="soft"
+        icon={FilePlus}
+        label={t('files:import.action')}
+        onPress={() => setIsMenuOpen(true)}
+        className={className}
+      />
+      {isMenuOpen && (
+        <MenuSheet
+          title={t('files:import.action')}
+          items={menuItems}
+          onClose={() => setIsMenuOpen(false)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,66 @@
+import { router } from 'expo-router';
+import type { LucideIcon } from 'lucide-react-native';
+import Box from 'lucide-react-native/icons/box';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Image from 'lucide-react-native/icons/image';
+import Layers from 'lucide-react-native/icons/layers';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { IconTile } from '@/components/ui/IconTile';
+import { PressableCard } from '@/components/ui/PressableCard';
+import type { MediaFile } from '@/domain/media/mediaFile';
+import { formatMediaType, getMediaType, type MediaType } from '@/helpers/files/mediaFileText';
+import { joinDetails } from '@/helpers/joinDetails';
+import { useLocalizer } from '@/i18n/useLocalizer';
+
+const MEDIA_ICONS: Record<MediaType, LucideIcon> = { model: Box, volume: Layers, image: Image };
+
+interface ReadyFileRowProps {
+  mediaFile: MediaFile;
+  onMenuPress: () => void;
+}
+
+export function ReadyFileRow({ mediaFile, onMenuPress }: ReadyFileRowProps): ReactNode {
+  const localizer = useLocalizer();
+  const { t, formatFileSize, formatDate } = localizer;
+  const { id, kind, displayName, sizeBytes, importedAt } = mediaFile;
+  const captions = [
+    formatMediaType(localizer, mediaFile),
+    joinDetails([formatFileSize(sizeBytes), formatDate(importedAt)]),
+  ].filter((caption) => caption !== '');
+
+  // The menu button is a sibling of the card, since screen readers do not reach a nested button.
+  return (
+    <View>
+      <PressableCard
+        onPress={() => router.navigate(kind === 'stl' ? `/models/${id}` : `/studies/${id}`)}
+        className="flex-col items-stretch gap-2"
+      >
+        <View className="flex-row gap-3">
+          <IconTile icon={MEDIA_ICONS[getMediaType(mediaFile)]} />
+          <View className="flex-1 pr-8">
+            <AppText weight="semibold" numberOfLines={2}>
+              {displayName}
+            </AppText>
+            {captions.map((caption) => (
+              <AppText key={caption} variant="caption" color="textMuted">
+                {caption}
+              </AppText>
+            ))}
+          </View>
+        </View>
+      </PressableCard>
+      <Button
+        isIconOnly
+        variant="plain"
+        icon={Ellipsis}
+        label={t('files:row.menu', { name: displayName })}
+        onPress={onMenuPress}
+        className="absolute right-1 top-3"
+      />
+    </View>
+  );
+}

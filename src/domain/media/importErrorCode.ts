@@ -1,0 +1,17 @@
+import { MODEL_ERROR_CODES } from '../mesh/modelError';
+
+/** The values of `MediaFile.error`. */
+export const IMPORT_ERROR_CODES = [
+  ...MODEL_ERROR_CODES,
+
+  'disk_full',
+  'source_unavailable',
+  'interrupted',
+  'unexpected',
+] as const;
+
+export type ImportErrorCode = (typeof IMPORT_ERROR_CODES)[number];
+
+export function parseImportErrorCode(value: string | null): ImportErrorCode {
+  return IMPORT_ERROR_CODES.find((code) => code === value) ?? 'unexpected';
+}

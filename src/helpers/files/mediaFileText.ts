@@ -1,0 +1,35 @@
+import type { Measurement } from '@/domain/measurement/measurement';
+import type { MediaFile } from '@/domain/media/mediaFile';
+import { modelDetailsSchema } from '@/domain/mesh/modelDetails';
+import type { Localizer } from '@/i18n/localizer';
+
+import { joinDetails } from '../joinDetails';
+
+const MAX_LISTED_MEASUREMENT_COUNT = 5;
+
+export type MediaType = 'model' | 'volume' | 'image';
+
+export function getMediaType({ kind, sliceCount }: MediaFile): MediaType {
+  if (kind === 'stl') return 'model';
+  return sliceCount === 1 ? 'image' : 'volume';
+}
+
+/** Returns "STL model · Upper arch" or "DICOM study · 120 slices". */
+export function formatMediaType({ t }: Localizer, mediaFile: MediaFile): string {
+  const type = getMediaType(mediaFile);
+  const arch = type === 'model' && modelDetailsSchema.safeParse(mediaFile.details).data?.arch;
+  const count = mediaFile.sliceCount ?? 0;
+  return joinDetails([
+    t(`files:type.${type}`),
+    arch && t(`files:arch.${arch}`),
+    count > 1 && t('files:row.sliceCount', { count }),
+  ]);
+}
+
+export function formatDeletionMessage({ t }: Localizer, measurements: Measurement[]): string {
+  const count = measurements.length;
+  if (count === 0) return t('files:delete.message');
+  const labels = measurements.slice(0, MAX_LISTED_MEASUREMENT_COUNT).map(({ label }) => label);
+  if (count > labels.length) labels.push('…');
+  return t('files:delete.measurementMessage', { count, labels: labels.join(', ') });
+}

@@ -1,0 +1,57 @@
+import { useMutation, useQueryClient } from '@tanstack/react-query';
+
+import { useLocalizer } from '@/i18n/useLocalizer';
+import type { PickedEntry } from '@/interfaces/FilePicker';
+import { useDependencies } from '@/providers/dependenciesContext';
+import { useDialogs } from '@/providers/DialogProvider';
+import { invalidateRecordQueries } from '@/providers/LocalQueryProvider';
+import { useServiceContext } from '@/providers/servicesContext';
+import { importPickedEntries } from '@/services/files/importPickedEntries';
+import type { ImportCallbacks } from '@/services/files/importTask';
+import { setImportProgress } from '@/stores/importStore';
+import { selectPatientTab } from '@/stores/patientTabStore';
+
+type ImportSource = 'files' | 'directory';
+
+/** Returns a function that opens a picker and imports the selection. Unmounting does not stop it. */
+export function useFileImport(patientId: string): (source: ImportSource) => void {
+  const { t, formatFileSize } = useLocalizer();
+  const context = useServiceContext();
+  const queryClient = useQueryClient();
+  const { filePicker, runWithScreenAwake } = useDependencies();
+  const { requestConfirmation, showErrorToast } = useDialogs();
+
+  async function pickEntries(source: ImportSource): Promise<PickedEntry[]> {
+    if (source === 'files') return filePicker.pickFiles();
+    const directory = await filePicker.pickDirectory();
+    return directory ? [directory] : [];
+  }
+
+  function createCallbacks(): ImportCallbacks {
+    return {
+      onRecordsChange: () => void invalidateRecordQueries(queryClient),
+      onProgress: setImportProgress,
+      confirmLargeModel: ({ name, sizeBytes }) =>
+        requestConfirmation({
+          title: t('files:largeModel.title'),
+          message: t('files:largeModel.message', { name, size: formatFileSize(sizeBytes) }),
+          confirmLabel: t('files:largeModel.confirm'),
+        }),
+    };
+  }
+
+  async function pickAndImport(source: ImportSource): Promise<void> {
+    const entries = await pickEntries(source);
+    const patient = await context.repository.getPatient(patientId);
+    if (entries.length === 0 || !patient) return;
+    selectPatientTab(patientId, 'files');
+    await runWithScreenAwake(() =>
+      importPickedEntries(context, { patient, entries }, createCallbacks()),
+    );
+  }
+
+  return useMutation({
+    mutationFn: pickAndImport,
+    onError: () => showErrorToast(t('files:import.error')),
+  }).mutate;
+}

@@ -1,0 +1,30 @@
+import type { ReportProgress } from '@/domain/task/progress';
+import type { PickedEntry, PickedFile } from '@/interfaces/FilePicker';
+
+const MACOS_METADATA_PATTERN = /^(\._|__MACOSX$)/;
+
+/** Returns the files in `entries` and below them. Rejects past the entry and depth limits. */
+export async function listPickedFiles(
+  entries: PickedEntry[],
+  reportProgress: ReportProgress,
+): Promise<PickedFile[]> {
+  const files: PickedFile[] = [];
+
+  async function collectFiles(siblings: PickedEntry[], depth: number): Promise<void> {
+    for (const entry of siblings) {
+      if (entry.kind === 'file') {
+        files.push(entry);
+        continue;
+      }
+      await reportProgress(0);
+      const children = await entry.listEntries();
+      await collectFiles(
+        children.filter(({ name }) => !MACOS_METADATA_PATTERN.test(name)),
+        depth + 1,
+      );
+    }
+  }
+
+  await collectFiles(entries, 0);
+  return files;
+}
