@@ -1,0 +1,62 @@
+import { Inflate } from 'fflate';
+
+import { ZipError } from './zipError';
+import type { ByteSource } from '../media/byteSource';
+import { concatenateBytes } from '../media/concatenateBytes';
+
+export interface ByteRange {
+  offset: number;
+  byteLength: number;
+}
+
+export type HandleChunk = (bytes: Uint8Array) => Promise<void>;
+
+/** Inflating and checksumming this much output takes under 25 ms on Hermes. */
+const CHUNK_SIZE_BYTES = 64 * 1024;
+/** Deflate expands up to 1032 times, so the input size is what bounds the duration of a step. */
+const INFLATE_STEP_SIZE_BYTES = 256;
+
+/** Passes the bytes of `range` to `onChunk`, in order. */
+export async function streamBytes(
+  source: ByteSource,
+  range: ByteRange,
+  onChunk: HandleChunk,
+): Promise<void> {
+  const endOffset = Math.min(range.offset + range.byteLength, source.sizeBytes);
+  for (let offset = range.offset; offset < endOffset; offset += CHUNK_SIZE_BYTES) {
+    await onChunk(await source.readBytes(offset, Math.min(CHUNK_SIZE_BYTES, endOffset - offset)));
+  }
+}
+
+/** Inflates the raw deflate stream in `range`. A truncated stream gives fewer bytes, not an error. */
+export async function streamInflatedBytes(
+  source: ByteSource,
+  range: ByteRange,
+  onChunk: HandleChunk,
+): Promise<void> {
+  const pendingParts: Uint8Array[] = [];
+  let pendingSizeBytes = 0;
+  const inflater = new Inflate((bytes) => {
+    pendingParts.push(bytes);
+    pendingSizeBytes += bytes.length;
+  });
+  const flushOutput = (): Promise<void> => {
+    pendingSizeBytes = 0;
+    return onChunk(concatenateBytes(pendingParts.splice(0)));
+  };
+
+  await streamBytes(source, range, async (input) => {
+    for (let offset = 0; offset < input.length; offset += INFLATE_STEP_SIZE_BYTES) {
+      try {
+        inflater.push(input.subarray(offset, offset + INFLATE_STEP_SIZE_BYTES));
+      } catch (error) {
+        throw new ZipError(
+          'damaged_archive',
+          `Invalid deflate stream at offset ${range.offset}: ${error}`,
+        );
+      }
+      if (pendingSizeBytes >= CHUNK_SIZE_BYTES) await flushOutput();
+    }
+    await flushOutput();
+  });
+}
