@@ -5,12 +5,11 @@ import { AppText } from '@/components/ui/AppText';
 import { ChipGroup } from '@/components/ui/ChipGroup';
 import { GroupRow } from '@/components/ui/GroupRow';
 import { Sheet } from '@/components/ui/Sheet';
-import { type Settings, settingsSchema } from '@/domain/settings/settings';
+import { MOYERS_PROBABILITIES } from '@/domain/analysis/moyersTable';
+import type { Settings } from '@/domain/settings/settings';
 import { useSettingsUpdate } from '@/hooks/settings/useSettingsUpdate';
 import { useLocalizer } from '@/i18n/useLocalizer';
 import { useSettings } from '@/providers/SettingsProvider';
-
-const MOYERS_PROBABILITIES = [...settingsSchema.shape.defaultProbability.unwrap().values];
 
 export function DefaultProbabilityRow(): ReactNode {
   const { t, formatPercent } = useLocalizer();
