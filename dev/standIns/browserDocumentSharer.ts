@@ -1,5 +1,7 @@
 import type { DocumentSharer } from '@/interfaces/DocumentSharer';
 
+import { downloadFile } from './browserDownloads';
+
 const PRINT_FRAME_ID = 'printFrame';
 
 export const browserDocumentSharer: DocumentSharer = {
@@ -14,4 +16,6 @@ export const browserDocumentSharer: DocumentSharer = {
     });
     frame.contentWindow?.print();
   },
+
+  shareZip: downloadFile,
 };

@@ -1,5 +1,6 @@
 import type { FilePicker, PickedDirectory, PickedEntry } from '@/interfaces/FilePicker';
 
+import { downloadDirectory } from './browserDownloads';
 import { createPickedFile } from './pickedBlobs';
 
 function showFileInput(attributes: {
@@ -47,4 +48,6 @@ export const browserFilePicker: FilePicker = {
     const files = await showFileInput({ webkitdirectory: true });
     return files.length === 0 ? null : toPickedDirectory(files, 0);
   },
+
+  pickWritableDirectory: async () => downloadDirectory,
 };

@@ -1,3 +1,5 @@
+import type { OutgoingFile } from './OutgoingFile';
+
 export interface PdfDocument {
   /** A complete page that refers to no other resource. */
   html: string;
@@ -9,4 +11,5 @@ export interface PdfDocument {
 export interface DocumentSharer {
   /** Renders `html` on A4 paper. */
   sharePdf(pdfDocument: PdfDocument): Promise<void>;
+  shareZip(file: OutgoingFile): Promise<void>;
 }

@@ -6,12 +6,17 @@ export function trackDialogDependencies(
   dependencies: AppDependencies,
   trackSystemDialog: AppLockState['trackSystemDialog'],
 ): AppDependencies {
-  const { filePicker, ownerAuthenticator } = dependencies;
+  const { filePicker, documentSharer, ownerAuthenticator } = dependencies;
   return {
     ...dependencies,
     filePicker: {
       pickFiles: () => trackSystemDialog(() => filePicker.pickFiles()),
       pickDirectory: () => trackSystemDialog(() => filePicker.pickDirectory()),
+      pickWritableDirectory: () => trackSystemDialog(() => filePicker.pickWritableDirectory()),
+    },
+    documentSharer: {
+      sharePdf: (pdfDocument) => trackSystemDialog(() => documentSharer.sharePdf(pdfDocument)),
+      shareZip: (file) => trackSystemDialog(() => documentSharer.shareZip(file)),
     },
     ownerAuthenticator: {
       requestAuthentication: (promptMessage) =>
