@@ -1,0 +1,70 @@
+import X from 'lucide-react-native/icons/x';
+import { type ReactNode, useState } from 'react';
+import { View } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { TextPromptSheet } from '@/components/ui/TextPromptSheet';
+import { calculateDistanceMm } from '@/domain/measurement/measurement';
+import type { MeasurementTool } from '@/hooks/measurements/useMeasurementTool';
+import { useLocalizer } from '@/i18n/useLocalizer';
+
+interface MeasurementBarProps {
+  tool: MeasurementTool;
+  /** Qualifies the distance, as for an uncalibrated image. */
+  warning?: string;
+}
+
+/** The next step of the measure tool, or the draft's distance with Save. */
+export function MeasurementBar({ tool, warning }: MeasurementBarProps): ReactNode {
+  const { t, formatMm } = useLocalizer();
+  const [isLabelSheetOpen, setIsLabelSheetOpen] = useState(false);
+  const { draft, savedQuery } = tool;
+  const [pointA, pointB] = draft?.points ?? [];
+  const defaultLabel = t('viewer:measure.defaultLabel', {
+    number: (savedQuery.data?.length ?? 0) + 1,
+  });
+
+  return (
+    <Card className="min-h-14 w-full max-w-md flex-row items-center gap-1 py-1 pr-1.5">
+      <View aria-live="polite" className="flex-1">
+        {pointB ? (
+          <>
+            <AppText isNumeric role="status" variant="heading" color="warning">
+              {formatMm(calculateDistanceMm(pointA, pointB))}
+            </AppText>
+            <AppText variant="micro" color={warning ? 'warning' : 'textMuted'} numberOfLines={2}>
+              {warning ?? draft?.original?.label ?? t('viewer:measure.adjustHint')}
+            </AppText>
+          </>
+        ) : (
+          <AppText weight="medium">
+            {t(pointA ? 'viewer:measure.secondPointHint' : 'viewer:measure.firstPointHint')}
+          </AppText>
+        )}
+      </View>
+      {pointB && draft?.isChanged && (
+        <Button label={t('common:actions.save')} onPress={() => setIsLabelSheetOpen(true)} />
+      )}
+      {draft && (
+        <Button
+          isIconOnly
+          variant="plain"
+          icon={X}
+          label={t(draft.isChanged ? 'viewer:measure.discard' : 'viewer:measure.deselect')}
+          onPress={() => tool.discardDraft()}
+        />
+      )}
+      {isLabelSheetOpen && (
+        <TextPromptSheet
+          title={t('viewer:measure.saveTitle')}
+          label={t('viewer:measure.label')}
+          initialText={draft?.original?.label ?? defaultLabel}
+          onSave={tool.saveDraft}
+          onClose={() => setIsLabelSheetOpen(false)}
+        />
+      )}
+    </Card>
+  );
+}

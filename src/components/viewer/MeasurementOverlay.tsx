@@ -1,0 +1,90 @@
+import { type ReactNode, useId } from 'react';
+import { View } from 'react-native';
+import { ClipPath, Defs, G, Path, Svg } from 'react-native-svg';
+import { useStore } from 'zustand';
+
+import type { Vector3 } from '@/domain/math/vector3';
+import { calculateDistanceMm } from '@/domain/measurement/measurement';
+import { type MeasurementLine, replaceLinePoint } from '@/domain/measurement/measurementLine';
+import { useLocalizer } from '@/i18n/useLocalizer';
+import { projectPoint } from '@/rendering/camera/camera';
+import { getMagnifier } from '@/rendering/camera/magnifier';
+import { layOutLabels } from '@/rendering/layOutLabels';
+import type { DraggedPoint, ViewportStore } from '@/stores/viewportStore';
+
+import { DistanceLabel, LineMark, MagnifierFrame } from './MeasurementMarks';
+
+interface MeasurementOverlayProps {
+  store: ViewportStore;
+  lines: MeasurementLine[];
+  labelOrigin?: Vector3;
+}
+
+function applyDrag(line: MeasurementLine, draggedPoint: DraggedPoint | null): MeasurementLine {
+  if (!draggedPoint) return line;
+  if (draggedPoint.lineId !== line.id) return { ...line, isActive: false };
+  const points = replaceLinePoint(line.points, draggedPoint.pointIndex, draggedPoint.position);
+  return { ...line, points, isActive: true };
+}
+
+export function MeasurementOverlay({
+  store,
+  lines,
+  labelOrigin,
+}: MeasurementOverlayProps): ReactNode {
+  const { formatMm } = useLocalizer();
+  const clipId = useId();
+  const viewport = useStore(store, (state) => (lines.length > 0 ? state : null));
+  if (!viewport) return null;
+
+  const { size, draggedPoint } = viewport;
+  const segments = lines
+    .map((line) => applyDrag(line, draggedPoint))
+    .map(({ id, isActive, points }) => ({
+      id,
+      isActive,
+      ends: points.map((position) => projectPoint(viewport, position)),
+      text: points.length === 2 ? formatMm(calculateDistanceMm(points[0], points[1])) : '',
+    }))
+    .sort((a, b) => Number(a.isActive) - Number(b.isActive));
+  const labels = layOutLabels(segments, size, labelOrigin && projectPoint(viewport, labelOrigin));
+  const magnifier = draggedPoint && getMagnifier(viewport, draggedPoint);
+  const marks = (
+    <>
+      {segments.map(({ id, ends, isActive }) => (
+        <LineMark key={id} ends={ends} isActive={isActive} />
+      ))}
+      {labels.map(({ segment, center }) => (
+        <DistanceLabel
+          key={segment.id}
+          text={segment.text}
+          center={center}
+          isActive={segment.isActive}
+        />
+      ))}
+    </>
+  );
+
+  return (
+    <View className="absolute inset-0">
+      <Svg width={size.width} height={size.height}>
+        {magnifier ? (
+          <>
+            <Defs>
+              <ClipPath id={clipId}>
+                {/* The second subpath winds counterclockwise, which cuts out the magnifier. */}
+                <Path
+                  d={`M0 0H${size.width}V${size.height}H0Z M${magnifier.origin.x} ${magnifier.origin.y}v${magnifier.size.height}h${magnifier.size.width}v${-magnifier.size.height}Z`}
+                />
+              </ClipPath>
+            </Defs>
+            <G clipPath={`url(#${clipId})`}>{marks}</G>
+            <MagnifierFrame magnifier={magnifier} text={segments[segments.length - 1].text} />
+          </>
+        ) : (
+          marks
+        )}
+      </Svg>
+    </View>
+  );
+}

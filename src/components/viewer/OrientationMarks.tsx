@@ -1,0 +1,51 @@
+import { clsx } from 'clsx';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useStore } from 'zustand';
+
+import { AppText } from '@/components/ui/AppText';
+import { scaleVector } from '@/domain/math/vector3';
+import { useLocalizer } from '@/i18n/useLocalizer';
+import { findPatientDirection, type PatientAxes } from '@/rendering/camera/standardViews';
+import type { ViewportStore } from '@/stores/viewportStore';
+
+const EDGES = [
+  { axis: 'right', sign: -1, className: 'items-start justify-center' },
+  { axis: 'right', sign: 1, className: 'items-end justify-center' },
+  { axis: 'up', sign: 1, className: 'items-center justify-start' },
+  { axis: 'up', sign: -1, className: 'items-center justify-end' },
+] as const;
+
+interface OrientationMarksProps {
+  store: ViewportStore;
+  axes: PatientAxes;
+  /** Shows only the marks of the patient's right and left. */
+  isLateralOnly?: boolean;
+}
+
+function EdgeMark({
+  store,
+  axes,
+  isLateralOnly,
+  edge,
+}: OrientationMarksProps & { edge: (typeof EDGES)[number] }): ReactNode {
+  const { t } = useLocalizer();
+  const direction = useStore(store, ({ camera }) =>
+    findPatientDirection(axes, scaleVector(camera[edge.axis], edge.sign)),
+  );
+  if (!direction || (isLateralOnly && direction !== 'left' && direction !== 'right')) return null;
+  return (
+    <View className={clsx('absolute inset-2', edge.className)}>
+      <View className="min-w-6 items-center rounded-md bg-background px-1.5 py-0.5">
+        <AppText variant="caption" weight="bold">
+          {t(`viewer:directions.${direction}`)}
+        </AppText>
+      </View>
+    </View>
+  );
+}
+
+/** Marks each edge of a pane with the patient direction that it faces, as the camera turns. */
+export function OrientationMarks(props: OrientationMarksProps): ReactNode {
+  return EDGES.map((edge) => <EdgeMark key={edge.className} edge={edge} {...props} />);
+}

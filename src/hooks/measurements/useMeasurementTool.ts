@@ -1,0 +1,74 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import { useState } from 'react';
+
+import type { Vector3 } from '@/domain/math/vector3';
+import type { Measurement, MeasurementPlane } from '@/domain/measurement/measurement';
+import type { MeasurementLine } from '@/domain/measurement/measurementLine';
+
+import { useMeasurementListQuery, useSaveMeasurementMutation } from './measurementQueries';
+
+const DRAFT_LINE_ID = 'draft';
+
+/** The one measurement whose points can be placed and dragged. */
+interface MeasurementDraft {
+  plane: MeasurementPlane;
+  points: Vector3[];
+  /** The saved measurement that the draft shows, and replaces when it is saved. */
+  original?: Measurement;
+  isChanged: boolean;
+}
+
+export interface MeasurementTool {
+  savedQuery: UseQueryResult<Measurement[]>;
+  draft: MeasurementDraft | null;
+  /** The saved measurements and the draft. */
+  lines: MeasurementLine[];
+  /** Completes a one-point draft on the same plane; otherwise starts a new draft. */
+  placePoint: (plane: MeasurementPlane, position: Vector3) => void;
+  changeLine: (lineId: string, points: Vector3[]) => void;
+  selectMeasurement: (measurement: Measurement) => void;
+  discardDraft: () => void;
+  saveDraft: (label: string) => Promise<void>;
+}
+
+function createSavedLine({ id, plane, pointA, pointB }: Measurement): MeasurementLine {
+  return { id, plane, points: [pointA, pointB], isActive: false, isEditable: false };
+}
+
+export function useMeasurementTool(fileId: string): MeasurementTool {
+  const savedQuery = useMeasurementListQuery(fileId);
+  const saveMutation = useSaveMeasurementMutation();
+  const [draft, setDraft] = useState<MeasurementDraft | null>(null);
+
+  const lines = (savedQuery.data ?? [])
+    .filter((measurement) => measurement.id !== draft?.original?.id)
+    .map(createSavedLine);
+  if (draft) lines.push({ ...draft, id: DRAFT_LINE_ID, isActive: true, isEditable: true });
+
+  return {
+    savedQuery,
+    draft,
+    lines,
+    placePoint: (plane, position) =>
+      setDraft((previous) => {
+        const isSecondPoint = previous?.plane === plane && previous.points.length === 1;
+        const points = isSecondPoint ? [...previous.points, position] : [position];
+        return { plane, points, isChanged: true };
+      }),
+    changeLine: (_lineId, points) =>
+      setDraft((previous) => previous && { ...previous, points, isChanged: true }),
+    selectMeasurement(original) {
+      const { plane, pointA, pointB } = original;
+      setDraft({ plane, points: [pointA, pointB], original, isChanged: false });
+    },
+    discardDraft: () => setDraft(null),
+    async saveDraft(label) {
+      if (draft?.points.length !== 2) return;
+      const { original, plane } = draft;
+      const [pointA, pointB] = draft.points;
+      const input = { fileId, fieldId: null, ...original, label, plane, pointA, pointB };
+      await saveMutation.mutateAsync(input);
+      setDraft(null);
+    },
+  };
+}

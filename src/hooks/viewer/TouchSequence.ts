@@ -1,0 +1,28 @@
+import type { ScreenPoint } from '@/rendering/camera/camera';
+
+import type { Drag } from './drags';
+
+/** Tracks the one-finger drag from the first finger's contact to the last finger's release. */
+export class TouchSequence {
+  /** It stays true after the second finger lifts, so the end of a pinch is not a drag or a tap. */
+  isMultiTouch = false;
+  private lastPoint: ScreenPoint = { x: 0, y: 0 };
+  private drag: Drag | null = null;
+
+  addTouch(point: ScreenPoint, touchCount: number): void {
+    this.endDrag(false);
+    this.isMultiTouch = touchCount > 1;
+    this.lastPoint = point;
+  }
+
+  moveDrag(point: ScreenPoint, startDrag: (startPoint: ScreenPoint) => Drag): void {
+    this.drag ??= startDrag(this.lastPoint);
+    this.drag.onMove(point, { x: point.x - this.lastPoint.x, y: point.y - this.lastPoint.y });
+    this.lastPoint = point;
+  }
+
+  endDrag(isCompleted: boolean): void {
+    this.drag?.onEnd?.(isCompleted);
+    this.drag = null;
+  }
+}

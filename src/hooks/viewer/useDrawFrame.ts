@@ -1,0 +1,43 @@
+import { useFrame, useThree } from '@react-three/fiber/native';
+import { useEffect } from 'react';
+import { AppState } from 'react-native';
+import type { WebGLRenderer } from 'three';
+
+import { getExpoContext } from '@/rendering/getExpoContext';
+
+interface Subscribable {
+  subscribe(listener: () => void): () => void;
+}
+
+/** A positive priority turns off fiber's own render call. */
+const RENDER_PRIORITY = 1;
+
+/**
+ * Clears the canvas, calls `drawFrame` and presents the result: after each render of the caller
+ * and each change of one of `stores`. Call it once inside a GlCanvas.
+ */
+export function useDrawFrame(
+  drawFrame: (renderer: WebGLRenderer) => void,
+  stores: Subscribable[],
+): void {
+  const invalidate = useThree((state) => state.invalidate);
+
+  useEffect(() => {
+    invalidate();
+    const unsubscribes = stores.map((store) => store.subscribe(() => invalidate()));
+    const appStateSubscription = AppState.addEventListener('change', () => invalidate());
+    return () => {
+      unsubscribes.forEach((unsubscribe) => unsubscribe());
+      appStateSubscription.remove();
+    };
+  });
+
+  useFrame(({ gl: renderer }) => {
+    // On iOS, a blocking GL call stalls JavaScript until the app is active again.
+    if (AppState.currentState !== 'active') return;
+    renderer.setClearAlpha(0);
+    renderer.clear();
+    drawFrame(renderer);
+    getExpoContext(renderer).endFrameEXP();
+  }, RENDER_PRIORITY);
+}
