@@ -7,6 +7,9 @@ import { registerRootComponent } from 'expo';
 import { AppRoot } from '@/AppRoot';
 
 import { createPreviewDependencies } from './createPreviewDependencies';
+import { installStrictGl } from './gl/installStrictGl';
+
+installStrictGl();
 
 const dependencies = createPreviewDependencies();
 

@@ -1,5 +1,5 @@
-import type { Vector3 } from '../math/vector3';
 import type { MeasurementPlane } from './measurement';
+import type { Vector3 } from '../math/vector3';
 
 /** A saved or unfinished measurement, as a viewer shows it. */
 export interface MeasurementLine {
