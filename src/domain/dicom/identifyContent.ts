@@ -13,6 +13,8 @@ export const PART_10_PREFIX_SIZE_BYTES = 132;
 const SIGNATURES: [ContentType, RegExp][] = [
   // With no preamble, the first element has group 0002 or 0008, then a VR or a short length.
   ['dicom', /^[\x02\x08]\0[\0-\x70]\0(?:UL|UI|OB|CS|DA|[^]\0\0\0)/],
+  // Java programs and office documents are zips too. Their first entry's name tells them apart.
+  ['unknown', /^PK\x03\x04[^]{26}(?:META-INF\/|\[Content_Types]|_rels\/|docProps\/|mimetype)/],
   ['zip', /^PK(?:\x03\x04|\x05\x06|\x07\x08)/],
   // RAR, 7z and gzip.
   ['unsupported_archive', /^(?:Rar!\x1a\x07|7z\xbc\xaf\x27\x1c|\x1f\x8b\x08)/],

@@ -15,6 +15,8 @@ export type HandleChunk = (bytes: Uint8Array) => Promise<void>;
 const CHUNK_SIZE_BYTES = 64 * 1024;
 /** Deflate expands up to 1032 times, so the input size is what bounds the duration of a step. */
 const INFLATE_STEP_SIZE_BYTES = 256;
+/** Twice the largest stored block. fflate buffers all input after a stream's end without output. */
+const MAX_IDLE_INPUT_SIZE_BYTES = 128 * 1024;
 
 /** Passes the bytes of `range` to `onChunk`, in order. */
 export async function streamBytes(
@@ -36,9 +38,11 @@ export async function streamInflatedBytes(
 ): Promise<void> {
   const pendingParts: Uint8Array[] = [];
   let pendingSizeBytes = 0;
+  let idleInputSizeBytes = 0;
   const inflater = new Inflate((bytes) => {
     pendingParts.push(bytes);
     pendingSizeBytes += bytes.length;
+    if (bytes.length > 0) idleInputSizeBytes = 0;
   });
   const flushOutput = (): Promise<void> => {
     pendingSizeBytes = 0;
@@ -46,6 +50,13 @@ export async function streamInflatedBytes(
   };
 
   await streamBytes(source, range, async (input) => {
+    if (idleInputSizeBytes >= MAX_IDLE_INPUT_SIZE_BYTES) {
+      throw new ZipError(
+        'damaged_archive',
+        `The deflate stream at offset ${range.offset} ends early`,
+      );
+    }
+    idleInputSizeBytes += input.length;
     for (let offset = 0; offset < input.length; offset += INFLATE_STEP_SIZE_BYTES) {
       try {
         inflater.push(input.subarray(offset, offset + INFLATE_STEP_SIZE_BYTES));
