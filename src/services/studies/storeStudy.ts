@@ -1,0 +1,99 @@
+import { planSeries, type StudyPlan } from '@/domain/dicom/series/planSeries';
+import type { SeriesDetails } from '@/domain/dicom/seriesDetails';
+import { StudyError } from '@/domain/dicom/studyError';
+import { getMediaDirectory } from '@/domain/media/mediaFile';
+import type { FileStore } from '@/interfaces/FileStore';
+
+import { decodeStudy, type SeriesOutput } from './decodeStudy';
+import { expandArchives, identifyFiles } from './listStudyFiles';
+import { readHeaders } from './readHeaders';
+import { storeSeries } from './storeSeries';
+import type { ReportStage } from './studyStage';
+import { StudyStaging } from './StudyStaging';
+import type { ServiceContext } from '../ServiceContext';
+
+export interface StudySource {
+  /** Staged copies of the picked files, of any content. They are moved or deleted. */
+  sourcePaths: readonly string[];
+  /** Receives temporary files. The caller deletes it. */
+  stagingDirectory: string;
+}
+
+export interface StoredSeries {
+  fileId: string;
+  sliceCount: number;
+  details: SeriesDetails;
+}
+
+async function planStudy(
+  fileStore: FileStore,
+  { sourcePaths, stagingDirectory }: StudySource,
+  reportStage: ReportStage,
+): Promise<StudyPlan> {
+  const staging = new StudyStaging(fileStore, stagingDirectory);
+  const sourceFiles = await identifyFiles(staging, sourcePaths, () => reportStage('unpacking', 0));
+  const files = await expandArchives(staging, sourceFiles, (fraction) =>
+    reportStage('unpacking', fraction),
+  );
+  const { images, rejectedImages } = await readHeaders(staging, files, (fraction) =>
+    reportStage('reading', fraction),
+  );
+  return planSeries(images, rejectedImages, () => reportStage('reading', 1));
+}
+
+async function writeStudy(
+  fileStore: FileStore,
+  { outputs, skippedImageCount }: { outputs: SeriesOutput[]; skippedImageCount: number },
+  reportStage: ReportStage,
+): Promise<StoredSeries[]> {
+  const allSeries = await decodeStudy(fileStore, outputs, (fraction) =>
+    reportStage('decoding', fraction),
+  );
+  if (allSeries[0].slices.length === 0) {
+    throw new StudyError('damaged_images', 'Every frame of the largest series is damaged');
+  }
+  const readableSeries = allSeries.filter(({ slices }) => slices.length > 0);
+  const totalSkippedCount = allSeries
+    .filter(({ slices }) => slices.length === 0)
+    .reduce(
+      (sum, { plan }) => sum + plan.slices.length + plan.damagedFrameCount,
+      skippedImageCount,
+    );
+
+  const storedSeries: StoredSeries[] = [];
+  for (const [index, series] of readableSeries.entries()) {
+    const { fileId, plan, slices } = series;
+    const { gaps } = await storeSeries(fileStore, series, (fraction) =>
+      reportStage('storing', (index + fraction) / readableSeries.length),
+    );
+    const details: SeriesDetails = {
+      version: 1,
+      ...slices[0].image.labels,
+      damagedSliceCount: plan.damagedFrameCount + plan.slices.length - slices.length,
+      gapCount: gaps.length,
+      skippedImageCount: index === 0 ? totalSkippedCount : 0,
+      isFlipped: false,
+    };
+    storedSeries.push({ fileId, sliceCount: slices.length, details });
+  }
+  return storedSeries;
+}
+
+/**
+ * Stores each series of a DICOM export in its own media directory, and returns them largest first.
+ * It writes no record, and leaves no media directory if it fails or is cancelled.
+ */
+export async function storeStudy(
+  { fileStore, createId }: Pick<ServiceContext, 'fileStore' | 'createId'>,
+  source: StudySource,
+  reportStage: ReportStage,
+): Promise<StoredSeries[]> {
+  const { series, skippedImageCount } = await planStudy(fileStore, source, reportStage);
+  const outputs = series.map((plan) => ({ fileId: createId(), plan }));
+  try {
+    return await writeStudy(fileStore, { outputs, skippedImageCount }, reportStage);
+  } catch (error) {
+    for (const { fileId } of outputs) await fileStore.deletePath(getMediaDirectory(fileId));
+    throw error;
+  }
+}

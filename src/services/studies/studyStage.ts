@@ -1,0 +1,5 @@
+/** In order. A stage with nothing to do is skipped. */
+export type StudyStage = 'unpacking' | 'reading' | 'decoding' | 'storing';
+
+/** A ReportProgress with a stage. `fraction` runs from 0 to 1 within each stage. */
+export type ReportStage = (stage: StudyStage, fraction: number) => Promise<void>;
