@@ -26,3 +26,8 @@ export const ROUND_SUM_DENTITION = buildWidths(
   [11, 7.5, 7.5, 8, 7, 9, 9, 7, 8, 7.5, 7.5, 11],
   [12, 8, 8, 7, 5.5, 5.5, 5.5, 5.5, 7, 8, 8, 12],
 );
+
+/** Returns the keypad taps that enter `widths`, one character per tap. */
+export function toKeypadDigits(widths: ToothWidth[]) {
+  return widths.map(({ widthMm }) => widthMm.toFixed(1).replace('.', '')).join('');
+}

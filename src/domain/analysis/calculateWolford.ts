@@ -20,12 +20,16 @@ const FLAG_THRESHOLD_MM = 0.5;
 const SUM_FACTORS = { anterior: 1.3, overall: 1.1 };
 
 /** In chart order. */
-export const WOLFORD_SEGMENTS = {
-  upper: ['upperRightPosterior', 'upperAnterior', 'upperLeftPosterior'],
-  lower: ['lowerRightPosterior', 'lowerAnterior', 'lowerLeftPosterior'],
-} as const;
+export const WOLFORD_SEGMENTS = [
+  'upperRightPosterior',
+  'upperAnterior',
+  'upperLeftPosterior',
+  'lowerRightPosterior',
+  'lowerAnterior',
+  'lowerLeftPosterior',
+] as const;
 
-const segmentSchema = z.enum([...WOLFORD_SEGMENTS.upper, ...WOLFORD_SEGMENTS.lower]);
+const segmentSchema = z.enum(WOLFORD_SEGMENTS);
 const fdiSchema = z.literal(ALL_TEETH);
 const differenceSchema = z.object({ measured: z.number(), expected: z.number(), diff: z.number() });
 

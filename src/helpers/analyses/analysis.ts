@@ -1,0 +1,62 @@
+import type { AnalysisRecord } from '@/domain/analysis/analysisRecord';
+import type { Localizer } from '@/i18n/localizer';
+
+import { type AnalysisType, getMethod, isAnalysisType } from './analysisMethods';
+import type { AnalysisValues, MethodDescription } from './methodDescription';
+import type { ResultSection } from './resultSection';
+
+/** A stored analysis whose inputs and results are valid for its method. */
+export interface Analysis extends AnalysisRecord {
+  type: AnalysisType;
+  inputs: object;
+  results: object;
+  method: MethodDescription;
+  values: AnalysisValues;
+}
+
+type Calculation = Pick<AnalysisRecord, 'type' | 'methodVersion' | 'inputs' | 'results'>;
+
+export function calculateAnalysis(type: AnalysisType, values: AnalysisValues): Calculation {
+  const method = getMethod(type);
+  const inputs = method.inputsSchema.parse(method.toInputs(values));
+  const results = method.resultsSchema.parse(method.calculateResults(inputs));
+  return { type, methodVersion: method.version, inputs, results };
+}
+
+/** Keeps the stored results. Returns null for an unknown type or invalid stored JSON. */
+export function readAnalysis(record: AnalysisRecord): Analysis | null {
+  const { type } = record;
+  if (!isAnalysisType(type)) return null;
+  const method = getMethod(type);
+  const inputs = method.inputsSchema.safeParse(record.inputs).data;
+  const results = method.resultsSchema.safeParse(record.results).data;
+  if (!inputs || !results) return null;
+  return { ...record, type, inputs, results, method, values: method.toValues(inputs) };
+}
+
+/** Returns the readable analyses of `type`, in the order of `records`. */
+export function readAnalysesOfType(records: AnalysisRecord[], type: AnalysisType): Analysis[] {
+  return records
+    .filter((record) => record.type === type)
+    .flatMap((record) => readAnalysis(record) ?? []);
+}
+
+interface ResultCardContent {
+  mainSections: ResultSection[];
+  detailSections: ResultSection[];
+  footnote: string;
+}
+
+/** Returns the wording that the result card and the PDF share. */
+export function getResultCardContent(localizer: Localizer, analysis: Analysis): ResultCardContent {
+  const { t } = localizer;
+  const sections = analysis.method.getSections(localizer, analysis.results, analysis.inputs);
+  return {
+    mainSections: sections.filter((section) => !section.isDetail),
+    detailSections: sections.filter((section) => section.isDetail),
+    footnote: [
+      t('analyses:result.version', { version: analysis.methodVersion }),
+      t('common:disclaimer.notice'),
+    ].join(' '),
+  };
+}
