@@ -1,18 +1,37 @@
 import FolderOpen from 'lucide-react-native/icons/folder-open';
+import Scale from 'lucide-react-native/icons/scale';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { MetricTile } from '@/components/ui/MetricTile';
+import { BOLTON_SCOPES, boltonResultsSchema } from '@/domain/analysis/calculateBolton';
+import { formatQuantityValue } from '@/helpers/analyses/quantity';
+import { useLatestBoltonAnalysis } from '@/hooks/analyses/analysisQueries';
 import { useMediaFileListQuery } from '@/hooks/files/mediaFileQueries';
 import { useLocalizer } from '@/i18n/useLocalizer';
 
 export function PatientMetrics({ patientId }: { patientId: string }): ReactNode {
-  const { t, formatFileSize } = useLocalizer();
+  const localizer = useLocalizer();
+  const { t, formatFileSize } = localizer;
+  const bolton = useLatestBoltonAnalysis(patientId);
+  const boltonResults = bolton && boltonResultsSchema.parse(bolton.results);
   const { data: mediaFiles = [] } = useMediaFileListQuery(patientId);
   const totalSizeBytes = mediaFiles.reduce((sum, file) => sum + file.sizeBytes, 0);
 
   return (
     <View className="flex-row gap-3">
+      {BOLTON_SCOPES.map((scope) => (
+        <MetricTile
+          key={scope}
+          icon={Scale}
+          label={t(`analyses:bolton.ratio.${scope}`)}
+          value={formatQuantityValue(localizer, {
+            value: boltonResults?.[`${scope}Ratio`],
+            unit: '%',
+          })}
+          suffix={boltonResults && '%'}
+        />
+      ))}
       <MetricTile
         icon={FolderOpen}
         label={t('patients:detail.files')}

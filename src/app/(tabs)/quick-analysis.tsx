@@ -1,0 +1,1 @@
+export { QuickAnalysisScreen as default } from '@/components/analyses/QuickAnalysisScreen';

@@ -1,0 +1,72 @@
+import { clsx } from 'clsx';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { useWindowLayout } from '@/components/ui/useWindowLayout';
+import type { AnalysisField, ToothField } from '@/domain/analysis/analysisField';
+import { getToothArch } from '@/domain/dentition/tooth';
+import { type ChartRow, getChartRows } from '@/helpers/analyses/chartLayout';
+import { formatFieldTitle } from '@/helpers/analyses/fieldText';
+import { formatQuantityValue, type Quantity } from '@/helpers/analyses/quantity';
+import { joinDetails } from '@/helpers/joinDetails';
+import { useLocalizer } from '@/i18n/useLocalizer';
+
+import { ArchChart } from './ArchChart';
+import { NumberedTooth } from './NumberedTooth';
+
+/** Twelve values of four characters fit across a 360-point window at this size. */
+const DENSE_TEXT_STYLE = { fontSize: 11, letterSpacing: -0.3 };
+
+interface ValueChartProps {
+  fields: AnalysisField[];
+  flaggedTeeth?: number[];
+  getQuantity: (field: ToothField) => Quantity;
+  getCaption: (row: ChartRow) => string;
+}
+
+/** A read-only tooth chart with one number per tooth. */
+export function ValueChart({
+  fields,
+  flaggedTeeth = [],
+  getQuantity,
+  getCaption,
+}: ValueChartProps): ReactNode {
+  const localizer = useLocalizer();
+  const { isWide } = useWindowLayout();
+  const rows = getChartRows(fields);
+  const isDense = !isWide && rows.length > 1;
+
+  function renderTooth(field: ToothField): ReactNode {
+    const isUpper = getToothArch(field.fdi) === 'upper';
+    const isFlagged = flaggedTeeth.includes(field.fdi);
+    const valueText = formatQuantityValue(localizer, getQuantity(field));
+    const label = `${formatFieldTitle(localizer, field)}: ${valueText}`;
+    return (
+      <View
+        accessible
+        role="img"
+        aria-label={joinDetails([label, isFlagged && localizer.t('analyses:chart.flagged')])}
+        className={clsx(isUpper && 'flex-col-reverse')}
+      >
+        <NumberedTooth
+          fdi={field.fdi}
+          highlight={isFlagged ? 'flagged' : 'none'}
+          height={isDense ? 52 : 96}
+          isNumberAbove={isUpper}
+        />
+        <AppText
+          variant={isDense ? 'micro' : 'body'}
+          weight="semibold"
+          maxFontSizeMultiplier={isDense ? 1 : 1.5}
+          className="text-center"
+          style={isDense && DENSE_TEXT_STYLE}
+        >
+          {valueText}
+        </AppText>
+      </View>
+    );
+  }
+
+  return <ArchChart rows={rows} renderTooth={renderTooth} renderCaption={getCaption} />;
+}

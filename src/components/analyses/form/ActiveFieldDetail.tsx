@@ -1,0 +1,80 @@
+import Pointer from 'lucide-react-native/icons/pointer';
+import RulerDimensionLine from 'lucide-react-native/icons/ruler-dimension-line';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { IconTile } from '@/components/ui/IconTile';
+import { type AnalysisField, getToothFieldId } from '@/domain/analysis/analysisField';
+import { getContralateralTooth } from '@/domain/dentition/tooth';
+import { formatFieldDescription, formatFieldTitle } from '@/helpers/analyses/fieldText';
+import { NO_VALUE_TEXT } from '@/helpers/analyses/quantity';
+import { useLocalizer } from '@/i18n/useLocalizer';
+import { useAnalysisForm } from '@/providers/analysisFormContext';
+import { selectFieldText } from '@/stores/analysisFormSelectors';
+
+import { ToothSilhouette } from '../chart/ToothSilhouette';
+
+function ToothHint({ fdi }: { fdi: number }): ReactNode {
+  const { t, formatMm } = useLocalizer();
+  const contralateralFdi = getContralateralTooth(fdi);
+  const widthMm = useAnalysisForm(
+    ({ values }) => values.lengthsMm[getToothFieldId(contralateralFdi)],
+  );
+  return (
+    <AppText variant="caption" color="textMuted" className="text-center">
+      {widthMm === undefined
+        ? t('analyses:form.shortcut')
+        : t('analyses:form.contralateralWidth', {
+            fdi: contralateralFdi,
+            width: formatMm(widthMm),
+          })}
+    </AppText>
+  );
+}
+
+function FieldDetail({ field }: { field: AnalysisField }): ReactNode {
+  const localizer = useLocalizer();
+  const text = useAnalysisForm((state) => selectFieldText(state, field, localizer));
+  return (
+    <>
+      <View className="w-20 items-center">
+        {field.kind === 'tooth' ? (
+          <ToothSilhouette fdi={field.fdi} highlight="active" height={120} />
+        ) : (
+          <IconTile icon={RulerDimensionLine} size={72} className="rounded-full" />
+        )}
+      </View>
+      <View className="w-64 shrink items-center gap-1">
+        <AppText variant="heading" className="text-center">
+          {formatFieldTitle(localizer, field)}
+        </AppText>
+        <AppText variant="caption" color="textMuted" className="text-center">
+          {formatFieldDescription(localizer, field)}
+        </AppText>
+        <AppText isNumeric variant="result" color={text ? 'text' : 'textMuted'} numberOfLines={1}>
+          {text || NO_VALUE_TEXT}
+          <AppText weight="semibold" color="textMuted">
+            {` ${localizer.t('analyses:form.unit')}`}
+          </AppText>
+        </AppText>
+        {field.kind === 'tooth' && <ToothHint fdi={field.fdi} />}
+      </View>
+    </>
+  );
+}
+
+/** A picture and a text block that describe the active field. The parent arranges the two. */
+export function ActiveFieldDetail(): ReactNode {
+  const { t } = useLocalizer();
+  const activeField = useAnalysisForm((state) => state.activeField);
+  if (activeField) return <FieldDetail field={activeField} />;
+  return (
+    <>
+      <IconTile icon={Pointer} size={72} className="rounded-full" />
+      <AppText color="textMuted" className="text-center">
+        {t('analyses:form.selectField')}
+      </AppText>
+    </>
+  );
+}

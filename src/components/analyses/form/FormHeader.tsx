@@ -1,0 +1,62 @@
+import { type ReactNode, useState } from 'react';
+
+import { Banner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
+import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import type { Patient } from '@/domain/patient/patient';
+import type { AnalysisType } from '@/helpers/analyses/analysisMethods';
+import { joinDetails } from '@/helpers/joinDetails';
+import { useAnalysisSave } from '@/hooks/analyses/useAnalysisSave';
+import { navigateBack } from '@/hooks/navigation/navigateBack';
+import { useLocalizer } from '@/i18n/useLocalizer';
+import { useAnalysisForm } from '@/providers/analysisFormContext';
+import { selectSaveStatus } from '@/stores/analysisFormSelectors';
+
+import { PatientPickerSheet } from './PatientPickerSheet';
+
+interface FormHeaderProps {
+  type: AnalysisType;
+  patient?: Patient;
+  analysisId?: string;
+}
+
+export function FormHeader({ type, patient, analysisId }: FormHeaderProps): ReactNode {
+  const localizer = useLocalizer();
+  const { t } = localizer;
+  const canSave = useAnalysisForm((state) => state.canSave);
+  const statusLabel = useAnalysisForm((state) => selectSaveStatus(state, localizer).label);
+  const { saveToPatient, isSaving, hasFailed } = useAnalysisSave(type, analysisId);
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const subtitle = joinDetails([
+    patient?.name ?? t('common:tabs.quickAnalysis'),
+    patient?.chartNumber && t('patients:chart', { chartNumber: patient.chartNumber }),
+  ]);
+
+  function handlePatientPick({ id }: Patient): void {
+    setIsPickerOpen(false);
+    void saveToPatient(id);
+  }
+
+  return (
+    <>
+      <ScreenHeader
+        title={t(`analyses:${type}.title`)}
+        subtitle={subtitle}
+        onBackPress={navigateBack}
+      >
+        <Button
+          label={t('common:actions.save')}
+          accessibilityHint={statusLabel}
+          isDisabled={!canSave}
+          isBusy={isSaving}
+          onPress={() => (patient ? saveToPatient(patient.id) : setIsPickerOpen(true))}
+          className="min-w-20"
+        />
+      </ScreenHeader>
+      {hasFailed && <Banner tone="danger" message={t('common:saveError')} className="mx-4 mb-3" />}
+      {isPickerOpen && (
+        <PatientPickerSheet onPick={handlePatientPick} onCancel={() => setIsPickerOpen(false)} />
+      )}
+    </>
+  );
+}

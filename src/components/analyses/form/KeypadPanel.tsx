@@ -1,0 +1,101 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import type { ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { useWindowLayout } from '@/components/ui/useWindowLayout';
+import { formatFieldDescription } from '@/helpers/analyses/fieldText';
+import { joinDetails } from '@/helpers/joinDetails';
+import { useLocalizer } from '@/i18n/useLocalizer';
+import { useAnalysisForm, useAnalysisFormActions } from '@/providers/analysisFormContext';
+
+import { ActiveFieldDetail } from './ActiveFieldDetail';
+import { Keypad } from './Keypad';
+import { SaveStatus } from './SaveStatus';
+
+function ActiveFieldName(): ReactNode {
+  const localizer = useLocalizer();
+  const field = useAnalysisForm((state) => state.activeField);
+  return (
+    <AppText variant="caption" weight="semibold" numberOfLines={1}>
+      {field
+        ? joinDetails([
+            field.kind === 'tooth' && String(field.fdi),
+            formatFieldDescription(localizer, field),
+          ])
+        : localizer.t('analyses:form.selectField')}
+    </AppText>
+  );
+}
+
+/** The keypad beside the form, in a landscape window. */
+export function SideKeypadPanel(): ReactNode {
+  const { isShort } = useWindowLayout();
+  return (
+    <Card className={isShort ? 'mb-1 mr-4 w-[280px] p-0' : 'mb-4 mr-4 w-[300px] p-0'}>
+      <ScrollView
+        keyboardShouldPersistTaps="always"
+        alwaysBounceVertical={false}
+        contentContainerClassName={isShort ? 'grow justify-between gap-1 p-2' : 'grow gap-3 p-4'}
+      >
+        <SaveStatus />
+        {isShort ? (
+          <ActiveFieldName />
+        ) : (
+          <View className="grow items-center justify-center gap-3">
+            <ActiveFieldDetail />
+          </View>
+        )}
+        <Keypad isCompact={isShort} />
+      </ScrollView>
+    </Card>
+  );
+}
+
+/** The keypad below the form. Without an active field it collapses to the form's status. */
+export function DockedKeypadPanel(): ReactNode {
+  const { t } = useLocalizer();
+  const { isWide } = useWindowLayout();
+  const insets = useSafeAreaInsets();
+  const { selectField } = useAnalysisFormActions();
+  const isOpen = useAnalysisForm((state) => state.activeField !== null);
+
+  return (
+    <View
+      className="gap-1.5 border-t border-border bg-card px-4 pt-1.5"
+      style={{ paddingBottom: insets.bottom + 8 }}
+    >
+      <View className="min-h-touch flex-row items-center">
+        <View className="flex-1">
+          <SaveStatus />
+          {isOpen && !isWide && <ActiveFieldName />}
+        </View>
+        {isOpen && (
+          <Button
+            isIconOnly
+            variant="plain"
+            icon={ChevronDown}
+            label={t('analyses:keypad.hide')}
+            onPress={() => selectField(null)}
+            className="-mr-2"
+          />
+        )}
+      </View>
+      {isOpen && (
+        <View className="flex-row gap-4">
+          {isWide && (
+            <View className="flex-1 flex-row items-center justify-center gap-3">
+              <ActiveFieldDetail />
+            </View>
+          )}
+          <View className="flex-1">
+            <Keypad isCompact />
+          </View>
+        </View>
+      )}
+    </View>
+  );
+}

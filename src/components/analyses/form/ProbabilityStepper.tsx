@@ -1,0 +1,50 @@
+import Minus from 'lucide-react-native/icons/minus';
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { DashedDivider } from '@/components/ui/DashedDivider';
+import { MOYERS_PROBABILITIES } from '@/domain/analysis/moyersTable';
+import { useLocalizer } from '@/i18n/useLocalizer';
+import { useAnalysisForm, useAnalysisFormActions } from '@/providers/analysisFormContext';
+
+/** Renders nothing in a form that has no probability. */
+export function ProbabilityStepper(): ReactNode {
+  const { t, formatPercent } = useLocalizer();
+  const { setProbability } = useAnalysisFormActions();
+  const probability = useAnalysisForm(({ values }) => values.probability);
+  if (probability === undefined) return null;
+  const levelIndex = MOYERS_PROBABILITIES.indexOf(probability);
+
+  return (
+    <View className="gap-2 px-1">
+      <DashedDivider />
+      <View className="flex-row items-center gap-3">
+        <AppText weight="semibold" color="textMuted" className="flex-1">
+          {t('analyses:probability.label')}
+        </AppText>
+        <Button
+          isIconOnly
+          variant="soft"
+          icon={Minus}
+          label={t('analyses:probability.decrease')}
+          isDisabled={levelIndex === 0}
+          onPress={() => setProbability(MOYERS_PROBABILITIES[levelIndex - 1])}
+        />
+        <AppText isNumeric aria-live="polite" variant="heading">
+          {formatPercent(probability, 0)}
+        </AppText>
+        <Button
+          isIconOnly
+          variant="soft"
+          icon={Plus}
+          label={t('analyses:probability.increase')}
+          isDisabled={levelIndex === MOYERS_PROBABILITIES.length - 1}
+          onPress={() => setProbability(MOYERS_PROBABILITIES[levelIndex + 1])}
+        />
+      </View>
+    </View>
+  );
+}

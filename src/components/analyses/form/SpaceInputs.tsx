@@ -1,0 +1,28 @@
+import type { ReactNode } from 'react';
+
+import { AppText } from '@/components/ui/AppText';
+import { getSpaceFields } from '@/helpers/analyses/chartLayout';
+import { useLocalizer } from '@/i18n/useLocalizer';
+import { useAnalysisForm } from '@/providers/analysisFormContext';
+
+import { FieldMessages } from './FieldMessages';
+import { LengthInput } from './LengthInput';
+import { SpaceGrid } from '../chart/SpaceGrid';
+
+export function SpaceInputs(): ReactNode {
+  const localizer = useLocalizer();
+  const method = useAnalysisForm((state) => state.method);
+  const results = useAnalysisForm((state) => state.results);
+  return (
+    <SpaceGrid
+      method={method}
+      results={results}
+      renderSpace={(field) => <LengthInput field={field} />}
+    >
+      <FieldMessages fields={getSpaceFields(method.fields)} />
+      <AppText variant="caption" color="textMuted">
+        {method.getSpaceInstructions?.(localizer)}
+      </AppText>
+    </SpaceGrid>
+  );
+}

@@ -1,0 +1,48 @@
+import { clsx } from 'clsx';
+import type { ReactNode } from 'react';
+import { Pressable, View } from 'react-native';
+
+import type { ToothField } from '@/domain/analysis/analysisField';
+import { useAnalysisForm, useAnalysisFormActions } from '@/providers/analysisFormContext';
+
+import { LengthInput } from './LengthInput';
+import { NumberedTooth } from '../chart/NumberedTooth';
+
+interface ToothWidthFieldProps {
+  field: ToothField;
+  toothHeight: number;
+  isInputAbove?: boolean;
+}
+
+export function ToothWidthField({
+  field,
+  toothHeight,
+  isInputAbove = false,
+}: ToothWidthFieldProps): ReactNode {
+  const { selectField } = useAnalysisFormActions();
+  const highlight = useAnalysisForm(({ activeField, flaggedTeeth }) => {
+    if (activeField === field) return 'active';
+    return flaggedTeeth.includes(field.fdi) ? 'flagged' : 'none';
+  });
+
+  return (
+    <View className={clsx('gap-1 px-[3px]', isInputAbove && 'flex-col-reverse')}>
+      <Pressable
+        aria-hidden
+        accessible={false}
+        focusable={false}
+        tabIndex={-1}
+        onPress={() => selectField(field)}
+        className="active:opacity-70"
+      >
+        <NumberedTooth
+          fdi={field.fdi}
+          highlight={highlight}
+          height={toothHeight}
+          isNumberAbove={isInputAbove}
+        />
+      </Pressable>
+      <LengthInput field={field} />
+    </View>
+  );
+}

@@ -1,0 +1,56 @@
+import type { ReactNode } from 'react';
+
+import { AppText } from '@/components/ui/AppText';
+import type { AnalysisField } from '@/domain/analysis/analysisField';
+import { type Analysis, getResultCardContent } from '@/helpers/analyses/analysis';
+import { formatRowCaption } from '@/helpers/analyses/chartLayout';
+import { formatQuantityValue, type Quantity } from '@/helpers/analyses/quantity';
+import { useLocalizer } from '@/i18n/useLocalizer';
+
+import { ResultSections } from './ResultSections';
+import { InputsLayout } from '../chart/InputsLayout';
+import { SpaceGrid } from '../chart/SpaceGrid';
+import { ValueChart } from '../chart/ValueChart';
+
+/** A saved analysis: its stored results, its inputs, the method version and the disclaimer. */
+export function ResultCard({ analysis }: { analysis: Analysis }): ReactNode {
+  const localizer = useLocalizer();
+  const { method, results, values } = analysis;
+  const { mainSections, detailSections, footnote } = getResultCardContent(localizer, analysis);
+  const getQuantity = ({ id }: AnalysisField): Quantity => ({
+    value: values.lengthsMm[id],
+    unit: 'mm',
+  });
+
+  return (
+    <>
+      <ResultSections sections={mainSections} />
+      <InputsLayout
+        fields={method.fields}
+        toothChart={
+          <ValueChart
+            fields={method.fields}
+            flaggedTeeth={method.getFlaggedTeeth?.(results)}
+            getQuantity={getQuantity}
+            getCaption={(row) => formatRowCaption(localizer, row, values.lengthsMm)}
+          />
+        }
+        spaceGrid={
+          <SpaceGrid
+            method={method}
+            results={results}
+            renderSpace={(field) => (
+              <AppText isNumeric weight="semibold">
+                {formatQuantityValue(localizer, getQuantity(field))}
+              </AppText>
+            )}
+          />
+        }
+      />
+      <ResultSections sections={detailSections} />
+      <AppText variant="caption" color="textMuted" className="px-1">
+        {footnote}
+      </AppText>
+    </>
+  );
+}

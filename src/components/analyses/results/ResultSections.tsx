@@ -1,0 +1,82 @@
+import { clsx } from 'clsx';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { Card } from '@/components/ui/Card';
+import { useWindowLayout } from '@/components/ui/useWindowLayout';
+import { ValueRow } from '@/components/ui/ValueRow';
+import type { ResultSection } from '@/helpers/analyses/resultSection';
+
+import { NormGauge } from './NormGauge';
+import { QuantityText } from './QuantityText';
+import { ResultTableView } from './ResultTableView';
+import { ResultTiles } from './ResultTiles';
+import { VerdictBadge } from './VerdictBadge';
+
+function SectionCard({
+  section,
+  hasTwoColumns,
+}: {
+  section: ResultSection;
+  hasTwoColumns: boolean;
+}): ReactNode {
+  const { title, verdict, figure, gauge, tiles, rows, tables, note } = section;
+  return (
+    <Card
+      role="group"
+      aria-label={title}
+      className={clsx('gap-1.5', hasTwoColumns && !tables ? 'w-2/5 grow' : 'w-full')}
+    >
+      <View className="min-h-6 flex-row flex-wrap items-center justify-between gap-x-2">
+        <AppText role="heading" weight="semibold" color="textMuted" className="shrink">
+          {title}
+        </AppText>
+        {verdict && <VerdictBadge {...verdict} />}
+      </View>
+      {figure && (
+        <View className="flex-row flex-wrap items-baseline justify-between gap-x-2">
+          <QuantityText quantity={figure} size="large" />
+          <AppText variant="caption" color="textMuted">
+            {figure.caption}
+          </AppText>
+        </View>
+      )}
+      {gauge && <NormGauge gauge={gauge} tone={verdict?.tone} />}
+      {tiles && <ResultTiles tiles={tiles} />}
+      {rows && (
+        <View className="-mb-2.5">
+          {rows.map((row) => (
+            <ValueRow key={row.label} {...row} />
+          ))}
+        </View>
+      )}
+      {tables && (
+        <View className={clsx('gap-4', hasTwoColumns && 'flex-row')}>
+          {tables.map((table, index) => (
+            <View key={index} className={clsx(hasTwoColumns && 'flex-1')}>
+              <ResultTableView {...table} />
+            </View>
+          ))}
+        </View>
+      )}
+      {note !== undefined && (
+        <AppText variant="caption" color="textMuted">
+          {note}
+        </AppText>
+      )}
+    </Card>
+  );
+}
+
+export function ResultSections({ sections }: { sections: ResultSection[] }): ReactNode {
+  const { isWide, isShort } = useWindowLayout();
+  if (sections.length === 0) return null;
+  return (
+    <View className="flex-row flex-wrap gap-3">
+      {sections.map((section) => (
+        <SectionCard key={section.title} section={section} hasTwoColumns={isWide && !isShort} />
+      ))}
+    </View>
+  );
+}

@@ -1,0 +1,30 @@
+import type { FieldLengths } from '@/domain/analysis/analysisField';
+import { formatFieldList } from '@/helpers/analyses/fieldText';
+import { useLocalizer } from '@/i18n/useLocalizer';
+import { useAnalysisFormStore } from '@/providers/analysisFormContext';
+import { useDialogs } from '@/providers/DialogProvider';
+
+/** Returns a function that fills the form by field id. It asks before changing an entered value. */
+export function useFieldFill(): (lengthsMm: FieldLengths) => Promise<void> {
+  const localizer = useLocalizer();
+  const { t } = localizer;
+  const { requestConfirmation } = useDialogs();
+  const store = useAnalysisFormStore();
+
+  return async (lengthsMm) => {
+    const { method, values, actions } = store.getState();
+    const replacedFields = method.fields.filter(
+      ({ id }) => lengthsMm[id] && values.lengthsMm[id] && lengthsMm[id] !== values.lengthsMm[id],
+    );
+    const isConfirmed =
+      replacedFields.length === 0 ||
+      (await requestConfirmation({
+        title: t('analyses:replace.title'),
+        message: t('analyses:replace.message', {
+          fields: formatFieldList(localizer, replacedFields),
+        }),
+        confirmLabel: t('analyses:replace.confirm'),
+      }));
+    if (isConfirmed) actions.fillFields(lengthsMm);
+  };
+}
