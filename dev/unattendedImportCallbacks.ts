@@ -5,4 +5,5 @@ export const UNATTENDED_IMPORT_CALLBACKS: ImportCallbacks = {
   onRecordsChange: () => {},
   onProgress: () => {},
   confirmLargeModel: async () => true,
+  confirmIdentity: async () => true,
 };

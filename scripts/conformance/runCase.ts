@@ -12,6 +12,7 @@ import { importPickedEntries } from '@/services/files/importPickedEntries';
 import type { ServiceContext } from '@/services/ServiceContext';
 
 import { checkModelCase } from './checkModelCase';
+import { checkStudyCase } from './checkStudyCase';
 import { createNodeFileStore, readPickedEntry } from './nodeFiles';
 import { UNATTENDED_IMPORT_CALLBACKS } from '../../dev/unattendedImportCallbacks';
 import { buildPatient } from '../../test/builders/records';
@@ -29,7 +30,7 @@ type ConformanceCase = z.infer<typeof caseSchema>;
 
 const CASE_KINDS = {
   stl: { mediaKind: 'stl', checkCase: checkModelCase },
-  dicom: { mediaKind: 'dicom_series', checkCase: () => assert.fail('No checker for kind dicom') },
+  dicom: { mediaKind: 'dicom_series', checkCase: checkStudyCase },
 };
 
 function getErrorCause({ error }: MediaFile): string | null {

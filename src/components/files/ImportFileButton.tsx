@@ -8,6 +8,8 @@ import { type MenuItem, MenuSheet } from '@/components/ui/MenuSheet';
 import { useFileImport } from '@/hooks/files/useFileImport';
 import { useLocalizer } from '@/i18n/useLocalizer';
 
+import { IdentityComparison } from './IdentityComparison';
+
 interface ImportFileButtonProps {
   patientId: string;
   className?: string;
@@ -16,7 +18,9 @@ interface ImportFileButtonProps {
 export function ImportFileButton({ patientId, className }: ImportFileButtonProps): ReactNode {
   const { t } = useLocalizer();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
-  const startImport = useFileImport(patientId);
+  const startImport = useFileImport(patientId, (patient, details) => (
+    <IdentityComparison patient={patient} details={details} />
+  ));
 
   const menuItems: MenuItem[] = [
     {

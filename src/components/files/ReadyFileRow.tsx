@@ -8,11 +8,18 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
+import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { IconTile } from '@/components/ui/IconTile';
 import { PressableCard } from '@/components/ui/PressableCard';
 import type { MediaFile } from '@/domain/media/mediaFile';
-import { formatMediaType, getMediaType, type MediaType } from '@/helpers/files/mediaFileText';
+import {
+  formatMediaType,
+  formatStudyIdentity,
+  formatStudyWarning,
+  getMediaType,
+  type MediaType,
+} from '@/helpers/files/mediaFileText';
 import { joinDetails } from '@/helpers/joinDetails';
 import { useLocalizer } from '@/i18n/useLocalizer';
 
@@ -27,8 +34,10 @@ export function ReadyFileRow({ mediaFile, onMenuPress }: ReadyFileRowProps): Rea
   const localizer = useLocalizer();
   const { t, formatFileSize, formatDate } = localizer;
   const { id, kind, displayName, sizeBytes, importedAt } = mediaFile;
+  const warning = formatStudyWarning(localizer, mediaFile);
   const captions = [
     formatMediaType(localizer, mediaFile),
+    formatStudyIdentity(localizer, mediaFile),
     joinDetails([formatFileSize(sizeBytes), formatDate(importedAt)]),
   ].filter((caption) => caption !== '');
 
@@ -52,6 +61,7 @@ export function ReadyFileRow({ mediaFile, onMenuPress }: ReadyFileRowProps): Rea
             ))}
           </View>
         </View>
+        {warning !== '' && <Banner tone="warning" message={warning} />}
       </PressableCard>
       <Button
         isIconOnly

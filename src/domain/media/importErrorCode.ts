@@ -1,12 +1,14 @@
+import { STUDY_ERROR_CODES } from '../dicom/studyError';
 import { MODEL_ERROR_CODES } from '../mesh/modelError';
 
 /** The values of `MediaFile.error`. */
 export const IMPORT_ERROR_CODES = [
   ...MODEL_ERROR_CODES,
-
+  ...STUDY_ERROR_CODES,
   'disk_full',
   'source_unavailable',
   'interrupted',
+  'not_in_archive',
   'unexpected',
 ] as const;
 

@@ -1,3 +1,4 @@
+import { STUDY_ERROR_CODES } from '@/domain/dicom/studyError';
 import { parseImportErrorCode } from '@/domain/media/importErrorCode';
 import { MODEL_ERROR_CODES } from '@/domain/mesh/modelError';
 import type { Localizer } from '@/i18n/localizer';
@@ -15,7 +16,9 @@ export function formatRemainingTime({ t }: Localizer, remainingSeconds: number):
 /** `error` is the error code of a failed MediaFile. */
 export function formatFailureTitle({ t }: Localizer, error: string | null): string {
   if (error === 'unsupported_compression') return t('files:failure.compressionTitle');
+  if (error === 'not_in_archive') return t('files:failure.notRestoredTitle');
   if (MODEL_ERROR_CODES.some((code) => code === error)) return t('files:failure.modelTitle');
+  if (STUDY_ERROR_CODES.some((code) => code === error)) return t('files:failure.studyTitle');
   return t('files:failure.importTitle');
 }
 

@@ -1,3 +1,5 @@
+import { formatPersonName } from '@/domain/dicom/patientIdentity';
+import { seriesDetailsSchema } from '@/domain/dicom/seriesDetails';
 import type { Measurement } from '@/domain/measurement/measurement';
 import type { MediaFile } from '@/domain/media/mediaFile';
 import { modelDetailsSchema } from '@/domain/mesh/modelDetails';
@@ -23,6 +25,27 @@ export function formatMediaType({ t }: Localizer, mediaFile: MediaFile): string 
     t(`files:type.${type}`),
     arch && t(`files:arch.${arch}`),
     count > 1 && t('files:row.sliceCount', { count }),
+  ]);
+}
+
+/** Returns the patient name and date that a study itself records, or "" when it has neither. */
+export function formatStudyIdentity({ t, formatDate }: Localizer, mediaFile: MediaFile): string {
+  const details = seriesDetailsSchema.safeParse(mediaFile.details).data;
+  return joinDetails([
+    details?.patientName && formatPersonName(details.patientName),
+    details?.studyDate && t('files:row.studyDate', { date: formatDate(details.studyDate) }),
+  ]);
+}
+
+/** Returns what the import could not include in a series, or "" when the series is complete. */
+export function formatStudyWarning({ t }: Localizer, mediaFile: MediaFile): string {
+  const details = seriesDetailsSchema.safeParse(mediaFile.details).data;
+  if (!details) return '';
+  const { damagedSliceCount, gapCount, skippedImageCount } = details;
+  return joinDetails([
+    damagedSliceCount > 0 && t('files:row.damagedSlices', { count: damagedSliceCount }),
+    gapCount > 0 && t('files:row.gaps', { count: gapCount }),
+    skippedImageCount > 0 && t('files:row.skippedImages', { count: skippedImageCount }),
   ]);
 }
 

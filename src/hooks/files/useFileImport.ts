@@ -1,5 +1,8 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
 
+import type { SeriesDetails } from '@/domain/dicom/seriesDetails';
+import type { Patient } from '@/domain/patient/patient';
 import { useLocalizer } from '@/i18n/useLocalizer';
 import type { PickedEntry } from '@/interfaces/FilePicker';
 import { useDependencies } from '@/providers/dependenciesContext';
@@ -14,7 +17,10 @@ import { selectPatientTab } from '@/stores/patientTabStore';
 type ImportSource = 'files' | 'directory';
 
 /** Returns a function that opens a picker and imports the selection. Unmounting does not stop it. */
-export function useFileImport(patientId: string): (source: ImportSource) => void {
+export function useFileImport(
+  patientId: string,
+  renderIdentities: (patient: Patient, details: SeriesDetails) => ReactNode,
+): (source: ImportSource) => void {
   const { t, formatFileSize } = useLocalizer();
   const context = useServiceContext();
   const queryClient = useQueryClient();
@@ -27,7 +33,7 @@ export function useFileImport(patientId: string): (source: ImportSource) => void
     return directory ? [directory] : [];
   }
 
-  function createCallbacks(): ImportCallbacks {
+  function createCallbacks(patient: Patient): ImportCallbacks {
     return {
       onRecordsChange: () => void invalidateRecordQueries(queryClient),
       onProgress: setImportProgress,
@@ -36,6 +42,14 @@ export function useFileImport(patientId: string): (source: ImportSource) => void
           title: t('files:largeModel.title'),
           message: t('files:largeModel.message', { name, size: formatFileSize(sizeBytes) }),
           confirmLabel: t('files:largeModel.confirm'),
+        }),
+      confirmIdentity: (details) =>
+        requestConfirmation({
+          title: t('files:identity.title'),
+          message: t('files:identity.message'),
+          details: renderIdentities(patient, details),
+          confirmLabel: t('files:identity.confirm'),
+          cancelLabel: t('files:identity.cancel'),
         }),
     };
   }
@@ -46,7 +60,7 @@ export function useFileImport(patientId: string): (source: ImportSource) => void
     if (entries.length === 0 || !patient) return;
     selectPatientTab(patientId, 'files');
     await runWithScreenAwake(() =>
-      importPickedEntries(context, { patient, entries }, createCallbacks()),
+      importPickedEntries(context, { patient, entries }, createCallbacks(patient)),
     );
   }
 

@@ -7,17 +7,20 @@ import { useDialogs } from '@/providers/DialogProvider';
 import { useServiceContext } from '@/providers/servicesContext';
 import { deleteMediaFile } from '@/services/files/deleteMediaFile';
 
-/** Deletes a file. It asks first only about a ready one: a running or failed import has no data. */
+/** Deletes a file. It asks first unless the row holds neither content nor measurements. */
 export function useMediaFileDeletion(): UseMutationResult<void, Error, MediaFile> {
   const localizer = useLocalizer();
   const { t } = localizer;
   const context = useServiceContext();
   const { requestConfirmation, showToast, showErrorToast } = useDialogs();
 
-  async function confirmAndDelete({ id, displayName }: MediaFile): Promise<void> {
+  async function confirmAndDelete({ id, displayName, status }: MediaFile): Promise<void> {
+    const measurements = await context.repository.listMeasurements(id);
+    if (status !== 'ready' && measurements.length === 0) return deleteMediaFile(context, id);
+
     const isConfirmed = await requestConfirmation({
       title: t('files:delete.title', { name: displayName }),
-      message: formatDeletionMessage(localizer, await context.repository.listMeasurements(id)),
+      message: formatDeletionMessage(localizer, measurements),
       confirmLabel: t('common:actions.delete'),
       isDestructive: true,
     });
@@ -27,10 +30,7 @@ export function useMediaFileDeletion(): UseMutationResult<void, Error, MediaFile
   }
 
   return useMutation({
-    mutationFn: (mediaFile) =>
-      mediaFile.status === 'ready'
-        ? confirmAndDelete(mediaFile)
-        : deleteMediaFile(context, mediaFile.id),
+    mutationFn: confirmAndDelete,
     onError: () => showErrorToast(t('common:deleteError')),
   });
 }

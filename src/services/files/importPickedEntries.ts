@@ -1,12 +1,15 @@
+import { assertStudySize } from '@/domain/dicom/studyLimits';
+import { MediaError } from '@/domain/media/MediaError';
 import { validateStlSize } from '@/domain/mesh/modelLimits';
 import type { Patient } from '@/domain/patient/patient';
 import type { PickedEntry, PickedFile } from '@/interfaces/FilePicker';
 
 import { importModel } from './importModel';
+import { importStudy } from './importStudy';
 import type { ImportCallbacks, ImportRequest, ImportTask, StoredMedia } from './importTask';
 import { listPickedFiles } from './listPickedFiles';
 import { runImport } from './runImport';
-import { type StagedFile, stageFiles } from './stageFiles';
+import { type StagedFile, stageFiles, sumSizeBytes } from './stageFiles';
 import { getStagingDirectory } from './staging';
 import type { ServiceContext } from '../ServiceContext';
 
@@ -23,8 +26,11 @@ function importSingleFile(request: ImportRequest, file: PickedFile): Promise<voi
   const id = request.context.createId();
   return runImport(request, { id, kind, displayName: file.name }, async (task) => {
     if (kind === 'stl') validateStlSize(file.sizeBytes);
+    assertStudySize(file.sizeBytes);
     const [stagedFile] = await stageFiles(task, [file]);
-    return importModel(task, stagedFile);
+    const { fileClass } = stagedFile;
+    const isModel = fileClass === 'unknown' ? kind === 'stl' : fileClass !== 'study';
+    return isModel ? importModel(task, stagedFile) : importStudy(task, [stagedFile]);
   });
 }
 
@@ -33,11 +39,17 @@ async function importGroup(request: ImportRequest, entries: PickedEntry[]): Prom
   const { fileStore, createId } = request.context;
   const modelImports: Promise<void>[] = [];
 
+  function addModelImport(modelImport: Promise<void>): void {
+    // waitForImports reports a rejection later. Until then it must not count as unhandled.
+    modelImport.catch(() => undefined);
+    modelImports.push(modelImport);
+  }
+
   async function startStagedModelImport(file: StagedFile): Promise<void> {
     const id = createId();
     const path = `${getStagingDirectory(id)}/model`;
     await fileStore.moveFile(file.path, path);
-    modelImports.push(
+    addModelImport(
       runImport(request, { id, kind: 'stl', displayName: file.name }, (task) =>
         importModel(task, { ...file, path }),
       ),
@@ -48,14 +60,24 @@ async function importGroup(request: ImportRequest, entries: PickedEntry[]): Prom
     const files = await listPickedFiles(entries, (fraction) =>
       task.reportStage('listing', fraction),
     );
-    for (const file of files.filter(hasStlName)) modelImports.push(importSingleFile(request, file));
+    for (const file of files.filter(hasStlName)) addModelImport(importSingleFile(request, file));
 
     const otherFiles = files.filter((file) => !hasStlName(file));
+    assertStudySize(sumSizeBytes(otherFiles));
+    const studyFiles: StagedFile[] = [];
     for (const file of await stageFiles(task, otherFiles)) {
       if (file.fileClass === 'model') await startStagedModelImport(file);
+      else studyFiles.push(file);
     }
 
-    return [];
+    try {
+      return await importStudy(task, studyFiles);
+    } catch (error) {
+      // A scanner's export holds photographs and order forms beside its models, and no study.
+      const hasNoImages = error instanceof MediaError && error.code === 'no_images';
+      if (hasNoImages && modelImports.length > 0) return [];
+      throw error;
+    }
   }
 
   const displayName = entries[0].name;

@@ -1,9 +1,11 @@
+import type { SeriesDetails } from '@/domain/dicom/seriesDetails';
 import type { MediaFile } from '@/domain/media/mediaFile';
 import type { Patient } from '@/domain/patient/patient';
 
 import type { ServiceContext } from '../ServiceContext';
+import type { StudyStage } from '../studies/studyStage';
 
-export type ImportStage = 'waiting' | 'listing' | 'copying' | 'meshing';
+export type ImportStage = 'waiting' | 'listing' | 'copying' | 'meshing' | StudyStage;
 
 export interface ImportCallbacks {
   /** Called after a media file record is added, changed or removed. */
@@ -11,6 +13,8 @@ export interface ImportCallbacks {
   onProgress(fileId: string, stage: ImportStage, fraction: number): void;
   /** Resolves to whether a model above LARGE_MODEL_SIZE_BYTES is imported. */
   confirmLargeModel(file: { name: string; sizeBytes: number }): Promise<boolean>;
+  /** Resolves to whether a series with another name or birth date is attached to the patient. */
+  confirmIdentity(details: SeriesDetails): Promise<boolean>;
 }
 
 /** What the imports of one selection share. */

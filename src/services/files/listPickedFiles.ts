@@ -1,3 +1,4 @@
+import { assertDirectoryDepth, assertEntryCount } from '@/domain/dicom/studyLimits';
 import type { ReportProgress } from '@/domain/task/progress';
 import type { PickedEntry, PickedFile } from '@/interfaces/FilePicker';
 
@@ -9,15 +10,19 @@ export async function listPickedFiles(
   reportProgress: ReportProgress,
 ): Promise<PickedFile[]> {
   const files: PickedFile[] = [];
+  let entryCount = entries.filter((entry) => entry.kind === 'file').length;
 
   async function collectFiles(siblings: PickedEntry[], depth: number): Promise<void> {
+    assertEntryCount(entryCount);
     for (const entry of siblings) {
       if (entry.kind === 'file') {
         files.push(entry);
         continue;
       }
+      assertDirectoryDepth(depth);
       await reportProgress(0);
       const children = await entry.listEntries();
+      entryCount += children.length;
       await collectFiles(
         children.filter(({ name }) => !MACOS_METADATA_PATTERN.test(name)),
         depth + 1,

@@ -6,10 +6,8 @@ import { DiskFullError, type FileStore } from '@/interfaces/FileStore';
 import { classifyFile, type FileClass } from './classifyFile';
 import type { ImportTask } from './importTask';
 import { getStagingDirectory } from './staging';
+import { assertFreeSpace } from '../storage/assertFreeSpace';
 import { withFileReader } from '../storage/fileAccess';
-
-/** Left free so that the database can still be written after the copy. */
-const RESERVED_SPACE_BYTES = 20_000_000;
 
 export interface StagedFile {
   name: string;
@@ -45,9 +43,7 @@ async function stageFile(
 export async function stageFiles(task: ImportTask, files: PickedFile[]): Promise<StagedFile[]> {
   const { fileStore } = task.context;
   const stagingDirectory = getStagingDirectory(task.record.id);
-  if (sumSizeBytes(files) + RESERVED_SPACE_BYTES > (await fileStore.getFreeBytes())) {
-    throw new DiskFullError(stagingDirectory);
-  }
+  await assertFreeSpace(fileStore, sumSizeBytes(files));
   const stagedFiles: StagedFile[] = [];
   for (const [index, file] of files.entries()) {
     await task.reportStage('copying', index / files.length);

@@ -1,0 +1,65 @@
+import { hasIdentityConflict } from '@/domain/dicom/patientIdentity';
+import { getMediaDirectory } from '@/domain/media/mediaFile';
+import { joinDetails } from '@/helpers/joinDetails';
+
+import { deleteUnreferencedPaths } from './deleteUnreferencedPaths';
+import type { ImportTask, StoredMedia } from './importTask';
+import type { StagedFile } from './stageFiles';
+import { getStagingDirectory } from './staging';
+import { type StoredSeries, storeStudy } from '../studies/storeStudy';
+import { waitUnlessCancelled } from '../task/waitUnlessCancelled';
+
+/** Asks once about each identity that differs from the patient's, since an export can mix people. */
+async function selectAcceptedSeries(
+  { patient, callbacks, signal }: ImportTask,
+  allSeries: StoredSeries[],
+): Promise<StoredSeries[]> {
+  const getIdentity = ({ details }: StoredSeries): string =>
+    `${details.patientName} ${details.patientBirthDate}`;
+  const seriesByIdentity = new Map(allSeries.map((series) => [getIdentity(series), series]));
+  const acceptedIdentities = new Set<string>();
+  for (const [identity, { details }] of seriesByIdentity) {
+    const isAccepted =
+      !hasIdentityConflict(details, patient) ||
+      (await waitUnlessCancelled(signal, callbacks.confirmIdentity(details)));
+    if (isAccepted) acceptedIdentities.add(identity);
+  }
+  return allSeries.filter((series) => acceptedIdentities.has(getIdentity(series)));
+}
+
+/** Returns the series in `files` that belong to the patient, and deletes the others. */
+export async function importStudy(task: ImportTask, files: StagedFile[]): Promise<StoredMedia[]> {
+  const { context, record, reportStage } = task;
+  const allSeries = await storeStudy(
+    context,
+    {
+      sourcePaths: files.map(({ path }) => path),
+      stagingDirectory: getStagingDirectory(record.id),
+    },
+    reportStage,
+  );
+
+  let acceptedSeries: StoredSeries[] = [];
+  try {
+    acceptedSeries = await selectAcceptedSeries(task, allSeries);
+  } finally {
+    const rejectedSeries = allSeries.filter((series) => !acceptedSeries.includes(series));
+    const directories = rejectedSeries.map(({ fileId }) => getMediaDirectory(fileId));
+    await deleteUnreferencedPaths(context.fileStore, directories);
+  }
+
+  const isNamedAfterSlice = files.length > 1 && files[0].name === record.displayName;
+  function getDisplayName(description: string | null, index: number): string {
+    if (isNamedAfterSlice && description) return description;
+    const suffix = acceptedSeries.length > 1 && (description ?? String(index + 1));
+    return joinDetails([record.displayName, suffix]);
+  }
+
+  return acceptedSeries.map(({ fileId, sliceCount, details }, index) => ({
+    id: fileId,
+    kind: 'dicom_series',
+    displayName: getDisplayName(details.description, index),
+    sliceCount,
+    details,
+  }));
+}
