@@ -77,6 +77,17 @@ describe('app lock', () => {
     expect(await screen.findByText('No patients yet')).toBeOnTheScreen();
   });
 
+  it('does not lock when the file picker sends the app to the background', async () => {
+    const { filePicker } = await renderAppWithLock('authenticated');
+    filePicker.pickFiles.mockReturnValue(new Promise(() => {}));
+    await pressControl('tab', 'Settings');
+    await pressButton('Restore');
+    await pressButton('Choose archives');
+    await emitAppState('background');
+    await emitAppState('active');
+    expect(screen.queryByText('Arcada is locked')).toBeNull();
+  });
+
   it('hides an open sheet', async () => {
     await lockWithOpenForm();
     expect(screen.queryByLabelText('Name')).toBeNull();

@@ -2,6 +2,7 @@ import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 
+import { BackupGroup } from '@/components/backup/BackupGroup';
 import { PrivacyGroup } from '@/components/privacy/PrivacyGroup';
 import { TabHeader, TabScreen } from '@/components/shell/TabScreen';
 import { useWindowLayout } from '@/components/ui/useWindowLayout';
@@ -26,6 +27,7 @@ export function PreferencesScreen(): ReactNode {
               <PrivacyGroup />
             </View>
             <View className={columnClassName}>
+              <BackupGroup />
               <StorageGroup />
               <AboutGroup />
             </View>

@@ -1,0 +1,69 @@
+import { ArchiveError } from '@/domain/backup/archiveError';
+import {
+  type ArchivedMediaFile,
+  type ArchiveManifest,
+  getStoredSizeBytes,
+} from '@/domain/backup/archiveManifest';
+import { mergeMediaFile, selectNewerRecords } from '@/domain/backup/mergeRecords';
+import { getMediaDirectory } from '@/domain/media/mediaFile';
+import type { RecordBatch } from '@/interfaces/Repository';
+
+import type { ServiceContext } from '../ServiceContext';
+
+export interface RestorePlan {
+  records: Required<RecordBatch>;
+  /** The media files that are absent or incomplete on this device. */
+  mediaFilesToExtract: ArchivedMediaFile[];
+  /** The media directories that no ready record refers to until `records` is saved. */
+  newDirectories: string[];
+}
+
+function assertSamePatient(
+  existing: { id: string; patientId: string } | null,
+  patientId: string,
+): void {
+  if (existing && existing.patientId !== patientId) {
+    throw new ArchiveError(
+      'damaged',
+      `Record id ${existing.id} belongs to patientId ${existing.patientId}`,
+    );
+  }
+}
+
+/** Compares `manifest` with this device's records and files. It writes nothing. */
+export async function planRestore(
+  { repository, fileStore }: ServiceContext,
+  manifest: ArchiveManifest,
+): Promise<RestorePlan> {
+  const patientId = manifest.patient.id;
+  const existingPatient = await repository.getPatient(patientId);
+  const analyses = manifest.analyses.map((analysis) => ({ ...analysis, patientId }));
+  const records: RestorePlan['records'] = {
+    patients: selectNewerRecords([manifest.patient], existingPatient ? [existingPatient] : []),
+    analyses: selectNewerRecords(analyses, await repository.listAnalyses(patientId)),
+    mediaFiles: [],
+    measurements: [],
+  };
+  for (const { id } of records.analyses)
+    assertSamePatient(await repository.getAnalysis(id), patientId);
+
+  const plan: RestorePlan = { records, mediaFilesToExtract: [], newDirectories: [] };
+  for (const archived of manifest.mediaFiles) {
+    const fileId = archived.id;
+    const existing = await repository.getMediaFile(fileId);
+    assertSamePatient(existing, patientId);
+    const isReady = existing?.status === 'ready';
+    const existingSizeBytes = isReady ? await fileStore.getSizeBytes(existing.path) : 0;
+    const isExtracted = getStoredSizeBytes([archived]) > existingSizeBytes;
+    if (isExtracted) plan.mediaFilesToExtract.push(archived);
+    if (!isReady) plan.newDirectories.push(getMediaDirectory(fileId));
+
+    const mediaFile = mergeMediaFile({ patientId, archived, existing, isExtracted });
+    if (mediaFile) records.mediaFiles.push(mediaFile);
+    const measurements = archived.measurements.map((measurement) => ({ ...measurement, fileId }));
+    records.measurements.push(
+      ...selectNewerRecords(measurements, await repository.listMeasurements(fileId)),
+    );
+  }
+  return plan;
+}

@@ -1,0 +1,16 @@
+import { deleteUnreferencedPaths } from '../files/deleteUnreferencedPaths';
+import { getStagingDirectory } from '../files/staging';
+import type { ServiceContext } from '../ServiceContext';
+
+/** Runs `task` with a new directory, which is deleted whether or not `task` succeeds. */
+export async function withStagingDirectory<Result>(
+  { fileStore, createId }: ServiceContext,
+  task: (stagingDirectory: string) => Promise<Result>,
+): Promise<Result> {
+  const stagingDirectory = getStagingDirectory(createId());
+  try {
+    return await task(stagingDirectory);
+  } finally {
+    await deleteUnreferencedPaths(fileStore, [stagingDirectory]);
+  }
+}
