@@ -6,12 +6,13 @@ import { View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { IconTile } from '@/components/ui/IconTile';
 import type { MediaFile } from '@/domain/media/mediaFile';
 import { formatFailureCause, formatFailureTitle } from '@/helpers/files/importText';
 import { joinDetails } from '@/helpers/joinDetails';
 import { useMediaFileDeletion } from '@/hooks/files/useMediaFileDeletion';
 import { useLocalizer } from '@/i18n/useLocalizer';
+
+import { FileHeading } from './FileHeading';
 
 export function FailedFileRow({ mediaFile }: { mediaFile: MediaFile }): ReactNode {
   const localizer = useLocalizer();
@@ -21,16 +22,12 @@ export function FailedFileRow({ mediaFile }: { mediaFile: MediaFile }): ReactNod
 
   return (
     <Card className="gap-2 p-3">
-      <View className="flex-row items-start gap-3">
-        <IconTile icon={FileX} tone="danger" />
-        <View className="flex-1">
-          <AppText weight="semibold" numberOfLines={2}>
-            {displayName}
-          </AppText>
-          <AppText variant="caption" color="textMuted">
-            {joinDetails([t('files:failure.status'), formatDate(importedAt)])}
-          </AppText>
-        </View>
+      <FileHeading
+        icon={FileX}
+        tone="danger"
+        name={displayName}
+        captions={[joinDetails([t('files:failure.status'), formatDate(importedAt)])]}
+      >
         <Button
           isIconOnly
           variant="plain"
@@ -39,7 +36,7 @@ export function FailedFileRow({ mediaFile }: { mediaFile: MediaFile }): ReactNod
           onPress={() => deletion.mutate(mediaFile)}
           className="-mx-2"
         />
-      </View>
+      </FileHeading>
       <View accessible role="alert" className="rounded-control bg-dangerSoft px-3 py-2">
         <AppText variant="caption" weight="semibold" color="danger">
           {formatFailureTitle(localizer, error)}

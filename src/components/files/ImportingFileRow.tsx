@@ -5,7 +5,6 @@ import { View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { IconTile } from '@/components/ui/IconTile';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import type { MediaFile } from '@/domain/media/mediaFile';
 import { estimateRemainingSeconds } from '@/domain/task/stageProgress';
@@ -14,6 +13,8 @@ import { joinDetails } from '@/helpers/joinDetails';
 import { useMediaFileDeletion } from '@/hooks/files/useMediaFileDeletion';
 import { useLocalizer } from '@/i18n/useLocalizer';
 import { useImportProgress } from '@/stores/importStore';
+
+import { FileHeading } from './FileHeading';
 
 /** The only component that re-renders when an import reports progress. */
 function ImportProgress({ mediaFile }: { mediaFile: MediaFile }): ReactNode {
@@ -51,11 +52,7 @@ export function ImportingFileRow({ mediaFile }: { mediaFile: MediaFile }): React
   const deletion = useMediaFileDeletion();
   return (
     <Card className="gap-3 p-3">
-      <View className="flex-row items-center gap-3">
-        <IconTile icon={FileDown} tone="neutral" />
-        <AppText weight="semibold" numberOfLines={2} className="flex-1">
-          {mediaFile.displayName}
-        </AppText>
+      <FileHeading icon={FileDown} tone="neutral" name={mediaFile.displayName}>
         <Button
           variant="outline"
           label={t('common:actions.cancel')}
@@ -64,7 +61,7 @@ export function ImportingFileRow({ mediaFile }: { mediaFile: MediaFile }): React
           onPress={() => deletion.mutate(mediaFile)}
           className="px-3"
         />
-      </View>
+      </FileHeading>
       <ImportProgress mediaFile={mediaFile} />
     </Card>
   );

@@ -7,10 +7,8 @@ import Layers from 'lucide-react-native/icons/layers';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { AppText } from '@/components/ui/AppText';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
-import { IconTile } from '@/components/ui/IconTile';
 import { PressableCard } from '@/components/ui/PressableCard';
 import type { MediaFile } from '@/domain/media/mediaFile';
 import {
@@ -22,6 +20,8 @@ import {
 } from '@/helpers/files/mediaFileText';
 import { joinDetails } from '@/helpers/joinDetails';
 import { useLocalizer } from '@/i18n/useLocalizer';
+
+import { FileHeading } from './FileHeading';
 
 const MEDIA_ICONS: Record<MediaType, LucideIcon> = { model: Box, volume: Layers, image: Image };
 
@@ -39,7 +39,7 @@ export function ReadyFileRow({ mediaFile, onMenuPress }: ReadyFileRowProps): Rea
     formatMediaType(localizer, mediaFile),
     formatStudyIdentity(localizer, mediaFile),
     joinDetails([formatFileSize(sizeBytes), formatDate(importedAt)]),
-  ].filter((caption) => caption !== '');
+  ];
 
   // The menu button is a sibling of the card, since screen readers do not reach a nested button.
   return (
@@ -48,19 +48,14 @@ export function ReadyFileRow({ mediaFile, onMenuPress }: ReadyFileRowProps): Rea
         onPress={() => router.navigate(kind === 'stl' ? `/models/${id}` : `/studies/${id}`)}
         className="flex-col items-stretch gap-2"
       >
-        <View className="flex-row gap-3">
-          <IconTile icon={MEDIA_ICONS[getMediaType(mediaFile)]} />
-          <View className="flex-1 pr-8">
-            <AppText weight="semibold" numberOfLines={2}>
-              {displayName}
-            </AppText>
-            {captions.map((caption) => (
-              <AppText key={caption} variant="caption" color="textMuted">
-                {caption}
-              </AppText>
-            ))}
-          </View>
-        </View>
+        <FileHeading
+          icon={MEDIA_ICONS[getMediaType(mediaFile)]}
+          tone="primary"
+          name={displayName}
+          captions={captions}
+        >
+          <View className="w-5" />
+        </FileHeading>
         {warning !== '' && <Banner tone="warning" message={warning} />}
       </PressableCard>
       <Button

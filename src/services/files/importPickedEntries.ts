@@ -1,5 +1,6 @@
 import { assertStudySize } from '@/domain/dicom/studyLimits';
 import { MediaError } from '@/domain/media/MediaError';
+import { sumSizeBytes } from '@/domain/media/sumSizeBytes';
 import { validateStlSize } from '@/domain/mesh/modelLimits';
 import type { Patient } from '@/domain/patient/patient';
 import type { PickedEntry, PickedFile } from '@/interfaces/FilePicker';
@@ -9,7 +10,7 @@ import { importStudy } from './importStudy';
 import type { ImportCallbacks, ImportRequest, ImportTask, StoredMedia } from './importTask';
 import { listPickedFiles } from './listPickedFiles';
 import { runImport } from './runImport';
-import { type StagedFile, stageFiles, sumSizeBytes } from './stageFiles';
+import { type StagedFile, stageFiles } from './stageFiles';
 import { getStagingDirectory } from './staging';
 import type { ServiceContext } from '../ServiceContext';
 

@@ -1,5 +1,6 @@
 import type { ImportErrorCode } from '@/domain/media/importErrorCode';
 import { MediaError } from '@/domain/media/MediaError';
+import { sumSizeBytes } from '@/domain/media/sumSizeBytes';
 import type { PickedFile } from '@/interfaces/FilePicker';
 import { DiskFullError, type FileStore } from '@/interfaces/FileStore';
 
@@ -14,10 +15,6 @@ export interface StagedFile {
   path: string;
   sizeBytes: number;
   fileClass: FileClass;
-}
-
-export function sumSizeBytes(files: PickedFile[]): number {
-  return files.reduce((sum, file) => sum + file.sizeBytes, 0);
 }
 
 async function stageFile(
