@@ -8,9 +8,15 @@ import { AppRoot } from '@/AppRoot';
 
 import { createPreviewDependencies } from './createPreviewDependencies';
 import { installStrictGl } from './gl/installStrictGl';
+import { SampleLoader } from './samples/SampleLoader';
 
 installStrictGl();
 
 const dependencies = createPreviewDependencies();
 
-registerRootComponent(() => <AppRoot dependencies={dependencies} />);
+registerRootComponent(() => (
+  <>
+    <AppRoot dependencies={dependencies} />
+    <SampleLoader dependencies={dependencies} />
+  </>
+));
