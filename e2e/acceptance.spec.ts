@@ -1,8 +1,17 @@
-import { getSection, startQuickAnalysis, typeLengths, typeWidths } from './support/analyses';
+import {
+  addMoyersAnalysis,
+  getSection,
+  startQuickAnalysis,
+  typeLengths,
+  typeWidths,
+} from './support/analyses';
 import { getButton, getVisibleText, launchApp } from './support/app';
-import { enterBirthDate, getPatientRow, showPatientList } from './support/patients';
+import { importFiles, getReadyFileRow, listStoredFiles } from './support/files';
+import { addPatient, enterBirthDate, getPatientRow, showPatientList } from './support/patients';
+import { getStorageUsed, openSettings } from './support/settings';
 import { expect, test } from './support/test';
 import { ROUND_SUM_DENTITION } from '../test/builders/dentitions';
+import { TEXT_FILE, TRIANGLE_STL } from '../test/builders/importFiles';
 
 test.beforeEach(({ page }) => launchApp(page));
 
@@ -52,4 +61,37 @@ test('6. reports a maxillary excess for a Bolton anterior ratio of 75.00 %', asy
   await expect(getSection(page, 'Anterior ratio')).toContainText(
     /Below −1 SD75\.00\s%.*Maxillary excess1\.4\smm/,
   );
+});
+
+test('8. fails a text file that was renamed to .stl', async ({ page }) => {
+  await addPatient(page, 'Test A');
+  await importFiles(page, [{ name: 'notes.stl', bytes: TEXT_FILE }]);
+
+  await expect(getVisibleText(page, /^Failed/)).toBeVisible();
+  await expect(page.getByRole('alert')).toContainText('Could not read this model');
+});
+
+test('11. deletes a patient with 2 analyses and 1 file, and frees the storage', async ({
+  page,
+}) => {
+  await addPatient(page, 'Test A');
+  await addMoyersAnalysis(page);
+  await addMoyersAnalysis(page);
+  await importFiles(page, [{ name: 'upper.stl', bytes: TRIANGLE_STL }]);
+  await expect(getReadyFileRow(page, 'upper.stl')).toBeVisible();
+  await showPatientList(page);
+  await openSettings(page);
+  await expect(getStorageUsed(page)).toContainText(/[1-9]/);
+  expect(await listStoredFiles(page)).toContain('original.stl');
+
+  await page.getByRole('tab', { name: 'Patients' }).tap();
+  await getPatientRow(page, 'Test A').tap();
+  await getButton(page, 'More actions').tap();
+  await getButton(page, 'Delete patient').tap();
+  await expect(getVisibleText(page, /2 analyses and 1 file/)).toBeVisible();
+  await getButton(page, 'Delete').tap();
+  await expect(getVisibleText(page, 'No patients yet')).toBeVisible();
+  await openSettings(page);
+  await expect(getStorageUsed(page)).toHaveAccessibleName(/: 0\sB$/);
+  expect(await listStoredFiles(page)).toEqual([]);
 });

@@ -35,3 +35,17 @@ export function getReadyFileRow(page: Page, name: string) {
 export async function openFile(page: Page, name: string) {
   await getReadyFileRow(page, name).tap({ timeout: 120_000 });
 }
+
+/** Returns the names of all files in the preview's FileStore. */
+export function listStoredFiles(page: Page) {
+  return page.evaluate(async () => {
+    const root = await navigator.storage.getDirectory();
+    const entries: (FileSystemDirectoryHandle | FileSystemFileHandle)[] = [
+      await root.getDirectoryHandle('documents'),
+    ];
+    for (const entry of entries) {
+      if (entry.kind === 'directory') for await (const child of entry.values()) entries.push(child);
+    }
+    return entries.filter(({ kind }) => kind === 'file').map(({ name }) => name);
+  });
+}
