@@ -19,6 +19,17 @@ function getElementAt(this: ArrayLike<unknown>, index: number): unknown {
   return this[index < 0 ? this.length + index : index];
 }
 
+function settleAll(values: Iterable<unknown>): Promise<object[]> {
+  return Promise.all(
+    Array.from(values, (promise) =>
+      Promise.resolve(promise).then(
+        (value) => ({ status: 'fulfilled', value }),
+        (reason: unknown) => ({ status: 'rejected', reason }),
+      ),
+    ),
+  );
+}
+
 Object.assign(globalThis, {
   TextDecoder,
   TextEncoder,
@@ -28,6 +39,7 @@ Object.assign(globalThis, {
   process: { env: { NODE_ENV: 'production' } },
   queueMicrotask: (callback: () => void) => void Promise.resolve().then(callback),
 });
+Object.assign(Promise, { allSettled: settleAll });
 Object.assign(Symbol, { asyncIterator: Symbol.for('Symbol.asyncIterator') });
 
 const typedArrayPrototype: object = Object.getPrototypeOf(Uint8Array.prototype);
