@@ -12,6 +12,8 @@ export interface MeasurablePaneProps extends ViewerPaneProps, LineEditing {
   onPointPlace?: (position: Vector3) => void;
   /** Distance labels go on the side of their line that faces away from this position. */
   labelOrigin?: Vector3;
+  /** Replaces formatMm in the distance labels, as for an uncalibrated image. */
+  formatDistance?: (distanceMm: number) => string;
 }
 
 /** A ViewerPane that shows measurement lines, and lets the user place and drag their points. */
@@ -32,7 +34,12 @@ export function MeasurablePane(props: MeasurablePaneProps): ReactNode {
       onDoubleTap={onPointPlace ? undefined : props.onDoubleTap}
     >
       {props.children}
-      <MeasurementOverlay store={store} lines={lines} labelOrigin={props.labelOrigin} />
+      <MeasurementOverlay
+        store={store}
+        lines={lines}
+        labelOrigin={props.labelOrigin}
+        formatDistance={props.formatDistance}
+      />
     </ViewerPane>
   );
 }

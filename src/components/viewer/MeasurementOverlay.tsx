@@ -18,6 +18,7 @@ interface MeasurementOverlayProps {
   store: ViewportStore;
   lines: MeasurementLine[];
   labelOrigin?: Vector3;
+  formatDistance?: (distanceMm: number) => string;
 }
 
 function applyDrag(line: MeasurementLine, draggedPoint: DraggedPoint | null): MeasurementLine {
@@ -31,12 +32,14 @@ export function MeasurementOverlay({
   store,
   lines,
   labelOrigin,
+  formatDistance,
 }: MeasurementOverlayProps): ReactNode {
   const { formatMm } = useLocalizer();
   const clipId = useId();
   const viewport = useStore(store, (state) => (lines.length > 0 ? state : null));
   if (!viewport) return null;
 
+  const formatLabel = formatDistance ?? formatMm;
   const { size, draggedPoint } = viewport;
   const segments = lines
     .map((line) => applyDrag(line, draggedPoint))
@@ -44,7 +47,7 @@ export function MeasurementOverlay({
       id,
       isActive,
       ends: points.map((position) => projectPoint(viewport, position)),
-      text: points.length === 2 ? formatMm(calculateDistanceMm(points[0], points[1])) : '',
+      text: points.length === 2 ? formatLabel(calculateDistanceMm(points[0], points[1])) : '',
     }))
     .sort((a, b) => Number(a.isActive) - Number(b.isActive));
   const labels = layOutLabels(segments, size, labelOrigin && projectPoint(viewport, labelOrigin));

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { AppText } from '@/components/ui/AppText';
-import { scaleVector } from '@/domain/math/vector3';
+import { getDotProduct, scaleVector, type Vector3 } from '@/domain/math/vector3';
 import { useLocalizer } from '@/i18n/useLocalizer';
 import { findPatientDirection, type PatientAxes } from '@/rendering/camera/standardViews';
 import type { ViewportStore } from '@/stores/viewportStore';
@@ -21,18 +21,23 @@ interface OrientationMarksProps {
   axes: PatientAxes;
   /** Shows only the marks of the patient's right and left. */
   isLateralOnly?: boolean;
+  /** A unit vector whose sign in the patient is unknown. The edges that it faces get no mark. */
+  unknownAxis?: Vector3;
 }
 
 function EdgeMark({
   store,
   axes,
   isLateralOnly,
+  unknownAxis,
   edge,
 }: OrientationMarksProps & { edge: (typeof EDGES)[number] }): ReactNode {
   const { t } = useLocalizer();
-  const direction = useStore(store, ({ camera }) =>
-    findPatientDirection(axes, scaleVector(camera[edge.axis], edge.sign)),
-  );
+  const direction = useStore(store, ({ camera }) => {
+    const outward = scaleVector(camera[edge.axis], edge.sign);
+    const isUnknown = unknownAxis && Math.abs(getDotProduct(unknownAxis, outward)) > Math.SQRT1_2;
+    return isUnknown ? undefined : findPatientDirection(axes, outward);
+  });
   if (!direction || (isLateralOnly && direction !== 'left' && direction !== 'right')) return null;
   return (
     <View className={clsx('absolute inset-2', edge.className)}>

@@ -37,7 +37,10 @@ export function SavedMeasurementRow({
   async function handleDeletePress(): Promise<void> {
     const isConfirmed = await requestConfirmation({
       title: t('viewer:saved.deleteTitle'),
-      message: t('viewer:saved.deleteMessage', { label, distance: formatMm(distanceMm) }),
+      message: t('viewer:saved.deleteMessage', {
+        label,
+        distance: joinDetails([formatMm(distanceMm), detail]),
+      }),
       confirmLabel: t('common:actions.delete'),
       isDestructive: true,
     });
