@@ -3,6 +3,7 @@ import { createStore, type StoreApi } from 'zustand';
 import type { AnalysisField, FieldLengths } from '@/domain/analysis/analysisField';
 import { appendKey, isKeypadEntryComplete } from '@/domain/analysis/lengthEntry';
 import type { MoyersProbability } from '@/domain/analysis/moyersTable';
+import type { ScanSource } from '@/domain/analysis/scanSource';
 import { evaluateForm, type FormDraft, type FormEvaluation } from '@/helpers/analyses/evaluateForm';
 import type { AnalysisValues, MethodDescription } from '@/helpers/analyses/methodDescription';
 
@@ -20,7 +21,7 @@ export interface AnalysisFormActions {
   blurField(field: AnalysisField): void;
   setProbability(probability: MoyersProbability): void;
   /** Sets the method's fields that `lengthsMm` has, and keeps the others. */
-  fillFields(lengthsMm: FieldLengths): void;
+  fillFields(lengthsMm: FieldLengths, scanSources?: ScanSource[]): void;
 }
 
 /** The evaluation always includes the entry in progress, so saving needs no commit step. */
@@ -114,8 +115,12 @@ function createActions(
       if (isTypingIn(field)) finishEntry(field);
     },
     setProbability: (probability) => updateDraft({ probability }),
-    fillFields(lengthsMm) {
-      updateDraft({ texts: { ...getState().draft.texts, ...toTexts(lengthsMm) } });
+    fillFields(lengthsMm, scanSources = []) {
+      const { draft } = getState();
+      updateDraft({
+        texts: { ...draft.texts, ...toTexts(lengthsMm) },
+        scanSources: [...(draft.scanSources ?? []), ...scanSources],
+      });
       finishEntry(getState().missingFields[0] ?? null);
     },
   };

@@ -3,11 +3,9 @@ import Plus from 'lucide-react-native/icons/plus';
 import { type ReactNode, useState } from 'react';
 
 import { Button } from '@/components/ui/Button';
-import { MenuSheet } from '@/components/ui/MenuSheet';
-import { ANALYSIS_TYPES } from '@/helpers/analyses/analysisMethods';
 import { useLocalizer } from '@/i18n/useLocalizer';
 
-import { METHOD_ICONS } from './methodIcons';
+import { MethodMenu } from './MethodMenu';
 
 interface NewAnalysisButtonProps {
   patientId: string;
@@ -17,12 +15,6 @@ interface NewAnalysisButtonProps {
 export function NewAnalysisButton({ patientId, className }: NewAnalysisButtonProps): ReactNode {
   const { t } = useLocalizer();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
-  const items = ANALYSIS_TYPES.map((type) => ({
-    label: t(`analyses:${type}.name`),
-    description: t(`analyses:${type}.purpose`),
-    icon: METHOD_ICONS[type],
-    onPress: () => router.navigate({ pathname: '/analyses/new', params: { type, patientId } }),
-  }));
 
   return (
     <>
@@ -33,7 +25,13 @@ export function NewAnalysisButton({ patientId, className }: NewAnalysisButtonPro
         className={className}
       />
       {isMenuOpen && (
-        <MenuSheet title={t('analyses:new')} items={items} onClose={() => setIsMenuOpen(false)} />
+        <MethodMenu
+          title={t('analyses:new')}
+          onSelect={(type) =>
+            router.navigate({ pathname: '/analyses/new', params: { type, patientId } })
+          }
+          onClose={() => setIsMenuOpen(false)}
+        />
       )}
     </>
   );

@@ -31,3 +31,7 @@ export function normalizeVector(vector: Vector3): Vector3 {
 export function getDistance(a: Vector3, b: Vector3): number {
   return getVectorLength(subtractVectors(a, b));
 }
+
+export function getMidpoint(a: Vector3, b: Vector3): Vector3 {
+  return scaleVector(addVectors(a, b), 0.5);
+}

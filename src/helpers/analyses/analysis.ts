@@ -1,9 +1,11 @@
 import type { AnalysisRecord } from '@/domain/analysis/analysisRecord';
+import { scanSourcesSchema, selectUsedSources } from '@/domain/analysis/scanSource';
 import type { Localizer } from '@/i18n/localizer';
 
 import { type AnalysisType, getMethod, isAnalysisType } from './analysisMethods';
 import type { AnalysisValues, MethodDescription } from './methodDescription';
 import type { ResultSection } from './resultSection';
+import { getScanSourceSections } from '../toothMeasurement/getScanSourceSections';
 
 /** A stored analysis whose inputs and results are valid for its method. */
 export interface Analysis extends AnalysisRecord {
@@ -20,7 +22,12 @@ export function calculateAnalysis(type: AnalysisType, values: AnalysisValues): C
   const method = getMethod(type);
   const inputs = method.inputsSchema.parse(method.toInputs(values));
   const results = method.resultsSchema.parse(method.calculateResults(inputs));
-  return { type, methodVersion: method.version, inputs, results };
+  const scanSources = selectUsedSources(
+    values.scanSources ?? [],
+    method.toValues(inputs).lengthsMm,
+  );
+  const storedInputs = scanSources.length > 0 ? { ...inputs, scanSources } : inputs;
+  return { type, methodVersion: method.version, inputs: storedInputs, results };
 }
 
 /** Keeps the stored results. Returns null for an unknown type or invalid stored JSON. */
@@ -31,7 +38,8 @@ export function readAnalysis(record: AnalysisRecord): Analysis | null {
   const inputs = method.inputsSchema.safeParse(record.inputs).data;
   const results = method.resultsSchema.safeParse(record.results).data;
   if (!inputs || !results) return null;
-  return { ...record, type, inputs, results, method, values: method.toValues(inputs) };
+  const values = { ...method.toValues(inputs), ...scanSourcesSchema.safeParse(record.inputs).data };
+  return { ...record, type, inputs, results, method, values };
 }
 
 /** Returns the readable analyses of `type`, in the order of `records`. */
@@ -50,7 +58,11 @@ interface ResultCardContent {
 /** Returns the wording that the result card and the PDF share. */
 export function getResultCardContent(localizer: Localizer, analysis: Analysis): ResultCardContent {
   const { t } = localizer;
-  const sections = analysis.method.getSections(localizer, analysis.results, analysis.inputs);
+  const { method, results, inputs, values } = analysis;
+  const sections = [
+    ...method.getSections(localizer, results, inputs),
+    ...getScanSourceSections(localizer, method.fields, values),
+  ];
   return {
     mainSections: sections.filter((section) => !section.isDetail),
     detailSections: sections.filter((section) => section.isDetail),

@@ -2,6 +2,7 @@ import type { z } from 'zod';
 
 import type { AnalysisField, FieldLengths } from '@/domain/analysis/analysisField';
 import type { MoyersProbability } from '@/domain/analysis/moyersTable';
+import type { ScanSource } from '@/domain/analysis/scanSource';
 import type { Quadrant } from '@/domain/dentition/tooth';
 import type { Localizer } from '@/i18n/localizer';
 import type { Tone } from '@/tokens/colors';
@@ -13,6 +14,7 @@ import type { ResultSection, Verdict } from './resultSection';
 export interface AnalysisValues {
   lengthsMm: FieldLengths;
   probability?: MoyersProbability;
+  scanSources?: ScanSource[];
 }
 
 export interface Headline {

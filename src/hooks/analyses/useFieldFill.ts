@@ -1,17 +1,17 @@
-import type { FieldLengths } from '@/domain/analysis/analysisField';
 import { formatFieldList } from '@/helpers/analyses/fieldText';
+import type { AnalysisValues } from '@/helpers/analyses/methodDescription';
 import { useLocalizer } from '@/i18n/useLocalizer';
 import { useAnalysisFormStore } from '@/providers/analysisFormContext';
 import { useDialogs } from '@/providers/DialogProvider';
 
 /** Returns a function that fills the form by field id. It asks before changing an entered value. */
-export function useFieldFill(): (lengthsMm: FieldLengths) => Promise<void> {
+export function useFieldFill(): (source: AnalysisValues) => Promise<void> {
   const localizer = useLocalizer();
   const { t } = localizer;
   const { requestConfirmation } = useDialogs();
   const store = useAnalysisFormStore();
 
-  return async (lengthsMm) => {
+  return async ({ lengthsMm, scanSources }) => {
     const { method, values, actions } = store.getState();
     const replacedFields = method.fields.filter(
       ({ id }) => lengthsMm[id] && values.lengthsMm[id] && lengthsMm[id] !== values.lengthsMm[id],
@@ -25,6 +25,6 @@ export function useFieldFill(): (lengthsMm: FieldLengths) => Promise<void> {
         }),
         confirmLabel: t('analyses:replace.confirm'),
       }));
-    if (isConfirmed) actions.fillFields(lengthsMm);
+    if (isConfirmed) actions.fillFields(lengthsMm, scanSources);
   };
 }

@@ -2,6 +2,7 @@ import { clsx } from 'clsx';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
+import { MeasureOnScanButton } from '@/components/toothMeasurement/MeasureOnScanButton';
 import { Screen } from '@/components/ui/Screen';
 import { useWindowLayout } from '@/components/ui/useWindowLayout';
 import type { Patient } from '@/domain/patient/patient';
@@ -47,7 +48,12 @@ export function AnalysisForm({ type, patient, analysis }: AnalysisFormProps): Re
         <FormHeader type={type} patient={patient} analysisId={analysis?.id} />
         <View className={clsx('flex-1', hasSideKeypad && 'flex-row')}>
           <FormScrollView>
-            {patient && method.canCopyBoltonWidths && <CopyBoltonButton patientId={patient.id} />}
+            {patient && (
+              <View className="flex-row flex-wrap gap-2">
+                <MeasureOnScanButton type={type} patientId={patient.id} />
+                {method.canCopyBoltonWidths && <CopyBoltonButton patientId={patient.id} />}
+              </View>
+            )}
             <InputsLayout
               fields={method.fields}
               toothChart={

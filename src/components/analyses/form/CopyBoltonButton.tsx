@@ -13,13 +13,13 @@ export function CopyBoltonButton({ patientId }: { patientId: string }): ReactNod
   const bolton = useLatestBoltonAnalysis(patientId);
   const fillFields = useFieldFill();
   return (
-    <View className="flex-row flex-wrap items-center gap-x-3 gap-y-1">
+    <View className="max-w-full flex-row flex-wrap items-center gap-x-3 gap-y-1">
       <Button
         variant="soft"
         icon={Copy}
         label={t('analyses:copy.action')}
         isDisabled={!bolton}
-        onPress={() => bolton && fillFields(bolton.values.lengthsMm)}
+        onPress={() => bolton && fillFields(bolton.values)}
       />
       <AppText variant="caption" color="textMuted">
         {bolton ? formatDate(bolton.createdAt) : t('analyses:copy.unavailable')}

@@ -1,0 +1,136 @@
+import { clsx } from 'clsx';
+import List from 'lucide-react-native/icons/list';
+import { type ReactNode, useState } from 'react';
+import { ScrollView, View } from 'react-native';
+import { useStore } from 'zustand';
+
+import { MeshLoader } from '@/components/modelViewer/MeshLoader';
+import { Banner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { Screen } from '@/components/ui/Screen';
+import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { Sheet } from '@/components/ui/Sheet';
+import { useWindowLayout } from '@/components/ui/useWindowLayout';
+import type { AnalysisField } from '@/domain/analysis/analysisField';
+import type { ScanSource } from '@/domain/analysis/scanSource';
+import { getFieldArch } from '@/domain/scan/fieldGeometry';
+import { joinDetails } from '@/helpers/joinDetails';
+import { createScanSources, listFieldResults } from '@/helpers/toothMeasurement/fieldResults';
+import { navigateBack } from '@/hooks/navigation/navigateBack';
+import { type StartedRun, useRunAutosave } from '@/hooks/toothMeasurement/runMutations';
+import { useLocalizer } from '@/i18n/useLocalizer';
+
+import { ArchWorkspace } from './ArchWorkspace';
+import { FieldList } from './FieldList';
+import { LastResult } from './LastResult';
+import { RunSummary } from './RunSummary';
+
+interface MeasuringRunViewProps extends StartedRun {
+  methodName: string;
+  onUseWidths: (sources: ScanSource[]) => void;
+}
+
+export function MeasuringRunView(props: MeasuringRunViewProps): ReactNode {
+  const { scans, runStore } = props;
+  const localizer = useLocalizer();
+  const { t } = localizer;
+  const { isWide, isShort } = useWindowLayout();
+  const hasSidePanel = isWide || isShort;
+  const run = useStore(runStore);
+  const { hasFailed, retrySave } = useRunAutosave(props);
+  const [isListOpen, setIsListOpen] = useState(false);
+
+  const arch = getFieldArch(run.activeField);
+  const arches = scans.flatMap(({ details }) => details.arch ?? []);
+  const scan = scans[arches.indexOf(arch)];
+  const results = listFieldResults(localizer, scans, run);
+  const lastResult = results.find(({ field }) => field === run.changes.at(-1)?.field);
+
+  function handleFieldSelect(field: AnalysisField): void {
+    run.actions.selectField(field);
+    setIsListOpen(false);
+  }
+
+  const archPicker = arches.length > 1 && (
+    <SegmentedControl
+      label={t('modelViewer:arch.label')}
+      segments={arches.map((value) => ({ value, label: t(`modelViewer:arch.${value}`) }))}
+      value={arch}
+      onChange={run.actions.selectArch}
+      className={clsx(hasSidePanel && 'w-52')}
+    />
+  );
+  const fieldList = (
+    <FieldList
+      results={results.filter(({ field }) => getFieldArch(field) === arch)}
+      activeField={run.isFinished ? null : run.activeField}
+      onSelect={handleFieldSelect}
+    />
+  );
+  const notice = hasFailed ? (
+    <Banner tone="danger" message={t('common:saveError')} className="w-full max-w-md">
+      <Button variant="outline" label={t('common:actions.retry')} onPress={retrySave} />
+    </Banner>
+  ) : (
+    lastResult && <LastResult {...lastResult} />
+  );
+  const compactSummary = !hasSidePanel && (
+    <Card className="w-full max-w-md py-3 pr-3">
+      <RunSummary run={run}>
+        <Button
+          isIconOnly
+          variant="soft"
+          icon={List}
+          label={t('toothMeasurement:list')}
+          onPress={() => setIsListOpen(true)}
+        />
+      </RunSummary>
+    </Card>
+  );
+
+  return (
+    <Screen>
+      <ScreenHeader
+        title={t('toothMeasurement:title')}
+        subtitle={joinDetails([props.methodName, scan.displayName])}
+        onBackPress={navigateBack}
+      >
+        {hasSidePanel && archPicker}
+        <Button
+          variant={run.isFinished ? 'primary' : 'soft'}
+          label={t('toothMeasurement:useWidths')}
+          isDisabled={results.every(({ lengthMm }) => lengthMm === undefined)}
+          onPress={() => props.onUseWidths(createScanSources(scans, run))}
+          className="px-3"
+        />
+      </ScreenHeader>
+      <View className="flex-1 flex-row">
+        <MeshLoader key={scan.id} scan={scan}>
+          {(mesh) => (
+            <ArchWorkspace
+              scan={scan}
+              mesh={mesh}
+              runStore={runStore}
+              notice={notice}
+              summary={compactSummary}
+            />
+          )}
+        </MeshLoader>
+        {hasSidePanel && (
+          <Card className="mb-3 mr-4 w-72 gap-2 pb-1">
+            <RunSummary run={run} />
+            <ScrollView className="-mx-2">{fieldList}</ScrollView>
+          </Card>
+        )}
+      </View>
+      {isListOpen && (
+        <Sheet title={t('toothMeasurement:list')} onRequestClose={() => setIsListOpen(false)}>
+          {archPicker}
+          {fieldList}
+        </Sheet>
+      )}
+    </Screen>
+  );
+}

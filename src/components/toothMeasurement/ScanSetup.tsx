@@ -1,0 +1,112 @@
+import { clsx } from 'clsx';
+import Box from 'lucide-react-native/icons/box';
+import { type ReactNode, useState } from 'react';
+import { ScrollView, View } from 'react-native';
+
+import { FailedFileRow } from '@/components/files/FailedFileRow';
+import { ImportFileButton } from '@/components/files/ImportFileButton';
+import { ImportingFileRow } from '@/components/files/ImportingFileRow';
+import { ScanPicker } from '@/components/modelViewer/ScanPicker';
+import { AppText } from '@/components/ui/AppText';
+import { Banner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
+import { FormField } from '@/components/ui/FormField';
+import { StatusMessage } from '@/components/ui/StatusMessage';
+import { useSubmission } from '@/components/ui/useSubmission';
+import { useWindowLayout } from '@/components/ui/useWindowLayout';
+import { type Arch, ARCHES } from '@/domain/dentition/arch';
+import type { MediaFile } from '@/domain/media/mediaFile';
+import { type ArchScans, readScans, type Scan, suggestArchScans } from '@/domain/scan/scan';
+import { useLocalizer } from '@/i18n/useLocalizer';
+
+interface ScanSetupProps {
+  patientId: string;
+  mediaFiles: MediaFile[];
+  preferredFileId?: string;
+  onStart: (archScans: ArchScans) => Promise<void>;
+}
+
+/** Asks which scan is upper and which is lower, and offers to import one. */
+export function ScanSetup({
+  patientId,
+  mediaFiles,
+  preferredFileId,
+  onStart,
+}: ScanSetupProps): ReactNode {
+  const { t } = useLocalizer();
+  const { isWide } = useWindowLayout();
+  const { submit, isSubmitting, hasFailed } = useSubmission(onStart);
+  const [initialFileIds] = useState(() => mediaFiles.map(({ id }) => id));
+  const [choice, setChoice] = useState<ArchScans>();
+  const scans = readScans(mediaFiles);
+  const archScans =
+    choice ??
+    suggestArchScans(
+      scans,
+      scans.find(({ id }) => id === preferredFileId),
+    );
+  const importingFiles = mediaFiles.filter(({ status }) => status === 'importing');
+  const failedFiles = mediaFiles.filter(
+    ({ id, status }) => status === 'failed' && !initialFileIds.includes(id),
+  );
+
+  function toggleScan(arch: Arch, scan: Scan): void {
+    const otherEntries = Object.entries(archScans).filter(([, other]) => other?.id !== scan.id);
+    const isChosen = archScans[arch]?.id === scan.id;
+    setChoice({ ...Object.fromEntries(otherEntries), [arch]: isChosen ? undefined : scan });
+  }
+
+  return (
+    <ScrollView contentContainerClassName="w-full max-w-4xl gap-4 self-center p-4 pt-2">
+      {scans.length === 0 ? (
+        <StatusMessage
+          icon={Box}
+          title={t('toothMeasurement:setup.emptyTitle')}
+          message={t('toothMeasurement:setup.emptyMessage')}
+        />
+      ) : (
+        <>
+          <View className="gap-1">
+            <AppText role="heading" variant="heading">
+              {t('toothMeasurement:setup.title')}
+            </AppText>
+            <AppText color="textMuted">{t('toothMeasurement:setup.message')}</AppText>
+          </View>
+          <View className={clsx('gap-4', isWide && 'flex-row')}>
+            {ARCHES.map((arch) => (
+              <View key={arch} className={clsx(isWide && 'flex-1')}>
+                <FormField label={t(`toothMeasurement:setup.${arch}`)}>
+                  <ScanPicker
+                    label={t(`toothMeasurement:setup.${arch}`)}
+                    scans={scans}
+                    selectedScan={archScans[arch]}
+                    onSelect={(scan) => toggleScan(arch, scan)}
+                  />
+                </FormField>
+              </View>
+            ))}
+          </View>
+        </>
+      )}
+      {importingFiles.map((file) => (
+        <ImportingFileRow key={file.id} mediaFile={file} />
+      ))}
+      {failedFiles.map((file) => (
+        <FailedFileRow key={file.id} mediaFile={file} />
+      ))}
+      {hasFailed && <Banner tone="danger" message={t('common:changeError')} />}
+      <View className="flex-row flex-wrap gap-2">
+        <ImportFileButton patientId={patientId} className="grow" />
+        {scans.length > 0 && (
+          <Button
+            label={t('toothMeasurement:setup.start')}
+            isDisabled={!archScans.upper && !archScans.lower}
+            isBusy={isSubmitting}
+            onPress={() => submit(archScans)}
+            className="grow"
+          />
+        )}
+      </View>
+    </ScrollView>
+  );
+}

@@ -1,0 +1,88 @@
+import { Color, type DepthTexture, DoubleSide, ShaderMaterial, Vector2 } from 'three';
+
+import { PALETTES } from '@/tokens/colors';
+
+const VERTEX_SHADER = /* glsl */ `
+  out vec3 viewNormal;
+  out vec2 screenUv;
+
+  void main() {
+    viewNormal = normalMatrix * normal;
+    gl_Position = projectionMatrix * modelViewMatrix * vec4(position, 1.0);
+    screenUv = gl_Position.xy * 0.5 + 0.5;
+  }
+`;
+
+const FRAGMENT_SHADER = /* glsl */ `
+  uniform vec3 surfaceColor;
+  uniform highp sampler2D depthMap;
+  uniform vec2 depthMapSize;
+  uniform float depthRangeMm;
+  uniform float mmPerTexel;
+  in vec3 viewNormal;
+  in vec2 screenUv;
+
+  // In view space, so that the lights follow the camera.
+  const vec3 KEY_LIGHT = normalize(vec3(-0.45, 0.6, 0.66));
+  const vec3 FILL_LIGHT = normalize(vec3(0.7, -0.3, 0.65));
+  const vec3 HIGHLIGHT_NORMAL = normalize(KEY_LIGHT + vec3(0.0, 0.0, 1.0));
+  const vec3 CAVITY_TINT = vec3(0.3, 0.23, 0.16);
+  const vec3 BACK_FACE_TINT = vec3(0.2, 0.19, 0.19);
+
+  const int SAMPLE_PAIR_COUNT = 10;
+  const float GOLDEN_ANGLE = 2.39996;
+  const float MIN_RADIUS_MM = 0.3;
+  const float RADIUS_GROWTH = 1.24;
+  const float MAX_NEIGHBOR_DEPTH_MM = 6.0;
+
+  float readDepthMm(ivec2 texel) {
+    ivec2 lastTexel = ivec2(depthMapSize) - 1;
+    return texelFetch(depthMap, clamp(texel, ivec2(0), lastTexel), 0).r * depthRangeMm;
+  }
+
+  // From 0 on a flat or convex surface to 1 in a fissure. Opposite samples cancel the slope.
+  float measureConcavity() {
+    ivec2 center = ivec2(screenUv * depthMapSize);
+    float depthMm = readDepthMm(center);
+    float radiusMm = max(MIN_RADIUS_MM, mmPerTexel);
+    float sum = 0.0;
+    for (int index = 0; index < SAMPLE_PAIR_COUNT; index++) {
+      float angle = float(index) * GOLDEN_ANGLE;
+      ivec2 offset = ivec2(round(vec2(cos(angle), sin(angle)) * radiusMm / mmPerTexel));
+      vec2 risesMm = depthMm - vec2(readDepthMm(center + offset), readDepthMm(center - offset));
+      float stepMm = max(abs(risesMm.x), abs(risesMm.y));
+      float weight = 1.0 - smoothstep(0.3, 1.0, stepMm / MAX_NEIGHBOR_DEPTH_MM);
+      sum += weight * clamp((risesMm.x + risesMm.y) / (radiusMm + 0.5 * stepMm), 0.0, 1.0);
+      radiusMm *= RADIUS_GROWTH;
+    }
+    return min(1.5 * sum / float(SAMPLE_PAIR_COUNT), 1.0);
+  }
+
+  void main() {
+    vec3 normal = normalize(gl_FrontFacing ? viewNormal : -viewNormal);
+    float diffuse = 0.11
+      + 0.62 * max(dot(normal, KEY_LIGHT), 0.0)
+      + 0.14 * max(dot(normal, FILL_LIGHT), 0.0)
+      + 0.3 * max(normal.z, 0.0);
+    float highlight = 0.13 * pow(max(dot(normal, HIGHLIGHT_NORMAL), 0.0), 60.0);
+    vec3 tint = gl_FrontFacing ? mix(vec3(1.0), CAVITY_TINT, measureConcavity()) : BACK_FACE_TINT;
+    gl_FragColor = vec4((surfaceColor * diffuse + highlight) * tint, 1.0);
+    #include <colorspace_fragment>
+  }
+`;
+
+/** A smooth ivory surface, darkened where `depthMap`, drawn from the same camera, is concave. */
+export function createSurfaceMaterial(depthMap: DepthTexture): ShaderMaterial {
+  return new ShaderMaterial({
+    vertexShader: VERTEX_SHADER,
+    fragmentShader: FRAGMENT_SHADER,
+    side: DoubleSide,
+    uniforms: {
+      surfaceColor: { value: new Color(PALETTES.dark.modelSurface) },
+      depthMap: { value: depthMap },
+      depthMapSize: { value: new Vector2() },
+      depthRangeMm: { value: 1 },
+      mmPerTexel: { value: 1 },
+    },
+  });
+}
