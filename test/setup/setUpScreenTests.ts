@@ -33,6 +33,14 @@ jest.mock('react-native-gesture-handler/ReanimatedSwipeable', () =>
 jest.mock('@shopify/flash-list', () => ({
   FlashList: jest.requireActual('react-native').FlatList,
 }));
+// When Node's Buffer exists, this library takes Expo's UTF-8-only TextDecoder for a complete one.
+jest.mock('@exodus/bytes/encoding.js', () => {
+  const nodeBuffer = globalThis.Buffer;
+  globalThis.Buffer = undefined;
+  const encoding = jest.requireActual('@exodus/bytes/encoding.js');
+  globalThis.Buffer = nodeBuffer;
+  return encoding;
+});
 
 configure({ asyncUtilTimeout: 20_000 });
 
