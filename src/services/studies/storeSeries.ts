@@ -55,7 +55,7 @@ export async function storeSeries(
     ...format,
     ...spacing,
     ...geometry,
-    ...measureSliceSteps({ geometry, slices: series.slices }),
+    ...measureSliceSteps(series.plan, series.slices),
     defaultWindow: format.pixelFormat === 'rgb8' ? COLOR_WINDOW : (valueWindow ?? defaultWindow),
     valueRange,
     slices,

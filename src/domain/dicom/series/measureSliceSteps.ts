@@ -1,40 +1,47 @@
-import type { SliceStack } from './sortSlices';
-import { getDotProduct, subtractVectors } from '../../math/vector3';
+import type { PositionedSlice, SliceStack } from './sortSlices';
+import { getDotProduct, subtractVectors, type Vector3 } from '../../math/vector3';
 import { getSliceNormal } from '../seriesGeometry';
 import type { SeriesManifest } from '../seriesManifest';
 
 /** One absent slice doubles a step. */
 const GAP_STEP_RATIO = 1.5;
 
-function getLowerMedian(values: number[]): number {
+interface SliceStep {
+  distanceMm: number;
+  /** In units of SliceThickness: a series can continue with thicker slices and lack none. */
+  relativeDistance: number;
+}
+
+function getLowerMedian(values: number[]): number | undefined {
   return [...values].sort((a, b) => a - b)[(values.length - 1) >> 1];
 }
 
-/**
- * Finds the usual step and the gaps. Steps are compared relative to SliceThickness, because a
- * series can continue with thicker slices and a larger step without lacking any.
- */
-export function measureSliceSteps({
-  geometry,
-  slices,
-}: SliceStack): Pick<SeriesManifest, 'sliceSpacingMm' | 'gaps'> {
-  const normal = getSliceNormal(geometry);
-  const steps = slices.slice(1).map((next, sliceIndex) => {
-    const previous = slices[sliceIndex];
+function listSteps(slices: PositionedSlice[], normal: Vector3): SliceStep[] {
+  return slices.slice(1).map((next, index) => {
+    const previous = slices[index];
     const distanceMm = getDotProduct(subtractVectors(next.positionMm, previous.positionMm), normal);
     const thicknessMm = Math.max(
       previous.frame.sliceThicknessMm ?? 0,
       next.frame.sliceThicknessMm ?? 0,
     );
-    return { sliceIndex, distanceMm, relativeStep: distanceMm / (thicknessMm || 1) };
+    return { distanceMm, relativeDistance: distanceMm / (thicknessMm || 1) };
   });
-  const maxRelativeStep = GAP_STEP_RATIO * getLowerMedian(steps.map((step) => step.relativeStep));
+}
+
+/** Finds the usual step of `stack`, and the gaps between those of its slices that are readable. */
+export function measureSliceSteps(
+  stack: SliceStack,
+  readableSlices: PositionedSlice[],
+): Pick<SeriesManifest, 'sliceSpacingMm' | 'gaps'> {
+  const normal = getSliceNormal(stack.geometry);
+  const steps = listSteps(stack.slices, normal);
+  const usualDistanceMm = getLowerMedian(steps.map((step) => step.distanceMm));
+  const usualRelativeDistance = getLowerMedian(steps.map((step) => step.relativeDistance)) ?? 1;
   return {
-    sliceSpacingMm:
-      getLowerMedian(steps.map((step) => step.distanceMm)) ||
-      (slices[0].frame.sliceThicknessMm ?? 1),
-    gaps: steps
-      .filter(({ relativeStep }) => relativeStep > maxRelativeStep)
-      .map(({ sliceIndex, distanceMm }) => ({ sliceIndex, distanceMm })),
+    sliceSpacingMm: usualDistanceMm ?? stack.slices[0].frame.sliceThicknessMm ?? 1,
+    gaps: listSteps(readableSlices, normal).flatMap(
+      ({ distanceMm, relativeDistance }, sliceIndex) =>
+        relativeDistance > GAP_STEP_RATIO * usualRelativeDistance ? { sliceIndex, distanceMm } : [],
+    ),
   };
 }
