@@ -1,0 +1,166 @@
+import { gzipSync, strToU8, zipSync } from 'fflate';
+
+import { TRANSFER_SYNTAX } from '@/domain/dicom/transferSyntax';
+import { concatenateBytes } from '@/domain/media/concatenateBytes';
+
+import {
+  buildImage,
+  buildMultiFrameImage,
+  buildSlices,
+  IMAGE_VALUES,
+  importImageValues,
+  importStudy,
+  readFirstValues,
+} from '../../../test/builders/studies';
+import { FakeFileStore } from '../../../test/fakes/FakeFileStore';
+
+const SAGITTAL = [0, 1, 0, 0, 0, -1];
+const REPORT = buildImage({ SOPClassUID: '1.2.840.10008.5.1.4.1.1.88.11', PixelData: undefined });
+
+const parseHex = (hex: string) => Buffer.from(hex.replaceAll(' ', ''), 'hex');
+
+async function importSliceCounts(files: Uint8Array[]) {
+  return (await importStudy(files)).map(({ slices }) => slices.length);
+}
+
+describe('grouping', () => {
+  it('makes one entry per series, largest first', async () => {
+    expect(
+      await importSliceCounts([
+        ...buildSlices(2, () => ({ SeriesInstanceUID: '2.25.9' })),
+        ...buildSlices(3),
+      ]),
+    ).toEqual([3, 2]);
+  });
+
+  it.each([
+    ['orientation', { ImageOrientationPatient: SAGITTAL }],
+    ['size', { Rows: 1 }],
+    ['patient', { PatientName: 'Other^Patient' }],
+  ])('separates an image of the same series with another %s', async (_title, attributes) => {
+    expect(
+      await importSliceCounts(buildSlices(4, (index) => (index === 0 ? attributes : {}))),
+    ).toEqual([3, 1]);
+  });
+
+  it('tolerates rounding in the orientation', async () => {
+    expect(
+      await importSliceCounts(
+        buildSlices(3, (index) => ({ ImageOrientationPatient: [1, index * 0.0001, 0, 0, 1, 0] })),
+      ),
+    ).toEqual([3]);
+  });
+
+  it('does not stack the radiographs of one series into a volume', async () => {
+    expect(
+      await importSliceCounts(
+        ['2.25.7', '2.25.8'].map((SOPInstanceUID) =>
+          buildImage({ Modality: 'IO', SOPInstanceUID }),
+        ),
+      ),
+    ).toEqual([1, 1]);
+  });
+
+  it('splits a multi-frame file that has a scout frame', async () => {
+    const groups = [{ PlaneOrientationSequence: [{ ImageOrientationPatient: SAGITTAL }] }, {}, {}];
+    const allSeries = await importStudy([
+      buildMultiFrameImage(3, { PerFrameFunctionalGroupsSequence: groups }),
+    ]);
+    expect(await Promise.all(allSeries.map(readFirstValues))).toEqual([[1, 2], [0]]);
+  });
+
+  it('skips reports and a viewer program without a warning', async () => {
+    const files = [REPORT, strToU8('MZ'), gzipSync(strToU8('plugin')), ...buildSlices(2)];
+    expect(await importStudy(files)).toMatchObject([
+      { details: { damagedSliceCount: 0, skippedImageCount: 0 } },
+    ]);
+  });
+});
+
+describe('archives', () => {
+  it('opens a zip inside a zip', async () => {
+    expect(
+      await importSliceCounts([zipSync({ 'a/export': zipSync({ ...buildSlices(3) }) })]),
+    ).toEqual([3]);
+  });
+
+  it('skips macOS metadata entries', async () => {
+    const [first, second, third] = buildSlices(3);
+    expect(
+      await importSliceCounts([zipSync({ a: first, '__MACOSX/a': second, 'b/._a': third })]),
+    ).toEqual([1]);
+  });
+});
+
+describe('headers', () => {
+  it.each([
+    ['a sequence with invalid content', '2900 1010 5351 0000 04000000 deadbeef'],
+    ['an implicit element in an explicit file', '2900 1010 02000000 abcd'],
+    ['a private element of 1 MB', `2900 1010 4f42 0000 00001000 ${'ff'.repeat(2 ** 20)}`],
+    ['an extended offset table', 'e07f 0100 4f56 0000 08000000 0000000000000000'],
+    [
+      'an icon with compressed PixelData',
+      [
+        '8800 0002 5351 0000 ffffffff feff00e0 ffffffff',
+        'e07f 1000 4f42 0000 ffffffff feff00e0 02000000 ffd8 feffdde0 00000000',
+        'feff0de0 00000000 feffdde0 00000000',
+      ].join(''),
+    ],
+  ])('skips %s', async (_title, hex) => {
+    const image = buildImage();
+    const pixelDataOffset = buildImage({ PixelData: undefined }).length;
+    const file = concatenateBytes([
+      image.subarray(0, pixelDataOffset),
+      parseHex(hex),
+      image.subarray(pixelDataOffset),
+    ]);
+    expect(await importImageValues(file)).toEqual(IMAGE_VALUES);
+  });
+
+  it('opens a file with no preamble and with data after PixelData', async () => {
+    expect(
+      await importImageValues(concatenateBytes([buildImage().subarray(132), [1, 2, 3]])),
+    ).toEqual(IMAGE_VALUES);
+  });
+
+  it("reads the study's labels, and ignores an impossible date", async () => {
+    const image = buildImage({
+      PatientName: 'Muñoz^José',
+      PatientBirthDate: '00000000',
+      StudyDate: '20240229',
+      StudyDescription: 'Maxilar',
+    });
+    const [{ details }] = await importStudy([image]);
+    expect(details).toMatchObject({
+      patientName: 'Muñoz^José',
+      patientBirthDate: null,
+      studyDate: '2024-02-29',
+      description: 'Maxilar',
+      modality: 'CT',
+    });
+  });
+});
+
+describe('stored files', () => {
+  async function importMediaFiles(file: Uint8Array) {
+    const fileStore = new FakeFileStore();
+    await importStudy([file], fileStore);
+    const entries = [...fileStore.files].filter(([path]) => path.startsWith('media/'));
+    return Object.fromEntries(entries.map(([path, bytes]) => [path.split('/')[2], bytes]));
+  }
+
+  it('are the original and a manifest for uncompressed pixels', async () => {
+    expect(await importMediaFiles(buildImage())).toEqual({
+      'original0.dcm': buildImage(),
+      'manifest.json': expect.anything(),
+    });
+  });
+
+  it('include the unchanged original beside decoded frames', async () => {
+    const file = buildImage({}, { transferSyntaxUid: TRANSFER_SYNTAX.deflated });
+    expect(await importMediaFiles(file.slice())).toMatchObject({
+      'original0.dcm': file,
+      'frames.bin': Uint8Array.of(1, 0, 2, 0, 3, 0, 4, 0),
+    });
+  });
+});
