@@ -79,11 +79,11 @@ function splitIntoChunks({ buffer, byteOffset, byteLength }: Section): Uint8Arra
   );
 }
 
-/** A polynomial hash of words. CRC-32 works on bytes, which is several times slower on Hermes. */
+/** The sum of the words modulo 2^32. CRC-32 would take several times as long as the read. */
 function updateChecksum(checksum: number, chunk: Uint8Array): number {
   const wordCount = chunk.length / WORD_BYTES;
-  const words = new Int32Array(chunk.buffer, chunk.byteOffset, wordCount);
-  let hash = checksum | 0;
-  for (let index = 0; index < wordCount; index++) hash = (hash * 31 + words[index]) | 0;
-  return hash >>> 0;
+  const words = new Uint32Array(chunk.buffer, chunk.byteOffset, wordCount);
+  let sum = checksum;
+  for (let index = 0; index < wordCount; index++) sum += words[index];
+  return sum >>> 0;
 }

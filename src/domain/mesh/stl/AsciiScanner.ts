@@ -1,26 +1,35 @@
+import { readVertex } from './readVertex';
+
 const SPACE = 0x20;
-const LINE_FEED = 0x0a;
-const CARRIAGE_RETURN = 0x0d;
-const PLUS = 0x2b;
-const COMMA = 0x2c;
-const MINUS = 0x2d;
-const PERIOD = 0x2e;
-const ZERO = 0x30;
-const NINE = 0x39;
-const LOWERCASE_E = 0x65;
+const LINE_ENDINGS = [0x0a, 0x0d];
 const LOWERCASE_BIT = 0x20;
 
-/** The character codes of a keyword, with LOWERCASE_BIT set. */
-export type Keyword = readonly number[];
+export interface Keyword {
+  /** The character codes, without spaces and with LOWERCASE_BIT set. */
+  letters: number[];
+  firstLetter: number;
+  lastLetter: number;
+  length: number;
+}
 
+/** `text` has the usual spacing, as in "outer loop" and "endloop". Any other also matches. */
 export function createKeyword(text: string): Keyword {
-  return Array.from(text, (character) => character.charCodeAt(0) | LOWERCASE_BIT);
+  const letters = Array.from(
+    text.replace(' ', ''),
+    (letter) => letter.charCodeAt(0) | LOWERCASE_BIT,
+  );
+  return {
+    letters,
+    firstLetter: letters[0],
+    lastLetter: letters[letters.length - 1],
+    length: text.length,
+  };
 }
 
 /**
  * Reads tokens directly from bytes, because decoding text and matching regular expressions are
  * slow on Hermes. Control characters count as whitespace. A read past the end gives undefined,
- * which fails every comparison, so no loop needs a bounds check.
+ * which fails every comparison, so the loops need no bounds check.
  */
 export class AsciiScanner {
   offset = 0;
@@ -30,18 +39,25 @@ export class AsciiScanner {
     this.bytes = bytes;
   }
 
-  /** Skips whitespace, then consumes `keyword`, in any case, if it comes next. */
+  /** Consumes `keyword`, in any case, if it follows the next whitespace. */
   acceptKeyword(keyword: Keyword): boolean {
     const { bytes } = this;
     let { offset } = this;
     while (bytes[offset] <= SPACE) offset++;
-    this.offset = offset;
-    const { length } = keyword;
-    for (let index = 0; index < length; index++) {
-      if ((bytes[offset + index] | LOWERCASE_BIT) !== keyword[index]) return false;
+    if ((bytes[offset] | LOWERCASE_BIT) !== keyword.firstLetter) return false;
+
+    // With the usual spacing, the first and last letters identify a keyword.
+    offset += keyword.length;
+    if ((bytes[offset - 1] | LOWERCASE_BIT) !== keyword.lastLetter) {
+      return this.acceptLetters(keyword.letters);
     }
-    this.offset = offset + length;
+    this.offset = offset;
     return true;
+  }
+
+  /** Consumes three tokens, and stores their values from `coordinates[startIndex]`. */
+  readVertex(coordinates: Float32Array, startIndex: number): void {
+    this.offset = readVertex(this.bytes, this.offset, coordinates, startIndex);
   }
 
   skipTokens(tokenCount: number): void {
@@ -55,14 +71,7 @@ export class AsciiScanner {
   }
 
   skipToLineEnd(): void {
-    const { bytes } = this;
-    while (
-      !this.isAtEnd() &&
-      bytes[this.offset] !== LINE_FEED &&
-      bytes[this.offset] !== CARRIAGE_RETURN
-    ) {
-      this.offset++;
-    }
+    while (!this.isAtEnd() && !LINE_ENDINGS.includes(this.bytes[this.offset])) this.offset++;
   }
 
   isAtEnd(): boolean {
@@ -73,47 +82,14 @@ export class AsciiScanner {
     return this.bytes.subarray(offset).every((byte) => byte <= SPACE);
   }
 
-  /** Consumes a token. Returns NaN unless it is a decimal number, with a period or a comma. */
-  readNumber(): number {
+  private acceptLetters(letters: number[]): boolean {
     const { bytes } = this;
     let { offset } = this;
-    let byte = bytes[offset];
-    while (byte <= SPACE) byte = bytes[++offset];
-
-    let divisor = byte === MINUS ? -1 : 1;
-    if (byte === MINUS || byte === PLUS) byte = bytes[++offset];
-    let digitsOffset = offset;
-    let digits = 0;
-    while (byte >= ZERO && byte <= NINE) {
-      digits = digits * 10 + (byte - ZERO);
-      byte = bytes[++offset];
+    for (const letter of letters) {
+      while (bytes[offset] <= SPACE) offset++;
+      if ((bytes[offset++] | LOWERCASE_BIT) !== letter) return false;
     }
-    if (byte === PERIOD || byte === COMMA) {
-      digitsOffset++;
-      byte = bytes[++offset];
-      while (byte >= ZERO && byte <= NINE) {
-        digits = digits * 10 + (byte - ZERO);
-        divisor *= 10;
-        byte = bytes[++offset];
-      }
-    }
-    let value = offset > digitsOffset ? digits / divisor : NaN;
-
-    if ((byte | LOWERCASE_BIT) === LOWERCASE_E) {
-      byte = bytes[++offset];
-      const exponentSign = byte === MINUS ? -1 : 1;
-      if (byte === MINUS || byte === PLUS) byte = bytes[++offset];
-      let exponent = byte >= ZERO && byte <= NINE ? 0 : NaN;
-      while (byte >= ZERO && byte <= NINE) {
-        exponent = exponent * 10 + (byte - ZERO);
-        byte = bytes[++offset];
-      }
-      if (exponent !== 0) value *= 10 ** (exponentSign * exponent);
-    }
-
     this.offset = offset;
-    if (byte <= SPACE) return value;
-    this.skipTokens(1);
-    return NaN;
+    return true;
   }
 }

@@ -9,12 +9,12 @@ export const ASCII_CHUNK_BYTES = 128 * 1024;
 
 const BYTE_ORDER_MARK = createKeyword('\xEF\xBB\xBF');
 const SOLID = createKeyword('solid');
-const FACET = createKeyword('facet');
-const NORMAL = createKeyword('normal');
-const OUTER = createKeyword('outer');
-const LOOP = createKeyword('loop');
+const FACET_NORMAL = createKeyword('facet normal');
+const OUTER_LOOP = createKeyword('outer loop');
 const VERTEX = createKeyword('vertex');
-const END = createKeyword('end');
+const END_LOOP = createKeyword('endloop');
+const END_FACET = createKeyword('endfacet');
+const END_SOLID = createKeyword('endsolid');
 
 type Statement = 'solid' | 'facet' | 'endsolid';
 
@@ -80,43 +80,36 @@ function parseChunk(bytes: Uint8Array, isLastChunk: boolean, buffer: Float32Arra
   if (scanner.isBlankFrom(parsedBytes)) {
     return { corners, parsedBytes: bytes.length, lastStatement, remainder: 'whitespace' };
   }
-  // The rejected token is incomplete, not invalid, if the chunk ends inside it.
-  scanner.skipTokens(1);
+  // The rejected keyword, of one or two tokens, is incomplete if the chunk ends inside it.
+  scanner.skipTokens(2);
   const remainder = scanner.isAtEnd() ? 'incomplete' : 'invalid';
   return { corners, parsedBytes, lastStatement, remainder };
 }
 
-/** Returns null, with `scanner` at the rejected token, when no whole statement comes next. */
+/** Returns null, with `scanner` before the rejected keyword, when no whole statement comes next. */
 function readStatement(
   scanner: AsciiScanner,
   corners: Float32Array,
   cornersOffset: number,
 ): Statement | null {
-  if (scanner.acceptKeyword(FACET)) {
+  if (scanner.acceptKeyword(FACET_NORMAL)) {
     return readFacet(scanner, corners, cornersOffset) ? 'facet' : null;
   }
   // Concatenated files have a byte order mark before each solid.
   scanner.acceptKeyword(BYTE_ORDER_MARK);
-  const isEnd = scanner.acceptKeyword(END);
-  if (!scanner.acceptKeyword(SOLID)) return null;
+  const isEnd = scanner.acceptKeyword(END_SOLID);
+  if (!isEnd && !scanner.acceptKeyword(SOLID)) return null;
   scanner.skipToLineEnd();
   return isEnd ? 'endsolid' : 'solid';
 }
 
 function readFacet(scanner: AsciiScanner, corners: Float32Array, cornersOffset: number): boolean {
   // Stored normals are unused, and exporters spell an undefined one as NaN, -nan(ind) or 1.#QNAN.
-  if (scanner.acceptKeyword(NORMAL)) scanner.skipTokens(3);
-  if (!scanner.acceptKeyword(OUTER) || !scanner.acceptKeyword(LOOP)) return false;
+  scanner.skipTokens(3);
+  if (!scanner.acceptKeyword(OUTER_LOOP)) return false;
   for (let offset = cornersOffset; offset < cornersOffset + 9; offset += 3) {
     if (!scanner.acceptKeyword(VERTEX)) return false;
-    corners[offset] = scanner.readNumber();
-    corners[offset + 1] = scanner.readNumber();
-    corners[offset + 2] = scanner.readNumber();
+    scanner.readVertex(corners, offset);
   }
-  return (
-    scanner.acceptKeyword(END) &&
-    scanner.acceptKeyword(LOOP) &&
-    scanner.acceptKeyword(END) &&
-    scanner.acceptKeyword(FACET)
-  );
+  return scanner.acceptKeyword(END_LOOP) && scanner.acceptKeyword(END_FACET);
 }
