@@ -1,4 +1,5 @@
 import type { ModelDetails } from '@/domain/mesh/modelDetails';
+import { findOrientation } from '@/domain/mesh/orientation/findOrientation';
 import { suggestArch } from '@/domain/mesh/suggestArch';
 import { type ReportProgress, scaleProgress } from '@/domain/task/progress';
 import type { FileStore } from '@/interfaces/FileStore';
@@ -21,7 +22,7 @@ export async function storeModel(
 ): Promise<ModelDetails> {
   const { originalPath, meshPath } = getModelPaths(outputDirectory);
   const mesh = await buildMeshFromStl(fileStore, sourcePath, scaleProgress(reportProgress, 0, 0.8));
-  const orientation = null;
+  const orientation = await findOrientation(mesh, scaleProgress(reportProgress, 0.8, 0.9));
   await saveMesh(fileStore, meshPath, mesh, scaleProgress(reportProgress, 0.9, 1));
   await fileStore.moveFile(sourcePath, originalPath);
   return {
