@@ -1,6 +1,6 @@
 import type { Localizer } from '@/i18n/localizer';
 
-export const NO_VALUE_TEXT = '–';
+export const NO_VALUE_TEXT = '—';
 
 const FRACTION_DIGIT_COUNTS = { mm: 1, '%': 2 };
 
@@ -19,4 +19,9 @@ export function formatQuantityValue(
   if (typeof value !== 'number') return NO_VALUE_TEXT;
   const formatValue = isSigned ? localizer.formatSignedDecimal : localizer.formatDecimal;
   return formatValue(value, FRACTION_DIGIT_COUNTS[unit]);
+}
+
+/** Formats an input length without its unit. */
+export function formatLength(localizer: Localizer, lengthMm: number | undefined): string {
+  return formatQuantityValue(localizer, { value: lengthMm, unit: 'mm' });
 }

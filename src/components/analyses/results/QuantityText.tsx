@@ -29,7 +29,7 @@ export function QuantityText({ quantity, size, color }: QuantityTextProps): Reac
     >
       {formatQuantityValue(localizer, quantity)}
       <AppText variant={VARIANTS[size].unit} weight="semibold" color={color ?? 'textMuted'}>
-        {`\u00a0${quantity.unit}`}
+        {hasValue && `\u00a0${quantity.unit}`}
       </AppText>
     </AppText>
   );

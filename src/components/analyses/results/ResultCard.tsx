@@ -1,10 +1,9 @@
 import type { ReactNode } from 'react';
 
 import { AppText } from '@/components/ui/AppText';
-import type { AnalysisField } from '@/domain/analysis/analysisField';
 import { type Analysis, getResultCardContent } from '@/helpers/analyses/analysis';
 import { formatRowCaption } from '@/helpers/analyses/chartLayout';
-import { formatQuantityValue, type Quantity } from '@/helpers/analyses/quantity';
+import { formatLength } from '@/helpers/analyses/quantity';
 import { useLocalizer } from '@/i18n/useLocalizer';
 
 import { ResultSections } from './ResultSections';
@@ -17,10 +16,6 @@ export function ResultCard({ analysis }: { analysis: Analysis }): ReactNode {
   const localizer = useLocalizer();
   const { method, results, values } = analysis;
   const { mainSections, detailSections, footnote } = getResultCardContent(localizer, analysis);
-  const getQuantity = ({ id }: AnalysisField): Quantity => ({
-    value: values.lengthsMm[id],
-    unit: 'mm',
-  });
 
   return (
     <>
@@ -31,7 +26,7 @@ export function ResultCard({ analysis }: { analysis: Analysis }): ReactNode {
           <ValueChart
             fields={method.fields}
             flaggedTeeth={method.getFlaggedTeeth?.(results)}
-            getQuantity={getQuantity}
+            getQuantity={({ id }) => ({ value: values.lengthsMm[id], unit: 'mm' })}
             getCaption={(row) => formatRowCaption(localizer, row, values.lengthsMm)}
           />
         }
@@ -41,7 +36,7 @@ export function ResultCard({ analysis }: { analysis: Analysis }): ReactNode {
             results={results}
             renderSpace={(field) => (
               <AppText isNumeric weight="semibold">
-                {formatQuantityValue(localizer, getQuantity(field))}
+                {formatLength(localizer, values.lengthsMm[field.id])}
               </AppText>
             )}
           />
