@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { findSection, PATIENT, renderPatientDetail } from './support/analyses';
-import { enterText, pressButton, TABLET_SIZE } from './support/renderApp';
+import { enterText, pressButton, pressControl, TABLET_SIZE } from './support/renderApp';
 import { buildAnalysis } from '../builders/analyses';
 import { ROUND_SUM_DENTITION } from '../builders/dentitions';
 
@@ -67,5 +67,57 @@ describe('analysis result', () => {
     await screen.findByText('Delete this analysis?');
     await pressButton('Delete');
     expect(await screen.findByText('No analyses yet')).toBeOnTheScreen();
+  });
+});
+
+describe('sharing', () => {
+  it('shares the report in the language of the app', async () => {
+    const { documentSharer } = await renderPatientDetail([BOLTON], {
+      settings: { language: 'pt' },
+    });
+    await pressButton('Bolton');
+    await pressButton('Compartilhar');
+    expect(documentSharer.sharePdf).toHaveBeenCalledWith({
+      fileName: 'Bolton-2026-03-02-Ana-Souza.pdf',
+      html: expect.stringContaining('Proporção anterior'),
+    });
+  });
+
+  it('shows an error when the PDF cannot be shared', async () => {
+    const { documentSharer } = await renderPatientDetail([BOLTON]);
+    documentSharer.sharePdf.mockRejectedValueOnce(new Error('ENOSPC'));
+    await pressButton('Bolton');
+    await pressButton('Share');
+    expect(await screen.findByRole('alert')).toHaveTextContent(/^Could not share the PDF/);
+  });
+});
+
+describe('comparison', () => {
+  it('says why two analyses of different methods cannot be compared', async () => {
+    await renderPatientDetail([BOLTON, MOYERS]);
+    await pressButton('Compare');
+    expect(await screen.findByText(/two saved analyses of the same method/)).toBeOnTheScreen();
+  });
+
+  it('keeps the older analysis first when it is chosen as the later one', async () => {
+    const oldestBolton = { ...LATER_BOLTON, id: 'oldest', createdAt: '2025-01-15T12:00:00.000Z' };
+    await renderPatientDetail([BOLTON, LATER_BOLTON, oldestBolton]);
+    await pressButton('Compare');
+    await pressButton('Later');
+    await pressControl('radio', /^Jan 15, 2025/);
+    expect(
+      await screen.findByLabelText(
+        /^Anterior ratio .* Earlier 75\.00 · Later 77\.92 · Change \+2\.92/,
+      ),
+    ).toBeOnTheScreen();
+  });
+});
+
+describe('methods page', () => {
+  it('gives the formula, the norm and the source of a method', async () => {
+    await renderPatientDetail([], { href: '/methods' });
+    expect(await screen.findByText('Anterior ratio = lower 6 ÷ upper 6 × 100')).toBeOnTheScreen();
+    expect(screen.getByText(/^Anterior 77\.2 % \(SD 1\.65\)/)).toBeOnTheScreen();
+    expect(screen.getByText(/^Bolton’s tooth-size ratios/)).toBeOnTheScreen();
   });
 });

@@ -11,7 +11,7 @@ import {
   selectBoltonRatio,
 } from '@/domain/analysis/calculateBolton';
 import { hasWidths } from '@/domain/analysis/toothWidth';
-import { ARCHES } from '@/domain/dentition/arch';
+import { type Arch, ARCHES } from '@/domain/dentition/arch';
 import type { Localizer } from '@/i18n/localizer';
 
 import { createGauge } from '../gauge';
@@ -48,22 +48,28 @@ function createRatioSection(
   };
 }
 
+function formatExcessName({ t }: Localizer, scope: BoltonScope, arch: Arch | 'none'): string {
+  return t(`analyses:bolton.scope.${scope}`, { excess: t(`analyses:bolton.excess.${arch}`) });
+}
+
 /** Names the largest excess among the ratios that are outside the norm. */
-function createHeadlineVerdict({ t, formatMm }: Localizer, results: BoltonResults): Verdict {
+function createHeadlineVerdict(localizer: Localizer, results: BoltonResults): Verdict {
+  const { t, formatMm } = localizer;
   const [outlier] = BOLTON_SCOPES.map((scope) => ({ scope, ...selectBoltonRatio(results, scope) }))
     .filter(({ status }) => status !== 'within')
     .sort((a, b) => b.excess.mm - a.excess.mm);
   if (!outlier) return { label: t('analyses:bolton.status.within'), tone: 'success' };
   const { scope, excess } = outlier;
-  const result = `${t(`analyses:bolton.excess.${excess.arch}`)} ${formatMm(excess.mm)}`;
-  return { label: t(`analyses:bolton.scope.${scope}`, { result }), tone: 'warning' };
+  const label = `${formatExcessName(localizer, scope, excess.arch)} ${formatMm(excess.mm)}`;
+  return { label, tone: 'warning' };
 }
 
-function getComparedResults({ t }: Localizer, results: BoltonResults): ComparedResult[] {
+function getComparedResults(localizer: Localizer, results: BoltonResults): ComparedResult[] {
+  const { t } = localizer;
   return BOLTON_SCOPES.flatMap((scope) => {
     const { ratio, excess } = selectBoltonRatio(results, scope);
     const excesses = ARCHES.map<ComparedResult>((arch) => ({
-      label: t(`analyses:bolton.scope.${scope}`, { result: t(`analyses:bolton.excess.${arch}`) }),
+      label: formatExcessName(localizer, scope, arch),
       value: excess.arch === arch ? excess.mm : 0,
       unit: 'mm',
     }));
