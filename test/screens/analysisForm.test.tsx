@@ -117,6 +117,16 @@ describe('saving', () => {
     ]);
   });
 
+  it('saves an arch length analysis with copied widths and the spaces of one arch', async () => {
+    await renderAnalysisForm('archLength', { analyses: [buildAnalysis(PATIENT.id, 'bolton')] });
+    await screen.findByText('Mar 2, 2026');
+    await pressButton('Copy from last Bolton');
+    pressKeys('221152149223');
+    await pressButton('Save');
+    await screen.findByText(/^Method version/);
+    expect(await findSection('Upper arch')).toHaveTextContent(/Crowding−3\.4 mm/);
+  });
+
   it('writes once on a double tap', async () => {
     const { repository } = await renderAnalysisForm('moyers');
     const saveRecords = jest.spyOn(repository, 'saveRecords');

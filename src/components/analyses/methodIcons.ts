@@ -1,4 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
+import MoveHorizontal from 'lucide-react-native/icons/move-horizontal';
 import Ruler from 'lucide-react-native/icons/ruler';
 import Scale from 'lucide-react-native/icons/scale';
 import Table from 'lucide-react-native/icons/table-2';
@@ -9,4 +10,5 @@ export const METHOD_ICONS: Record<AnalysisType, LucideIcon> = {
   moyers: Ruler,
   bolton: Scale,
   wolford: Table,
+  archLength: MoveHorizontal,
 };

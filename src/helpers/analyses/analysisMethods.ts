@@ -1,4 +1,5 @@
 import type { MethodDescription } from './methodDescription';
+import { archLengthMethod } from './methods/archLengthMethod';
 import { boltonMethod } from './methods/boltonMethod';
 import { moyersMethod } from './methods/moyersMethod';
 import { wolfordMethod } from './methods/wolfordMethod';
@@ -8,6 +9,7 @@ const METHODS = {
   moyers: moyersMethod,
   bolton: boltonMethod,
   wolford: wolfordMethod,
+  archLength: archLengthMethod,
 };
 
 export type AnalysisType = keyof typeof METHODS;
