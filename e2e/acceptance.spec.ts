@@ -7,6 +7,13 @@ import {
 } from './support/analyses';
 import { getButton, getVisibleText, launchApp } from './support/app';
 import { importFiles, getReadyFileRow, listStoredFiles } from './support/files';
+import {
+  getDraftDistance,
+  measureSquares,
+  openSquares,
+  preloadModelViewer,
+  SQUARE_DISTANCE_PATTERN,
+} from './support/models';
 import { addPatient, enterBirthDate, getPatientRow, showPatientList } from './support/patients';
 import { getStorageUsed, openSettings } from './support/settings';
 import { expect, test } from './support/test';
@@ -61,6 +68,16 @@ test('6. reports a maxillary excess for a Bolton anterior ratio of 75.00 %', asy
   await expect(getSection(page, 'Anterior ratio')).toContainText(
     /Below −1 SD75\.00\s%.*Maxillary excess1\.4\smm/,
   );
+});
+
+test('7. renders and measures an STL model that is imported offline', async ({ page, context }) => {
+  await addPatient(page, 'Test A');
+  await preloadModelViewer(page);
+  await context.setOffline(true);
+
+  await openSquares(page);
+  await measureSquares(page);
+  await expect(getDraftDistance(page)).toHaveText(SQUARE_DISTANCE_PATTERN);
 });
 
 test('8. fails a text file that was renamed to .stl', async ({ page }) => {

@@ -41,3 +41,14 @@ export async function dragFingers(
   await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
   await session.detach();
 }
+
+/** Sends both taps without waiting between them, so that a slow machine does not separate them. */
+export async function doubleTap(page: Page, point: Point) {
+  const session = await page.context().newCDPSession(page);
+  const sendTap = () => [
+    session.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: [point] }),
+    session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] }),
+  ];
+  await Promise.all([...sendTap(), ...sendTap()]);
+  await session.detach();
+}

@@ -3,7 +3,8 @@ import { Color, type DepthTexture, DoubleSide, ShaderMaterial, Vector2 } from 't
 import { PALETTES } from '@/tokens/colors';
 
 const VERTEX_SHADER = /* glsl */ `
-  out vec3 viewNormal;
+  // Without centroid, multisampling extrapolates the normals of thin triangles into speckles.
+  centroid out vec3 viewNormal;
   out vec2 screenUv;
 
   void main() {
@@ -19,11 +20,11 @@ const FRAGMENT_SHADER = /* glsl */ `
   uniform vec2 depthMapSize;
   uniform float depthRangeMm;
   uniform float mmPerTexel;
-  in vec3 viewNormal;
+  centroid in vec3 viewNormal;
   in vec2 screenUv;
 
   // In view space, so that the lights follow the camera.
-  const vec3 KEY_LIGHT = normalize(vec3(-0.45, 0.6, 0.66));
+  const vec3 KEY_LIGHT = normalize(vec3(-0.5, 0.62, 0.6));
   const vec3 FILL_LIGHT = normalize(vec3(0.7, -0.3, 0.65));
   const vec3 HIGHLIGHT_NORMAL = normalize(KEY_LIGHT + vec3(0.0, 0.0, 1.0));
   const vec3 CAVITY_TINT = vec3(0.3, 0.23, 0.16);
@@ -55,15 +56,15 @@ const FRAGMENT_SHADER = /* glsl */ `
       sum += weight * clamp((risesMm.x + risesMm.y) / (radiusMm + 0.5 * stepMm), 0.0, 1.0);
       radiusMm *= RADIUS_GROWTH;
     }
-    return min(1.5 * sum / float(SAMPLE_PAIR_COUNT), 1.0);
+    return min(1.8 * sum / float(SAMPLE_PAIR_COUNT), 1.0);
   }
 
   void main() {
     vec3 normal = normalize(gl_FrontFacing ? viewNormal : -viewNormal);
-    float diffuse = 0.11
-      + 0.62 * max(dot(normal, KEY_LIGHT), 0.0)
-      + 0.14 * max(dot(normal, FILL_LIGHT), 0.0)
-      + 0.3 * max(normal.z, 0.0);
+    float diffuse = 0.08
+      + 0.72 * max(dot(normal, KEY_LIGHT), 0.0)
+      + 0.12 * max(dot(normal, FILL_LIGHT), 0.0)
+      + 0.28 * max(normal.z, 0.0);
     float highlight = 0.13 * pow(max(dot(normal, HIGHLIGHT_NORMAL), 0.0), 60.0);
     vec3 tint = gl_FrontFacing ? mix(vec3(1.0), CAVITY_TINT, measureConcavity()) : BACK_FACE_TINT;
     gl_FragColor = vec4((surfaceColor * diffuse + highlight) * tint, 1.0);
