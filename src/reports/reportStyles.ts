@@ -14,7 +14,7 @@ export const REPORT_STYLES: Markup = {
   source: `<style>
     @page { margin: 0; }
     * { box-sizing: border-box; margin: 0; -webkit-print-color-adjust: exact; print-color-adjust: exact; }
-    html { font-size: 11.5px; -webkit-text-size-adjust: none; }
+    html { font-size: 12.5px; -webkit-text-size-adjust: none; }
     html.dense { font-size: 9.5px; }
     body {
       padding: 36px 44px; color: ${PRINT_COLORS.text}; line-height: 1.3;
@@ -37,9 +37,9 @@ export const REPORT_STYLES: Markup = {
     .figure { font-size: 2.2rem; line-height: 1.15; }
     .badge { padding: 0.15rem 0.7rem; border-radius: 1rem; font-weight: bold; white-space: nowrap; }
     .tiles { display: grid; grid-template-columns: repeat(3, 1fr); gap: 0.3rem; }
-    .tile { display: flex; flex-wrap: wrap; justify-content: center; align-content: space-between; gap: 0 0.5rem; padding: 0.25rem 0.1rem; border-radius: 4px; font-size: 0.9rem; text-align: center; }
+    .tile { display: flex; flex-wrap: wrap; justify-content: center; align-content: space-between; gap: 0 2rem; padding: 0.25rem 0.1rem; border-radius: 4px; font-size: 0.9rem; text-align: center; }
     .flagged .marker::after { content: ''; display: inline-block; margin: 0 0 0.1em 0.4em; border: 0.22em solid; border-radius: 50%; }
-    .columns { display: grid; grid-template-columns: 1fr 1fr; gap: 0.5rem 1rem; }
+    .columns { display: grid; grid-template-columns: 1fr 1fr; gap: 0.5rem 1.6rem; }
     .quadrant { padding: 0.45rem 0.8rem; border-radius: 6px; }
     table { width: 100%; border-collapse: collapse; }
     th, td { padding: 0.08rem 0.4rem; border-bottom: 1px solid ${PRINT_COLORS.border}; text-align: right; }
@@ -49,7 +49,8 @@ export const REPORT_STYLES: Markup = {
     .tooth { display: flex; flex-direction: column; width: 8.33%; text-align: center; }
     .tooth.right + .tooth.left { border-left: 1px dashed ${PRINT_COLORS.inputBorder}; }
     .upper .tooth { flex-direction: column-reverse; }
-    .tooth svg { width: 100%; height: 4.8rem; }
+    .tooth svg { width: 100%; height: 5.8rem; }
+    .dense .tooth svg { height: 4.6rem; }
     .tooth b { font-size: 1.1rem; }
     .caption { text-align: center; }
     footer { margin-top: 0.8rem; font-size: 0.9rem; }

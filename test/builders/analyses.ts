@@ -14,3 +14,19 @@ export function buildAnalysis(
   const values = { lengthsMm: { ...toFieldLengths(widths), ...spacesMm }, probability };
   return buildAnalysisRecord(patientId, { ...calculateAnalysis(type, values), ...overrides });
 }
+
+/** A different length for each space of each method. */
+export const SPACES_MM = {
+  'moyersSpace.ur': 23.4,
+  'moyersSpace.ul': 22.6,
+  'moyersSpace.lr': 21.5,
+  'moyersSpace.ll': 20.8,
+  'archSpace.ur.posterior': 22.1,
+  'archSpace.ur.anterior': 15.2,
+  'archSpace.ul.anterior': 14.9,
+  'archSpace.ul.posterior': 22.3,
+  'archSpace.lr.posterior': 23.1,
+  'archSpace.lr.anterior': 11.4,
+  'archSpace.ll.anterior': 11.7,
+  'archSpace.ll.posterior': 22.9,
+};

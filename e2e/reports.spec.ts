@@ -1,0 +1,80 @@
+import type { Page } from '@playwright/test';
+
+import { LANGUAGES } from '@/domain/settings/settings';
+import { readAnalysis } from '@/helpers/analyses/analysis';
+import { ANALYSIS_TYPES } from '@/helpers/analyses/analysisMethods';
+import { LOCALIZERS } from '@/i18n/localizer';
+import { createAnalysisReport } from '@/reports/createAnalysisReport';
+
+import {
+  addMoyersAnalysis,
+  getSection,
+  saveAnalysis,
+  startAnalysis,
+  typeLengths,
+} from './support/analyses';
+import { getButton, launchApp } from './support/app';
+import { addPatient } from './support/patients';
+import { expect, test } from './support/test';
+import { buildAnalysis, SPACES_MM } from '../test/builders/analyses';
+import { buildWidths } from '../test/builders/dentitions';
+import { buildPatient } from '../test/builders/records';
+
+async function countPdfPages(page: Page, format: string) {
+  const pdf = await page.pdf({ format });
+  return pdf.toString('latin1').match(/\/Type \/Page\b/g).length;
+}
+
+test('shares a report that shows the name as typed', async ({ page }) => {
+  const name = '<b>Ana & "Zé"</b>';
+  await launchApp(page);
+  await addPatient(page, name);
+  await addMoyersAnalysis(page);
+  await getButton(page, /^Moyers/).tap();
+  await getButton(page, 'Share').tap();
+
+  const report = page.frameLocator('#printFrame').locator('body');
+  await expect(report).toContainText(name);
+  await expect(report).toContainText('Upper prediction 22.6 mm');
+});
+
+test('fits the longest report of each method and language on one page', async ({ page }) => {
+  const patient = buildPatient({
+    name: 'Fernández '.repeat(10),
+    chartNumber: '8'.repeat(40),
+    birthDate: '2012-10-01',
+  });
+  const asymmetricArch = [11, 7, 7, 8, 6, 6, 7, 7, 9, 8, 8, 12];
+  const options = {
+    widths: buildWidths(asymmetricArch, asymmetricArch),
+    spacesMm: SPACES_MM,
+    probability: 80,
+  };
+
+  for (const type of ANALYSIS_TYPES) {
+    const analysis = readAnalysis(buildAnalysis(patient.id, type, options));
+    for (const language of LANGUAGES) {
+      await page.setContent(createAnalysisReport(LOCALIZERS[language], analysis, patient).html);
+      const pageCounts = [await countPdfPages(page, 'A4'), await countPdfPages(page, 'Letter')];
+      expect(pageCounts, `${type} in ${language}`).toEqual([1, 1]);
+    }
+  }
+});
+
+test('compares two analyses, oldest first, and marks the changed tooth', async ({ page }) => {
+  await launchApp(page);
+  await addPatient(page, 'Ana Souza');
+  await addMoyersAnalysis(page);
+  await startAnalysis(page, 'Moyers');
+  await typeLengths(page, [6, 5.5, 5.5, 6.5]);
+  await saveAnalysis(page);
+  await getButton(page, 'Back').tap();
+  await getButton(page, 'Compare').tap();
+
+  await expect(getSection(page, 'Results').getByLabel('Upper prediction')).toHaveAccessibleName(
+    /Earlier 22\.6 · Later 22\.9 · Change \+0\.3/,
+  );
+  await expect(page.getByRole('img', { name: /^Tooth.*marked/ })).toHaveAccessibleName(
+    'Tooth 32: +0.5 · marked',
+  );
+});
