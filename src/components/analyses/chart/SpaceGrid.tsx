@@ -31,7 +31,7 @@ export function SpaceGrid({ method, results, renderSpace, children }: SpaceGridP
 
   function renderField(field: SpaceField): ReactNode {
     return (
-      <View key={field.id} className="min-w-[52px] flex-1 gap-0.5">
+      <View key={field.id} className="min-w-12 flex-1 gap-0.5">
         {field.region && (
           <AppText variant="micro" color="textMuted" numberOfLines={1} adjustsFontSizeToFit>
             {t(`analyses:space.${field.region}`)}
@@ -48,7 +48,7 @@ export function SpaceGrid({ method, results, renderSpace, children }: SpaceGridP
     return (
       <View
         key={quadrant}
-        className="flex-1 gap-1 rounded-control p-2.5"
+        className="flex-1 gap-1 rounded-control p-2"
         style={{ backgroundColor: colors[background] }}
       >
         <AppText variant="caption" weight="semibold" color={foreground}>
@@ -57,7 +57,7 @@ export function SpaceGrid({ method, results, renderSpace, children }: SpaceGridP
         <View className="flex-row flex-wrap items-center gap-x-1.5">
           {fields.filter((field) => field.quadrant === quadrant).map(renderField)}
           {result && (
-            <View className="min-w-[68px] items-end">
+            <View className="min-w-[74px] items-end">
               <QuantityText quantity={result.figure} size="small" color={foreground} />
             </View>
           )}

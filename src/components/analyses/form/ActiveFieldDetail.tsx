@@ -14,6 +14,7 @@ import { useAnalysisForm } from '@/providers/analysisFormContext';
 import { selectFieldText } from '@/stores/analysisFormSelectors';
 
 import { ToothSilhouette } from '../chart/ToothSilhouette';
+import { FigureText } from '../results/QuantityText';
 
 function ToothHint({ fdi }: { fdi: number }): ReactNode {
   const { t, formatMm } = useLocalizer();
@@ -52,12 +53,7 @@ function FieldDetail({ field }: { field: AnalysisField }): ReactNode {
         <AppText variant="caption" color="textMuted" className="text-center">
           {formatFieldDescription(localizer, field)}
         </AppText>
-        <AppText isNumeric variant="result" color={text ? 'text' : 'textMuted'} numberOfLines={1}>
-          {text || NO_VALUE_TEXT}
-          <AppText weight="semibold" color="textMuted">
-            {` ${localizer.t('analyses:form.unit')}`}
-          </AppText>
-        </AppText>
+        <FigureText text={text || NO_VALUE_TEXT} unit="mm" size="large" />
         {field.kind === 'tooth' && <ToothHint fdi={field.fdi} />}
       </View>
     </>
