@@ -11,7 +11,6 @@ const BINARY_PATHS: Partial<Record<NodeJS.Platform, string>> = {
   linux: 'linux64-bin/hermes',
   win32: 'win64-bin/hermes.exe',
 };
-const MAX_OUTPUT_BYTES = 2 ** 28;
 
 export interface HermesExecution<Result> {
   result: Result;
@@ -44,7 +43,7 @@ function encodeArgument(value: unknown): EncodedArgument {
 async function runProgram(source: string): Promise<{ stdout: string; stderr: string }> {
   const hermesPath = getHermesPath();
   const directory = await mkdtemp(path.join(tmpdir(), 'arcada-hermes-'));
-  const options = { cwd: directory, maxBuffer: MAX_OUTPUT_BYTES };
+  const options = { cwd: directory, maxBuffer: Infinity };
   try {
     await writeFile(path.join(directory, 'program.js'), source);
     const compilerArguments = ['-O', '-w', '-emit-binary', '-out', 'program.hbc', 'program.js'];

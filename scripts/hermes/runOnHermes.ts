@@ -1,4 +1,6 @@
-import { bundleForHermes } from './bundleForHermes';
+import { execFile } from 'node:child_process';
+import { promisify } from 'node:util';
+
 import { executeOnHermes } from './executeOnHermes';
 
 const bundlesByPath = new Map<string, Promise<string>>();
@@ -12,8 +14,15 @@ export async function runOnHermes<Result>(
   exportName: string,
   ...args: unknown[]
 ): Promise<Result> {
-  const bundle = bundlesByPath.get(modulePath) ?? bundleForHermes(modulePath);
+  const bundle = bundlesByPath.get(modulePath) ?? bundleInChildProcess(modulePath);
   bundlesByPath.set(modulePath, bundle);
   const { result } = await executeOnHermes<Result>(await bundle, exportName, args);
   return result;
+}
+
+/** Babel is several times slower inside Jest's sandbox. */
+async function bundleInChildProcess(modulePath: string): Promise<string> {
+  const args = ['--require', 'tsx/cjs', require.resolve('./printBundle'), modulePath];
+  const { stdout } = await promisify(execFile)(process.execPath, args, { maxBuffer: Infinity });
+  return stdout;
 }

@@ -57,7 +57,7 @@ export async function buildHeightMaps(
   return [front, back];
 }
 
-/** Returns a small sample of a per-vertex array, from the same vertices for each array of a mesh. */
+/** Returns a sample of a per-vertex array, from the same vertices for each array of a mesh. */
 export function sampleVertices(values: Float32Array): Vector3[] {
   return Array.from({ length: SMALL_SAMPLE_COUNT }, (_, sampleIndex) =>
     getVertex(values, getSampledVertexIndex(sampleIndex, values.length / 3)),
@@ -76,7 +76,7 @@ export function sampleCells(
     .map((cellIndex) => getVertex(values, vertexIndices[cellIndex]));
 }
 
-/** Spreads samples evenly. Unlike a fixed stride, it does not alias with a regular vertex order. */
+/** Unlike a fixed stride, this sequence does not alias with a regular vertex order. */
 function getSampledVertexIndex(sampleIndex: number, vertexCount: number): number {
   return (((sampleIndex * GOLDEN_RATIO) % 1) * vertexCount) | 0;
 }
