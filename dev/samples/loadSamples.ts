@@ -14,9 +14,9 @@ export async function loadSamples(
   await context.repository.saveRecords(records);
 
   const [patient] = records.patients;
-  for (const [index, generateEntry] of SAMPLE_FILE_GENERATORS.entries()) {
+  for (const [index, generateFile] of SAMPLE_FILE_GENERATORS.entries()) {
     await reportProgress(index / SAMPLE_FILE_GENERATORS.length);
-    const entries = [generateEntry(patient)];
+    const entries = [generateFile(patient)];
     await importPickedEntries(context, { patient, entries }, UNATTENDED_IMPORT_CALLBACKS);
   }
 }

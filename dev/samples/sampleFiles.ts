@@ -1,8 +1,9 @@
 import dayjs from 'dayjs';
 
 import type { Arch } from '@/domain/dentition/arch';
+import { roundDecimal } from '@/domain/math/rounding';
 import type { Patient } from '@/domain/patient/patient';
-import type { PickedEntry, PickedFile } from '@/interfaces/FilePicker';
+import type { PickedFile } from '@/interfaces/FilePicker';
 
 import { encodeArchStl } from './arch/encodeArchStl';
 import { generateArch } from './arch/generateArch';
@@ -14,7 +15,6 @@ import {
 } from './imaging/panoramicRadiograph';
 import type { DicomAttributes } from '../encoders/encodeDicomDataSet';
 import { encodeDicomImage } from '../encoders/encodeDicomImage';
-import { encodeDicomSeries } from '../encoders/encodeDicomSeries';
 import { createPickedFile } from '../standIns/pickedBlobs';
 
 function toPickedFile(name: string, bytes: Uint8Array): PickedFile {
@@ -29,20 +29,38 @@ function getStudyAttributes({ name, birthDate }: Patient): DicomAttributes {
   };
 }
 
-function createScan(name: string, arch: Arch): PickedEntry {
+function createScan(name: string, arch: Arch): PickedFile {
   return toPickedFile(name, encodeArchStl(generateArch({ arch })));
 }
 
-function createCtStudy(patient: Patient): PickedEntry {
-  const files = encodeDicomSeries({
-    ...PHANTOM_GRID,
-    getPixels: createJawPhantom(),
-    getAttributes: () => ({ ...getStudyAttributes(patient), WindowCenter: 800, WindowWidth: 3000 }),
-  }).map((bytes, sliceIndex) => toPickedFile(`${sliceIndex}.dcm`, bytes));
-  return { kind: 'directory', name: 'CBCT, both jaws', listEntries: async () => files };
+/** One multi-frame file, because each file costs the browser's file system tens of milliseconds. */
+function createCtStudy(patient: Patient): PickedFile {
+  const { columnCount, rowCount, sliceCount } = PHANTOM_GRID;
+  const [columnSpacingMm, rowSpacingMm, sliceSpacingMm] = PHANTOM_GRID.spacingMm;
+  const generateSlice = createJawPhantom();
+  const pixels = new Int16Array(columnCount * rowCount * sliceCount);
+  for (let sliceIndex = 0; sliceIndex < sliceCount; sliceIndex++) {
+    pixels.set(generateSlice(sliceIndex), sliceIndex * columnCount * rowCount);
+  }
+  const attributes = {
+    ...getStudyAttributes(patient),
+    ImageOrientationPatient: [1, 0, 0, 0, 1, 0],
+    PixelSpacing: [rowSpacingMm, columnSpacingMm],
+    WindowCenter: 800,
+    WindowWidth: 3000,
+    PerFrameFunctionalGroupsSequence: Array.from({ length: sliceCount }, (_, sliceIndex) => ({
+      PlanePositionSequence: [
+        { ImagePositionPatient: [0, 0, roundDecimal(sliceIndex * sliceSpacingMm, 3)] },
+      ],
+    })),
+  };
+  return toPickedFile(
+    'CBCT, both jaws.dcm',
+    encodeDicomImage({ columnCount, rowCount, pixels, attributes }),
+  );
 }
 
-function createRadiograph(patient: Patient): PickedEntry {
+function createRadiograph(patient: Patient): PickedFile {
   const { columnCount, rowCount, spacingMm } = RADIOGRAPH_GRID;
   const attributes = {
     ...getStudyAttributes(patient),
@@ -61,7 +79,7 @@ function createRadiograph(patient: Patient): PickedEntry {
   );
 }
 
-export const SAMPLE_FILE_GENERATORS: ((patient: Patient) => PickedEntry)[] = [
+export const SAMPLE_FILE_GENERATORS: ((patient: Patient) => PickedFile)[] = [
   createRadiograph,
   createCtStudy,
   () => createScan('Lower arch.stl', 'lower'),
