@@ -54,7 +54,8 @@ export function MediaFileList({ patientId }: { patientId: string }): ReactNode {
               message={t('files:list.emptyMessage')}
             />
           ) : (
-            <CardList data={mediaFiles} renderItem={renderRow} />
+            // A new import changes the key, which returns the list to its first row.
+            <CardList key={mediaFiles[0].importedAt} data={mediaFiles} renderItem={renderRow} />
           )
         }
       </QueryContent>

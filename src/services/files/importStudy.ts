@@ -11,20 +11,19 @@ import { waitUnlessCancelled } from '../task/waitUnlessCancelled';
 
 /** Asks once about each identity that differs from the patient's, since an export can mix people. */
 async function selectAcceptedSeries(
-  { patient, callbacks, signal }: ImportTask,
+  { patient, callbacks, signal, reportStage }: ImportTask,
   allSeries: StoredSeries[],
 ): Promise<StoredSeries[]> {
   const getIdentity = ({ details }: StoredSeries): string =>
     `${details.patientName} ${details.patientBirthDate}`;
   const seriesByIdentity = new Map(allSeries.map((series) => [getIdentity(series), series]));
-  const acceptedIdentities = new Set<string>();
   for (const [identity, { details }] of seriesByIdentity) {
-    const isAccepted =
-      !hasIdentityConflict(details, patient) ||
-      (await waitUnlessCancelled(signal, callbacks.confirmIdentity(details)));
-    if (isAccepted) acceptedIdentities.add(identity);
+    if (!hasIdentityConflict(details, patient)) continue;
+    await reportStage('waiting', 0);
+    const isConfirmed = await waitUnlessCancelled(signal, callbacks.confirmIdentity(details));
+    if (!isConfirmed) seriesByIdentity.delete(identity);
   }
-  return allSeries.filter((series) => acceptedIdentities.has(getIdentity(series)));
+  return allSeries.filter((series) => seriesByIdentity.has(getIdentity(series)));
 }
 
 /** Returns the series in `files` that belong to the patient, and deletes the others. */
@@ -50,7 +49,8 @@ export async function importStudy(task: ImportTask, files: StagedFile[]): Promis
 
   const isNamedAfterSlice = files.length > 1 && files[0].name === record.displayName;
   function getDisplayName(description: string | null, index: number): string {
-    if (isNamedAfterSlice && description) return description;
+    if (description && (isNamedAfterSlice || description === record.displayName))
+      return description;
     const suffix = acceptedSeries.length > 1 && (description ?? String(index + 1));
     return joinDetails([record.displayName, suffix]);
   }
