@@ -1,0 +1,110 @@
+import {
+  Data3DTexture,
+  DataTexture,
+  RedIntegerFormat,
+  RGBIntegerFormat,
+  UnsignedByteType,
+  UnsignedShortType,
+  type WebGLRenderer,
+} from 'three';
+
+import type { Samples } from '@/domain/dicom/pixels/pixelEncoding';
+import { getRowSizeBytes } from '@/domain/dicom/pixels/storedFormat';
+import type { SeriesManifest } from '@/domain/dicom/seriesManifest';
+import type { ReportProgress } from '@/domain/task/progress';
+import { extractSamples, type SampleRegion } from '@/domain/volume/sampleRegion';
+
+import type { RowRange } from './ShaderPass';
+import { getExpoContext } from '../getExpoContext';
+
+export interface SampleSource extends SeriesManifest {
+  readRows(sliceIndex: number, firstRow: number, rowCount: number): Promise<Samples>;
+}
+
+/** expo-gl copies each upload, and holds the copy until it is flushed. */
+const MAX_CHUNK_SIZE_BYTES = 2 * 1024 * 1024;
+
+const TEXTURE_FORMATS = {
+  gray16: { internalFormat: 'R16UI', format: RedIntegerFormat, type: UnsignedShortType },
+  gray8: { internalFormat: 'R8UI', format: RedIntegerFormat, type: UnsignedByteType },
+  rgb8: { internalFormat: 'RGB8UI', format: RGBIntegerFormat, type: UnsignedByteType },
+} as const;
+
+/** An integer texture with the stored samples of `region`: 2D for one slice, 3D for several. */
+export class SampleTexture {
+  readonly texture: DataTexture | Data3DTexture;
+
+  constructor(
+    private readonly series: SampleSource,
+    readonly region: SampleRegion,
+    private readonly sliceIndices: number[],
+  ) {
+    const { columnCount, rowCount } = region;
+    this.texture =
+      sliceIndices.length === 1
+        ? new DataTexture(null, columnCount, rowCount)
+        : new Data3DTexture(null, columnCount, rowCount, sliceIndices.length);
+    this.texture.setValues(TEXTURE_FORMATS[series.pixelFormat]);
+    // With dataReady false, three allocates the storage and uploads nothing.
+    this.texture.source.dataReady = false;
+    this.texture.needsUpdate = true;
+  }
+
+  async upload(renderer: WebGLRenderer, reportProgress: ReportProgress): Promise<void> {
+    const { series, region, sliceIndices } = this;
+    const { stride } = region;
+    const chunkRowCount = Math.ceil(MAX_CHUNK_SIZE_BYTES / (getRowSizeBytes(series) * stride));
+
+    await reportProgress(0);
+    this.allocateStorage(renderer);
+    for (const [layerIndex, sliceIndex] of sliceIndices.entries()) {
+      for (let firstRow = 0; firstRow < region.rowCount; firstRow += chunkRowCount) {
+        const rowCount = Math.min(chunkRowCount, region.rowCount - firstRow);
+        const chunk = { ...region, firstRow: region.firstRow + firstRow * stride, rowCount };
+        const rows = await series.readRows(sliceIndex, chunk.firstRow, (rowCount - 1) * stride + 1);
+        // It follows the read, so that nothing is written after a cancellation.
+        await reportProgress((layerIndex + firstRow / region.rowCount) / sliceIndices.length);
+        this.writeRows(renderer, extractSamples(rows, series, chunk), layerIndex, {
+          firstRow,
+          rowCount,
+        });
+      }
+    }
+  }
+
+  private allocateStorage(renderer: WebGLRenderer): void {
+    const gl = getExpoContext(renderer);
+    // GL keeps only the first error since the last getError call.
+    gl.getError();
+    renderer.initTexture(this.texture);
+    if (gl.getError() === gl.OUT_OF_MEMORY) {
+      throw new Error(`GL is out of memory for a texture with ${this.sliceIndices.length} layers`);
+    }
+  }
+
+  /** three's partial copies need pixelStorei parameters that expo-gl ignores. */
+  private writeRows(
+    renderer: WebGLRenderer,
+    samples: Samples,
+    z: number,
+    { firstRow: y, rowCount: height }: RowRange,
+  ): void {
+    const gl = getExpoContext(renderer);
+    const width = this.region.columnCount;
+    const format = this.series.pixelFormat === 'rgb8' ? gl.RGB_INTEGER : gl.RED_INTEGER;
+    const type = this.series.pixelFormat === 'gray16' ? gl.UNSIGNED_SHORT : gl.UNSIGNED_BYTE;
+
+    // three calls onUpdate with the texture bound and UNPACK_ALIGNMENT at 1, as odd widths need.
+    this.texture.onUpdate = () => {
+      if (this.texture instanceof Data3DTexture) {
+        gl.texSubImage3D(gl.TEXTURE_3D, 0, 0, y, z, width, height, 1, format, type, samples);
+      } else {
+        gl.texSubImage2D(gl.TEXTURE_2D, 0, 0, y, width, height, format, type, samples);
+      }
+    };
+    this.texture.needsUpdate = true;
+    renderer.initTexture(this.texture);
+    this.texture.onUpdate = null;
+    gl.flushEXP();
+  }
+}

@@ -1,0 +1,23 @@
+import { RAY_GLSL } from './rayGlsl';
+
+/** Shows the greatest value along each ray. Values up to the threshold are transparent. */
+export const MAXIMUM_INTENSITY_SHADER = /* glsl */ `
+  ${RAY_GLSL}
+
+  // Brightness approaches 1 exponentially on this scale, so metal does not darken everything else.
+  const float VALUE_SCALE = 1500.0;
+  // A brick that could raise the maximum by less than about one gray level is skipped.
+  const float MIN_VALUE_GAIN = 4.0;
+
+  void main() {
+    vec3 origin = getViewPosition();
+    vec2 span = clipRay(origin);
+    float maximum = threshold;
+    float t = span.x;
+    while (t <= span.y) {
+      float exitT = skipEmptyBricks(origin, t, span.y, maximum + MIN_VALUE_GAIN);
+      for (; t <= exitT; t += 1.0) maximum = max(maximum, sampleVolume(origin + t * rayStep, 0));
+    }
+    fragmentColor = vec4(1.0 - exp((threshold - maximum) / VALUE_SCALE));
+  }
+`;
