@@ -1,0 +1,55 @@
+import { clsx } from 'clsx';
+import { type ReactNode, useState } from 'react';
+import { View } from 'react-native';
+
+import { Screen } from '@/components/ui/Screen';
+import { useWindowLayout } from '@/components/ui/useWindowLayout';
+import { isRadiograph } from '@/domain/volume/seriesTraits';
+import type { Study } from '@/hooks/dicomViewer/seriesQueries';
+import type { PaneTool } from '@/hooks/dicomViewer/usePaneGestures';
+import { useStudyView } from '@/hooks/dicomViewer/useStudyView';
+import { useMeasurementTool } from '@/hooks/measurements/useMeasurementTool';
+
+import { PaneGrid } from './PaneGrid';
+import { StudyHeader } from './StudyHeader';
+import { StudyLoader } from './StudyLoader';
+import { StudyNotices } from './StudyNotices';
+import { StudyToolbar } from './StudyToolbar';
+import { ToolOptions } from './ToolOptions';
+
+function DicomViewer(study: Study): ReactNode {
+  const { isWide, isExpanded, isShort } = useWindowLayout();
+  const view = useStudyView(study);
+  const measurementTool = useMeasurementTool(study.mediaFile.id);
+  const [tool, setTool] = useState<PaneTool>(isRadiograph(study.series) ? 'pan' : 'crosshair');
+  const hasSideToolbar = isExpanded || isShort;
+
+  const toolProps = { view, tool, measurementTool };
+  const toolbar = (
+    <StudyToolbar {...toolProps} isVertical={hasSideToolbar} onToolChange={setTool} />
+  );
+  const toolOptions = <ToolOptions {...toolProps} />;
+
+  return (
+    <Screen>
+      <StudyHeader study={study}>
+        {hasSideToolbar && <View className="-my-1.5 w-[360px]">{toolOptions}</View>}
+      </StudyHeader>
+      <StudyNotices study={study} loadStore={view.loadStore} />
+      <View className="flex-1 flex-row gap-2 px-4 pb-2">
+        {hasSideToolbar && <View>{toolbar}</View>}
+        <PaneGrid {...toolProps} />
+      </View>
+      {!hasSideToolbar && (
+        <View className={clsx('px-4 pb-3', isWide ? 'flex-row items-center gap-2' : 'gap-1.5')}>
+          <View className={clsx(isWide && 'flex-1')}>{toolOptions}</View>
+          <View className={clsx(isWide && 'flex-1')}>{toolbar}</View>
+        </View>
+      )}
+    </Screen>
+  );
+}
+
+export function DicomViewerScreen({ fileId }: { fileId: string }): ReactNode {
+  return <StudyLoader fileId={fileId}>{(study) => <DicomViewer {...study} />}</StudyLoader>;
+}

@@ -1,0 +1,40 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useStore } from 'zustand';
+
+import { ErrorState } from '@/components/ui/ErrorState';
+import { ViewerProgress } from '@/components/viewer/ViewerProgress';
+import { navigateBack } from '@/hooks/navigation/navigateBack';
+import { useLocalizer } from '@/i18n/useLocalizer';
+import type { SceneLoadStore } from '@/stores/sceneLoadStore';
+
+export function StudyErrorState({ onRetry }: { onRetry: () => void }): ReactNode {
+  const { t } = useLocalizer();
+  return (
+    <ErrorState
+      title={t('dicomViewer:loadError.title')}
+      message={t('dicomViewer:loadError.message')}
+      onRetry={onRetry}
+    />
+  );
+}
+
+/** Covers its siblings with the progress or the failure of an upload. Cancel leaves the screen. */
+export function SceneLoadStatus({
+  store,
+  label,
+}: {
+  store: SceneLoadStore;
+  label: string;
+}): ReactNode {
+  const { status, fraction, retryCount } = useStore(store);
+  if (status === 'ready') return null;
+  if (status === 'loading') {
+    return <ViewerProgress label={label} fraction={fraction} onCancel={navigateBack} />;
+  }
+  return (
+    <View className="absolute inset-0 bg-background">
+      <StudyErrorState onRetry={() => store.setState({ retryCount: retryCount + 1 })} />
+    </View>
+  );
+}

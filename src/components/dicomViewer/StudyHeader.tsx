@@ -1,0 +1,50 @@
+import { router } from 'expo-router';
+import Box from 'lucide-react-native/icons/box';
+import type { ReactNode } from 'react';
+
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { formatPersonName } from '@/domain/dicom/patientIdentity';
+import { joinDetails } from '@/helpers/joinDetails';
+import { formatReconstructionError } from '@/helpers/studies/studyText';
+import type { Study } from '@/hooks/dicomViewer/seriesQueries';
+import { navigateBack } from '@/hooks/navigation/navigateBack';
+import { useLocalizer } from '@/i18n/useLocalizer';
+
+/** The study's own patient name and date, `children`, and the 3D button. */
+export function StudyHeader({ study, children }: { study: Study; children: ReactNode }): ReactNode {
+  const localizer = useLocalizer();
+  const { t, formatDate } = localizer;
+  const { mediaFile, series } = study;
+  const { patientName, studyDate } = series.details;
+  const sliceCount = series.slices.length;
+  const disabledReason = formatReconstructionError(localizer, series);
+
+  return (
+    <ScreenHeader
+      title={mediaFile.displayName}
+      subtitle={joinDetails([
+        patientName && formatPersonName(patientName),
+        studyDate && formatDate(studyDate),
+        sliceCount > 1 ? t('files:row.sliceCount', { count: sliceCount }) : t('files:type.image'),
+      ])}
+      onBackPress={navigateBack}
+    >
+      {children}
+      {disabledReason !== null && (
+        <AppText variant="micro" color="textMuted" className="max-w-20 text-right">
+          {disabledReason}
+        </AppText>
+      )}
+      <Button
+        icon={disabledReason === null ? Box : undefined}
+        label={t('reconstruction:open')}
+        accessibilityHint={disabledReason ?? undefined}
+        isDisabled={disabledReason !== null}
+        onPress={() => router.navigate(`/studies/${mediaFile.id}/reconstruction`)}
+        className="px-3"
+      />
+    </ScreenHeader>
+  );
+}

@@ -1,0 +1,77 @@
+import X from 'lucide-react-native/icons/x';
+import { type ReactNode, useMemo, useState } from 'react';
+import { ScrollView } from 'react-native';
+import { useStore } from 'zustand';
+
+import { Banner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
+import { chooseStride } from '@/domain/volume/chooseStride';
+import { listStudyNotices, type StudyNotice } from '@/helpers/studies/studyText';
+import { type Study, useFlipSeriesMutation } from '@/hooks/dicomViewer/seriesQueries';
+import { useLocalizer } from '@/i18n/useLocalizer';
+import { useDependencies } from '@/providers/dependenciesContext';
+import { useDialogs } from '@/providers/DialogProvider';
+import type { SceneLoadStore } from '@/stores/sceneLoadStore';
+
+function FlipButton({ study }: { study: Study }): ReactNode {
+  const { t } = useLocalizer();
+  const { showErrorToast } = useDialogs();
+  const { mutate, isPending } = useFlipSeriesMutation();
+  return (
+    <Button
+      variant="outline"
+      label={t(study.series.details.isFlipped ? 'dicomViewer:undoFlip' : 'dicomViewer:flip')}
+      isBusy={isPending}
+      onPress={() =>
+        mutate(study.mediaFile, { onError: () => showErrorToast(t('common:changeError')) })
+      }
+      className="px-3"
+    />
+  );
+}
+
+/** A dismissed banner returns when the study is opened again. */
+export function StudyNotices({
+  study,
+  loadStore,
+}: {
+  study: Study;
+  loadStore: SceneLoadStore;
+}): ReactNode {
+  const localizer = useLocalizer();
+  const { totalMemoryBytes } = useDependencies();
+  const maxTextureSide = useStore(loadStore, (state) => state.maxTextureSide);
+  const [dismissedNames, setDismissedNames] = useState<StudyNotice['name'][]>([]);
+  const { series } = study;
+  const stride = useMemo(
+    () => chooseStride(series, { totalMemoryBytes, maxTextureSide }),
+    [series, totalMemoryBytes, maxTextureSide],
+  );
+  const notices = listStudyNotices(localizer, series, stride).filter(
+    ({ name }) => !dismissedNames.includes(name),
+  );
+  if (notices.length === 0) return null;
+
+  return (
+    <ScrollView className="mb-2 max-h-[25%] grow-0" contentContainerClassName="gap-1 px-4">
+      {notices.map(({ name, message }) => (
+        <Banner
+          key={name}
+          tone={name === 'downsampled' ? 'neutral' : 'warning'}
+          message={message}
+          className="py-1 pr-0"
+        >
+          {name === 'unknownDirection' && <FlipButton study={study} />}
+          <Button
+            isIconOnly
+            variant="plain"
+            icon={X}
+            label={localizer.t('dicomViewer:dismissNotice')}
+            onPress={() => setDismissedNames([...dismissedNames, name])}
+            className="-my-1 -ml-2"
+          />
+        </Banner>
+      ))}
+    </ScrollView>
+  );
+}

@@ -1,0 +1,86 @@
+import { clsx } from 'clsx';
+import Box from 'lucide-react-native/icons/box';
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import type { ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+
+import { StudyLoader } from '@/components/dicomViewer/StudyLoader';
+import { StudyNotices } from '@/components/dicomViewer/StudyNotices';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { Screen } from '@/components/ui/Screen';
+import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { StatusMessage } from '@/components/ui/StatusMessage';
+import { useWindowLayout } from '@/components/ui/useWindowLayout';
+import { formatReconstructionError } from '@/helpers/studies/studyText';
+import type { Study } from '@/hooks/dicomViewer/seriesQueries';
+import { navigateBack } from '@/hooks/navigation/navigateBack';
+import { useReconstruction } from '@/hooks/reconstruction/useReconstruction';
+import { useLocalizer } from '@/i18n/useLocalizer';
+
+import { CutSlider } from './CutSlider';
+import { ReconstructionPane } from './ReconstructionPane';
+import { ReconstructionToolbar } from './ReconstructionToolbar';
+import { ThresholdControls } from './ThresholdControls';
+
+function ReconstructionViewer(study: Study): ReactNode {
+  const { t } = useLocalizer();
+  const { isExpanded, isShort } = useWindowLayout();
+  const reconstruction = useReconstruction(study);
+  const hasSidePanel = isExpanded || isShort;
+
+  return (
+    <Screen>
+      <ScreenHeader
+        title={t('reconstruction:title')}
+        subtitle={study.mediaFile.displayName}
+        onBackPress={navigateBack}
+      >
+        <Button
+          isIconOnly
+          variant="outline"
+          icon={RotateCcw}
+          label={t('viewer:tools.reset')}
+          onPress={() => reconstruction.resetView()}
+        />
+      </ScreenHeader>
+      <StudyNotices study={study} loadStore={reconstruction.loadStore} />
+      <View className={clsx('flex-1', hasSidePanel && 'flex-row')}>
+        <ReconstructionPane reconstruction={reconstruction} />
+        <ScrollView
+          alwaysBounceVertical={false}
+          className={clsx('grow-0', hasSidePanel ? 'w-[390px]' : 'w-full max-w-xl self-center')}
+          contentContainerClassName="gap-2 px-4 pb-3"
+        >
+          <ReconstructionToolbar reconstruction={reconstruction} />
+          <Card className="px-3 py-1">
+            <ThresholdControls reconstruction={reconstruction} />
+            <CutSlider store={reconstruction.store} />
+          </Card>
+        </ScrollView>
+      </View>
+    </Screen>
+  );
+}
+
+export function ReconstructionScreen({ fileId }: { fileId: string }): ReactNode {
+  const localizer = useLocalizer();
+  const { t } = localizer;
+
+  function renderStudy(study: Study): ReactNode {
+    const errorMessage = formatReconstructionError(localizer, study.series);
+    if (errorMessage === null) return <ReconstructionViewer {...study} />;
+    return (
+      <Screen>
+        <ScreenHeader title={t('reconstruction:title')} onBackPress={navigateBack} />
+        <StatusMessage
+          icon={Box}
+          title={t('reconstruction:unavailable.title')}
+          message={errorMessage}
+        />
+      </Screen>
+    );
+  }
+
+  return <StudyLoader fileId={fileId}>{renderStudy}</StudyLoader>;
+}

@@ -1,0 +1,38 @@
+import { createStore, type StoreApi } from 'zustand';
+
+import type { SeriesManifest } from '@/domain/dicom/seriesManifest';
+import type { VolumeSummary } from '@/domain/volume/brickGrid';
+import { DEFAULT_THRESHOLD } from '@/domain/volume/threshold';
+import type { ReconstructionSettings } from '@/rendering/volume/reconstructionView';
+
+export interface ReconstructionState extends ReconstructionSettings {
+  /** A finger is on a slider. */
+  isSliding: boolean;
+  /** Null until the volume is loaded. */
+  summary: VolumeSummary | null;
+  /** The part of the image that has full quality, from 0 to 1. */
+  refinedFraction: number;
+}
+
+export type ReconstructionStore = StoreApi<ReconstructionState>;
+
+export function createReconstructionStore(): ReconstructionStore {
+  return createStore<ReconstructionState>(() => ({
+    mode: 'isosurface',
+    threshold: DEFAULT_THRESHOLD,
+    cutFraction: 0,
+    isSliding: false,
+    summary: null,
+    refinedFraction: 0,
+  }));
+}
+
+/** Returns why the threshold leaves nothing to show in `series`, or null. */
+export function findThresholdError(
+  { mode, threshold, summary }: ReconstructionState,
+  series: Pick<SeriesManifest, 'valueRange'>,
+): 'tooHigh' | 'tooLow' | null {
+  if (!summary) return null;
+  if (threshold > summary.maximumValue) return 'tooHigh';
+  return mode === 'isosurface' && threshold <= series.valueRange.minimum ? 'tooLow' : null;
+}
