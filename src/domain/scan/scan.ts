@@ -17,14 +17,25 @@ export function readScans(mediaFiles: MediaFile[]): Scan[] {
   return mediaFiles.flatMap((mediaFile) => readScan(mediaFile) ?? []);
 }
 
-/** Returns the scans of the other arch. The one imported nearest in time to `scan` is first. */
+const MS_PER_HOUR = 3_600_000;
+
+function splitWords({ displayName }: Scan): string[] {
+  return displayName.toLowerCase().split(/[\s._-]+/);
+}
+
+/** Returns the scans of the other arch: nearest to `scan` in import time first, then in name. */
 export function listOpposingScans(scan: Scan, scans: Scan[]): Scan[] {
   const { arch } = scan.details;
-  const getIntervalMs = ({ importedAt }: Scan): number =>
-    Math.abs(Date.parse(importedAt) - Date.parse(scan.importedAt));
+  const getIntervalHours = ({ importedAt }: Scan): number =>
+    Math.round(Math.abs(Date.parse(importedAt) - Date.parse(scan.importedAt)) / MS_PER_HOUR);
+  const countSharedWords = (other: Scan): number =>
+    splitWords(other).filter((word) => splitWords(scan).includes(word)).length;
   return scans
     .filter(({ id, details }) => id !== scan.id && arch && details.arch && details.arch !== arch)
-    .sort((a, b) => getIntervalMs(a) - getIntervalMs(b));
+    .sort(
+      (a, b) =>
+        getIntervalHours(a) - getIntervalHours(b) || countSharedWords(b) - countSharedWords(a),
+    );
 }
 
 export type ArchScans = Partial<Record<Arch, Scan>>;
