@@ -42,7 +42,7 @@ export class VertexWelder {
       const bucketIndex = (x * 73856093.31 + y * 19349663.77 + z * 83492791.53) & bucketMask;
 
       let link = firstLinks[bucketIndex];
-      for (let chainLength = 1; link !== 0; chainLength++) {
+      for (let chainLength = 1; link > 0; chainLength++) {
         const end = link * 3;
         if (positions[end - 3] === x && positions[end - 2] === y && positions[end - 1] === z) break;
         link = chainLength < MAX_CHAIN_LENGTH ? nextLinks[link - 1] : 0;

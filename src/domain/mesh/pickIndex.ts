@@ -44,8 +44,12 @@ export async function buildPickIndex(
 function getLeafBox({ positions, indices }: IndexedTriangles, leafIndex: number): number[] {
   const startCorner = leafIndex * TRIANGLES_PER_LEAF * 3;
   const endCorner = Math.min(startCorner + TRIANGLES_PER_LEAF * 3, indices.length);
-  let [minX, minY, minZ] = [Infinity, Infinity, Infinity];
-  let [maxX, maxY, maxZ] = [-Infinity, -Infinity, -Infinity];
+  let minX = Infinity;
+  let minY = Infinity;
+  let minZ = Infinity;
+  let maxX = -Infinity;
+  let maxY = -Infinity;
+  let maxZ = -Infinity;
   for (let cornerIndex = startCorner; cornerIndex < endCorner; cornerIndex++) {
     const offset = indices[cornerIndex] * 3;
     const x = positions[offset];

@@ -10,6 +10,8 @@ const [PLUS, MINUS, PERIOD, COMMA, LOWERCASE_E, UPPERCASE_E] = Array.from(
   (character) => character.charCodeAt(0) ^ ZERO,
 );
 
+const POWERS_OF_TEN = Float64Array.from({ length: 23 }, (_, exponent) => 10 ** exponent);
+
 /**
  * Reads three tokens from `bytes[startOffset]` into `coordinates[startIndex]`, and returns the
  * offset after them. A token that is not a decimal number, with a period or a comma, gives NaN.
@@ -32,13 +34,13 @@ export function readVertex(
 
     let hasDigits = symbol <= 9;
     let significand = 0;
-    let exponent = 0;
+    let decimalPlaces = 0;
     for (; symbol <= 9; symbol = bytes[++offset] ^ ZERO) significand = significand * 10 + symbol;
     if (symbol === PERIOD || symbol === COMMA) {
       const fractionOffset = offset + 1;
       while ((symbol = bytes[++offset] ^ ZERO) <= 9) significand = significand * 10 + symbol;
-      exponent = fractionOffset - offset;
-      hasDigits ||= exponent < 0;
+      decimalPlaces = offset - fractionOffset;
+      hasDigits ||= decimalPlaces > 0;
     }
 
     if (symbol === LOWERCASE_E || symbol === UPPERCASE_E) {
@@ -47,13 +49,14 @@ export function readVertex(
       const digitsOffset = offset + 1;
       let magnitude = 0;
       while ((symbol = bytes[++offset] ^ ZERO) <= 9) magnitude = magnitude * 10 + symbol;
-      exponent += signSymbol === MINUS ? -magnitude : magnitude;
+      decimalPlaces += signSymbol === MINUS ? magnitude : -magnitude;
       hasDigits &&= offset > digitsOffset;
     }
 
     if (hasDigits && bytes[offset] <= SPACE) {
       // Dividing by an exact power of ten rounds as parseFloat does; multiplying by 1e-6 does not.
-      coordinates[startIndex + axis] = (sign * significand) / 10 ** -exponent;
+      const divisor = POWERS_OF_TEN[decimalPlaces] || 10 ** decimalPlaces;
+      coordinates[startIndex + axis] = (sign * significand) / divisor;
       offset++;
     } else {
       coordinates[startIndex + axis] = NaN;
