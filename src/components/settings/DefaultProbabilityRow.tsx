@@ -42,6 +42,7 @@ export function DefaultProbabilityRow(): ReactNode {
             }))}
             value={settings.defaultProbability}
             onChange={handleChange}
+            chipClassName="min-w-[17%]"
           />
         </Sheet>
       )}

@@ -9,6 +9,7 @@ interface ChipGroupProps<Value> {
   options: { value: Value; label: string }[];
   value: Value | null;
   onChange: (value: Value) => void;
+  chipClassName?: string;
 }
 
 /** A single choice among options that wrap onto several lines. */
@@ -17,6 +18,7 @@ export function ChipGroup<Value extends string | number>({
   options,
   value,
   onChange,
+  chipClassName,
 }: ChipGroupProps<Value>): ReactNode {
   return (
     <View role="radiogroup" aria-label={label} className="flex-row flex-wrap gap-2">
@@ -31,6 +33,7 @@ export function ChipGroup<Value extends string | number>({
             className={clsx(
               'min-h-touch grow items-center justify-center rounded-control border px-3 active:opacity-70',
               isSelected ? 'border-primary bg-primarySoft' : 'border-border bg-card',
+              chipClassName,
             )}
           >
             <AppText

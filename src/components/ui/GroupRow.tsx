@@ -1,14 +1,14 @@
+import { clsx } from 'clsx';
 import type { LucideIcon } from 'lucide-react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
-import { Pressable, Switch, View } from 'react-native';
+import { Pressable, View } from 'react-native';
 
-import { PALETTES, type Tone } from '@/tokens/colors';
+import type { Tone } from '@/tokens/colors';
 
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { IconTile } from './IconTile';
-import { useTheme } from './ThemeScope';
 
 interface RowContentProps {
   icon: LucideIcon;
@@ -81,9 +81,8 @@ interface SwitchRowProps extends RowContentProps {
   onChange: (isOn: boolean) => void;
 }
 
-/** The whole row is the control, because the platform's switch is smaller than a touch target. */
+/** The whole row is the control. A native Switch inside it would be a second, nested control. */
 export function SwitchRow({ isOn, onChange, ...contentProps }: SwitchRowProps): ReactNode {
-  const { colors } = useTheme();
   return (
     <Pressable
       role="switch"
@@ -94,12 +93,13 @@ export function SwitchRow({ isOn, onChange, ...contentProps }: SwitchRowProps): 
       className="active:bg-fill"
     >
       <RowContent {...contentProps}>
-        <View aria-hidden pointerEvents="none">
-          <Switch
-            value={isOn}
-            thumbColor={PALETTES.light.card}
-            trackColor={{ false: colors.inputBorder, true: colors.primary }}
-          />
+        <View
+          className={clsx(
+            'w-12 rounded-full p-0.5',
+            isOn ? 'items-end bg-primary' : 'items-start bg-inputBorder',
+          )}
+        >
+          <View className="h-6 w-6 rounded-full bg-card" />
         </View>
       </RowContent>
     </Pressable>
