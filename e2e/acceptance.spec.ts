@@ -112,3 +112,20 @@ test('11. deletes a patient with 2 analyses and 1 file, and frees the storage', 
   await expect(getStorageUsed(page)).toHaveAccessibleName(/: 0\sB$/);
   expect(await listStoredFiles(page)).toEqual([]);
 });
+
+test('12. changes all labels and the decimal separator on a switch to Spanish', async ({
+  page,
+}) => {
+  await addPatient(page, 'Test A');
+  await addMoyersAnalysis(page);
+  await showPatientList(page);
+  await openSettings(page);
+  await page.getByRole('radio', { name: 'Español' }).tap();
+  await expect(page.getByRole('heading', { name: 'Ajustes' })).toBeVisible();
+  await expect(page.getByRole('tab', { name: 'Análisis rápido' })).toBeVisible();
+
+  await page.getByRole('tab', { name: 'Pacientes' }).tap();
+  await getPatientRow(page, 'Test A').tap();
+  await expect(getButton(page, 'Nuevo análisis')).toBeVisible();
+  await expect(getVisibleText(page, /22,6\smm.*22,2\smm/)).toBeVisible();
+});

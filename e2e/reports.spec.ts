@@ -13,8 +13,10 @@ import {
   startAnalysis,
   typeLengths,
 } from './support/analyses';
-import { getButton, launchApp } from './support/app';
-import { addPatient } from './support/patients';
+import { getButton, getVisibleText, launchApp } from './support/app';
+import { listStoredFiles } from './support/files';
+import { addPatient, getPatientRow, showPatientList } from './support/patients';
+import { deleteAllData, openSettings, restoreFixtureArchive } from './support/settings';
 import { expect, test } from './support/test';
 import { buildAnalysis, SPACES_MM } from '../test/builders/analyses';
 import { buildWidths } from '../test/builders/dentitions';
@@ -77,4 +79,24 @@ test('compares two analyses, oldest first, and marks the changed tooth', async (
   await expect(page.getByRole('img', { name: /^Tooth.*marked/ })).toHaveAccessibleName(
     'Tooth 32: +0.5 · marked',
   );
+});
+
+test('deletes all records, files and settings, and returns to first launch', async ({ page }) => {
+  await launchApp(page);
+  await page.goto('/settings');
+  await restoreFixtureArchive(page);
+  await page.getByRole('radio', { name: 'Dark' }).tap();
+  await page.getByRole('tab', { name: 'Patients' }).tap();
+  await getPatientRow(page, 'Inês Araújo').tap();
+  await expect(page.getByRole('heading', { name: 'Inês Araújo' })).toBeVisible();
+  await showPatientList(page);
+
+  await openSettings(page);
+  await deleteAllData(page);
+  await expect(page).toHaveURL('/');
+  await page.reload();
+  await expect(getVisibleText(page, 'No patients yet')).toBeVisible();
+  expect(await listStoredFiles(page)).toEqual([]);
+  await openSettings(page);
+  await expect(page.getByRole('radio', { name: 'System' })).toBeChecked();
 });

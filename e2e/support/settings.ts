@@ -20,3 +20,18 @@ export async function deleteAllData(page: Page) {
   await getButton(page, 'I understand').tap();
   await expect(page.getByRole('heading', { name: 'Patients', exact: true })).toBeVisible();
 }
+
+/** From Settings, restores the one patient in the archive or directory at `path`. */
+export async function restorePath(page: Page, menuItemName: string, path: string) {
+  await getButton(page, 'Restore').tap();
+  const fileChooser = page.waitForEvent('filechooser');
+  await getButton(page, menuItemName).tap();
+  await (await fileChooser).setFiles(path);
+  await expect(page.getByText('1 patient restored')).toBeVisible();
+  await getButton(page, 'Done').tap();
+}
+
+/** Restores Inês Araújo: three analyses, and a scan and a CT with one measurement each. */
+export function restoreFixtureArchive(page: Page) {
+  return restorePath(page, 'Choose archives', 'test/compatibility/v1/archive.zip');
+}
