@@ -2,6 +2,8 @@ import { Color, type DepthTexture, DoubleSide, ShaderMaterial, Vector2 } from 't
 
 import { PALETTES } from '@/tokens/colors';
 
+import { LIGHTING_GLSL } from '../lightingGlsl';
+
 const VERTEX_SHADER = /* glsl */ `
   // Without centroid, multisampling extrapolates the normals of thin triangles into speckles.
   centroid out vec3 viewNormal;
@@ -23,10 +25,7 @@ const FRAGMENT_SHADER = /* glsl */ `
   centroid in vec3 viewNormal;
   in vec2 screenUv;
 
-  // In view space, so that the lights follow the camera.
-  const vec3 KEY_LIGHT = normalize(vec3(-0.5, 0.62, 0.6));
-  const vec3 FILL_LIGHT = normalize(vec3(0.7, -0.3, 0.65));
-  const vec3 HIGHLIGHT_NORMAL = normalize(KEY_LIGHT + vec3(0.0, 0.0, 1.0));
+  ${LIGHTING_GLSL}
   const vec3 CAVITY_TINT = vec3(0.3, 0.23, 0.16);
   const vec3 BACK_FACE_TINT = vec3(0.2, 0.19, 0.19);
 
@@ -61,13 +60,8 @@ const FRAGMENT_SHADER = /* glsl */ `
 
   void main() {
     vec3 normal = normalize(gl_FrontFacing ? viewNormal : -viewNormal);
-    float diffuse = 0.08
-      + 0.72 * max(dot(normal, KEY_LIGHT), 0.0)
-      + 0.12 * max(dot(normal, FILL_LIGHT), 0.0)
-      + 0.28 * max(normal.z, 0.0);
-    float highlight = 0.13 * pow(max(dot(normal, HIGHLIGHT_NORMAL), 0.0), 60.0);
     vec3 tint = gl_FrontFacing ? mix(vec3(1.0), CAVITY_TINT, measureConcavity()) : BACK_FACE_TINT;
-    gl_FragColor = vec4((surfaceColor * diffuse + highlight) * tint, 1.0);
+    gl_FragColor = vec4(lightSurface(surfaceColor, normal) * tint, 1.0);
     #include <colorspace_fragment>
   }
 `;
