@@ -31,7 +31,7 @@ async function planStudy(
   reportStage: ReportStage,
 ): Promise<StudyPlan> {
   const staging = new StudyStaging(fileStore, stagingDirectory);
-  const sourceFiles = await identifyFiles(staging, sourcePaths, () => reportStage('unpacking', 0));
+  const sourceFiles = await identifyFiles(staging, sourcePaths, () => reportStage('reading', 0));
   const files = await expandArchives(staging, sourceFiles, (fraction) =>
     reportStage('unpacking', fraction),
   );

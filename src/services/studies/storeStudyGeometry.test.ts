@@ -85,6 +85,16 @@ describe('a multi-frame file', () => {
     expect(await readFirstValues(series)).toEqual([100, 13]);
   });
 
+  it('reads attributes that are outside any functional group', async () => {
+    const image = buildMultiFrameImage(2, {
+      SharedFunctionalGroupsSequence: [{ PixelSpacing: [0.2, 0.2] }],
+      PerFrameFunctionalGroupsSequence: [5, 3].map((z) => ({ ImagePositionPatient: [0, 0, z] })),
+    });
+    const [series] = await importStudy([image]);
+    expect(getDepthsMm(series)).toEqual([3, 5]);
+    expect(series.rowSpacingMm).toBe(0.2);
+  });
+
   it('reads the positions of 1,000 frames, which span several header buffers', async () => {
     const depthsMm = Array.from({ length: 1000 }, (_, index) => index * 0.25);
     const groups = depthsMm.map((depthMm) => ({

@@ -1,4 +1,4 @@
-/** In order. A stage with nothing to do is skipped. */
+/** In order, except that identifying the files also counts as reading. An empty stage is skipped. */
 export type StudyStage = 'unpacking' | 'reading' | 'decoding' | 'storing';
 
 /** A ReportProgress with a stage. `fraction` runs from 0 to 1 within each stage. */

@@ -41,8 +41,11 @@ export class DataSetScanner {
     try {
       while (!this.pixelData && stream.position < stream.byteArray.length) {
         const element = this.scanElement(stream, bufferOffset);
-        if (element && stream.position > stream.byteArray.length) break;
-        if (element) this.collectElement(element, elements);
+        if (element) {
+          if (stream.position > stream.byteArray.length) break;
+          if (this.offset < this.frameSequenceEndOffset) this.collectFrameElement(stream, element);
+          else elements[element.tag] = element;
+        }
         this.offset = bufferOffset + stream.position;
       }
     } catch {
@@ -87,9 +90,11 @@ export class DataSetScanner {
     else if (tag !== ITEM_TAG) this.skippedSequenceDepth++;
   }
 
-  private collectElement(element: Element, topLevelElements: DataSet['elements']): void {
-    const item = element.items?.[0]?.dataSet;
-    if (this.offset >= this.frameSequenceEndOffset) topLevelElements[element.tag] = element;
-    else if (item) this.frameGroups[this.frameGroups.length - 1]?.push(item);
+  /** Some exporters put an attribute directly in a frame's item, outside any functional group. */
+  private collectFrameElement({ byteArrayParser, byteArray }: ByteStream, element: Element): void {
+    const group =
+      element.items?.[0]?.dataSet ??
+      new DataSet(byteArrayParser, byteArray, { [element.tag]: element });
+    this.frameGroups[this.frameGroups.length - 1]?.push(group);
   }
 }

@@ -54,6 +54,7 @@ export async function readDataSet(
   const sharedGroups = Object.values(sharedItem?.elements ?? {}).flatMap(
     (group) => group.items?.[0]?.dataSet ?? [],
   );
+  if (sharedItem) sharedGroups.push(sharedItem);
   return {
     attributes,
     getFrameAttributes: (frameIndex) =>

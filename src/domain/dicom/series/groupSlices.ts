@@ -7,8 +7,6 @@ import { getStoredFormat } from '../pixels/storedFormat';
 /** About 0.06 degrees, or 0.1 mm at 100 mm from a slice's origin. */
 const DIRECTION_TOLERANCE = 0.001;
 const SPACING_TOLERANCE_MM = 0.0001;
-/** Radiographs and photographs share a series without being slices of a volume. */
-const PROJECTION_MODALITIES = ['CR', 'DX', 'IO', 'PX', 'RG', 'XC'];
 
 function hasSameGeometry(a: FrameHeader, b: FrameHeader): boolean {
   if ((a.positionMm === null) !== (b.positionMm === null)) return false;
@@ -23,11 +21,9 @@ function hasSameGeometry(a: FrameHeader, b: FrameHeader): boolean {
   );
 }
 
-/** Returns whether nothing relates the frames of `image` to those of other files. */
-function isStandalone({ frames, labels }: SourceImage): boolean {
-  const [first, second] = frames.slice(0, 2).map(({ positionMm }) => positionMm?.join());
-  if (frames.length > 1) return first === second;
-  return first === undefined && PROJECTION_MODALITIES.includes(labels.modality ?? '');
+/** Without frame positions, nothing relates a multi-frame file's frames to those of other files. */
+function isStandalone({ frames }: SourceImage): boolean {
+  return frames.length > 1 && frames[0].positionMm?.join() === frames[1].positionMm?.join();
 }
 
 function getGroupKey(image: SourceImage): string {

@@ -6,6 +6,8 @@ import type { RejectedImage } from '../header/readDicomFile';
 import { getStoredFormat, type StoredFormat } from '../pixels/storedFormat';
 import { StudyError } from '../studyError';
 
+const PROJECTION_MODALITIES = ['CR', 'DX', 'IO', 'PX', 'RG', 'XC'];
+
 export interface SeriesPlan extends SliceStack {
   format: StoredFormat;
   /** Frames in files of this series that are too damaged to have a position. */
@@ -17,6 +19,16 @@ export interface StudyPlan {
   series: SeriesPlan[];
   /** Frames that are unsupported, or damaged and of no readable series. */
   skippedImageCount: number;
+}
+
+/** Radiographs and photographs can share a series without being the slices of a volume. */
+function splitProjections(stack: SliceStack): SliceStack[] {
+  const { labels, frames } = stack.slices[0].image;
+  const areProjections =
+    stack.geometry.isSliceSpacingMissing &&
+    frames.length === 1 &&
+    PROJECTION_MODALITIES.includes(labels.modality ?? '');
+  return areProjections ? stack.slices.map((slice) => sortSlices([slice])) : [stack];
 }
 
 /** A volume comes before a radiograph, whatever their pixel counts. */
@@ -43,7 +55,9 @@ export async function planSeries(
   const series: SeriesPlan[] = [];
   for (const group of await groupSlices(images, reportProgress)) {
     const format = getStoredFormat(group[0].image.encoding);
-    series.push({ ...sortSlices(group), format, damagedFrameCount: 0 });
+    for (const stack of splitProjections(sortSlices(group))) {
+      series.push({ ...stack, format, damagedFrameCount: 0 });
+    }
     await reportProgress(1);
   }
   series.sort(compareBySize);
