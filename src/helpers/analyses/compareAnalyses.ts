@@ -9,7 +9,7 @@ import { formatQuantityValue, type Quantity } from './quantity';
 import type { ResultSection, ResultTable } from './resultSection';
 
 /** Two analyses of one method. */
-export interface AnalysisPair {
+interface AnalysisPair {
   earlier: Analysis;
   later: Analysis;
 }

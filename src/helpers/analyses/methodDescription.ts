@@ -23,7 +23,7 @@ export interface Headline {
 }
 
 /** A result that is drawn beside a quadrant's spaces. */
-export interface QuadrantResult {
+interface QuadrantResult {
   figure: Quantity;
   caption: string;
   tone: Tone;
