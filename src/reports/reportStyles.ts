@@ -38,7 +38,7 @@ export const REPORT_STYLES: Markup = {
     .badge { padding: 0.15rem 0.7rem; border-radius: 1rem; font-weight: bold; white-space: nowrap; }
     .tiles { display: grid; grid-template-columns: repeat(3, 1fr); gap: 0.3rem; }
     .tile { display: flex; flex-wrap: wrap; justify-content: center; align-content: space-between; gap: 0 2rem; padding: 0.25rem 0.1rem; border-radius: 4px; font-size: 0.9rem; text-align: center; }
-    .flagged .marker::after { content: ''; display: inline-block; margin: 0 0 0.1em 0.4em; border: 0.22em solid; border-radius: 50%; }
+    .flagged .marker::after { content: ''; display: inline-block; margin: 0 0 0.1em 0.4em; border: 2px solid; border-radius: 50%; }
     .columns { display: grid; grid-template-columns: 1fr 1fr; gap: 0.5rem 1.6rem; }
     .quadrant { padding: 0.45rem 0.8rem; border-radius: 6px; }
     table { width: 100%; border-collapse: collapse; }
