@@ -51,7 +51,7 @@ test('restores an exported patient exactly after all data is deleted', async ({
   await openPatient(page);
   await addMoyersAnalysis(page);
   const expected = await exportPatient(page, testInfo.outputPath('before.zip'));
-  expect(expected.analyses).toHaveLength(4);
+  expect(expected.analyses).toHaveLength(5);
   expect(expected.mediaFiles.flatMap(({ measurements }) => measurements)).toHaveLength(2);
 
   await showPatientList(page);

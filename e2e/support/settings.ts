@@ -31,7 +31,7 @@ export async function restorePath(page: Page, menuItemName: string, path: string
   await getButton(page, 'Done').tap();
 }
 
-/** Restores Inês Araújo: three analyses, and a scan and a CT with one measurement each. */
+/** Restores Inês Araújo: four analyses, and a scan and a CT with one measurement each. */
 export function restoreFixtureArchive(page: Page) {
   return restorePath(page, 'Choose archives', 'test/compatibility/v1/archive.zip');
 }

@@ -67,6 +67,7 @@ describe.each([
 
   it.each([
     ['moyers', { incisorSum: 22.7, predictedUpper: 22.3, predictedLower: 21.9 }],
+    ['archLength', { upper: { available: 74, required: 77.9, discrepancy: -3.9 }, lower: null }],
     ['bolton', { anteriorRatio: 77.92, overallRatio: 91.27 }],
     [
       'wolford',
