@@ -2,12 +2,15 @@ import { type ClassValue, clsx } from 'clsx';
 import { extendTailwindMerge } from 'tailwind-merge';
 
 import { RADII } from '@/tokens/layout';
-import { TYPE_SCALE } from '@/tokens/typography';
+import { FONT_FAMILIES, TYPE_SCALE } from '@/tokens/typography';
 
 const mergeTailwindClasses = extendTailwindMerge({
   extend: {
     theme: { borderRadius: Object.keys(RADII), spacing: ['touch'] },
-    classGroups: { 'font-size': [{ text: Object.keys(TYPE_SCALE) }] },
+    classGroups: {
+      'font-size': [{ text: Object.keys(TYPE_SCALE) }],
+      'font-weight': [{ font: Object.keys(FONT_FAMILIES) }],
+    },
   },
 });
 
