@@ -4,7 +4,13 @@ import { importFiles } from './support/files';
 import { getModelPane } from './support/models';
 import { addPatient } from './support/patients';
 import { expect, test } from './support/test';
-import { createArchFixture, measureTeeth, startCountingTaps } from './support/toothMeasurement';
+import {
+  createArchFixture,
+  measureTeeth,
+  startCountingTaps,
+  startUpperArchRun,
+  tapInWholeArchView,
+} from './support/toothMeasurement';
 import { getOverlayPoints } from './support/viewer';
 import type { RigidPose } from '../dev/samples/arch/generateArch';
 
@@ -49,11 +55,7 @@ test('measures two scans into a saved Bolton analysis in at most 56 taps', async
 
 for (const [poseName, pose] of Object.entries(POSES)) {
   test(`shows tooth 16 on the patient's right in the ${poseName} pose`, async ({ page }) => {
-    const upper = await createArchFixture('upper', pose);
-    await startAnalysis(page, 'Bolton');
-    await getButton(page, 'Measure on scan').tap();
-    await importFiles(page, [upper.file]);
-    await getButton(page, 'Start measuring').tap();
+    const upper = await startUpperArchRun(page, pose);
     await measureTeeth(page, { ...upper, teeth: upper.teeth.slice(0, 1) });
     await expect(page.getByText(/^Tooth 16 · 10\.[234]/)).toBeVisible();
 
@@ -66,3 +68,22 @@ for (const [poseName, pose] of Object.entries(POSES)) {
     expect(toothPoint.x).toBeLessThan(width * 0.4);
   });
 }
+
+test('refuses a width above 15.0 mm', async ({ page }) => {
+  const upper = await startUpperArchRun(page);
+  const [molar, premolar] = upper.teeth;
+  await tapInWholeArchView(page, upper, [molar.distalContact, premolar.mesialContact]);
+
+  await expect(page.getByRole('alert')).toContainText('is outside 2.0 to 15.0 mm');
+  await expect(getButton(page, 'Use widths')).toBeDisabled();
+});
+
+test('asks before keeping points on the opposite side of the arch', async ({ page }) => {
+  const upper = await startUpperArchRun(page);
+  const leftMolar = upper.teeth.at(-1);
+  await tapInWholeArchView(page, upper, [leftMolar.distalContact, leftMolar.mesialContact]);
+  await expect(page.getByRole('dialog')).toContainText('Tooth 16 is on the patient’s right');
+
+  await getButton(page, 'Keep points').tap();
+  await expect(page.getByRole('heading', { name: 'Tooth 15' })).toBeVisible();
+});

@@ -96,4 +96,6 @@ export function getDraftDistance(page: Page) {
 export async function preloadModelViewer(page: Page) {
   await openSquares(page, 'preload.stl');
   await getButton(page, 'Back').tap();
+  // Chromium would request the tab's icon again on each navigation.
+  await page.locator('link[rel~="icon"]').evaluate((link) => link.setAttribute('href', 'data:,'));
 }

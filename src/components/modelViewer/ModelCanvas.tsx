@@ -1,4 +1,5 @@
-import { type ReactNode, useEffect, useState } from 'react';
+import { memo, type ReactNode, useEffect, useState } from 'react';
+import { shallow } from 'zustand/shallow';
 
 import { GlCanvas } from '@/components/viewer/GlCanvas';
 import type { Mesh } from '@/domain/mesh/mesh';
@@ -30,10 +31,17 @@ function ModelDrawing({ store, meshes, isWireframe, onSceneCreate }: ModelCanvas
   return null;
 }
 
-export default function ModelCanvas(props: ModelCanvasProps): ReactNode {
+function ModelCanvas(props: ModelCanvasProps): ReactNode {
   return (
     <GlCanvas isAntialiased>
       <ModelDrawing {...props} />
     </GlCanvas>
   );
 }
+
+// Each render draws a frame, so a new array of the same meshes must not cause one.
+export default memo(
+  ModelCanvas,
+  ({ meshes: previousMeshes, ...previousProps }, { meshes, ...props }) =>
+    shallow(previousMeshes, meshes) && shallow(previousProps, props),
+);

@@ -7,6 +7,7 @@ import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { useWindowLayout } from '@/components/ui/useWindowLayout';
 import { ViewerFrame } from '@/components/viewer/ViewerFrame';
 import { listOpposingScans, readScan, readScans, type Scan } from '@/domain/scan/scan';
 import { joinDetails } from '@/helpers/joinDetails';
@@ -21,6 +22,7 @@ import { ScanSettingsSheet } from './ScanSettingsSheet';
 
 function ModelViewer({ scan }: { scan: Scan }): ReactNode {
   const { t, formatDate } = useLocalizer();
+  const { isWide } = useWindowLayout();
   const patient = usePatientQuery(scan.patientId).data;
   const mediaFiles = useMediaFileListQuery(scan.patientId).data ?? [];
   const [mode, setMode] = useState<'viewing' | 'settings' | 'orienting'>('viewing');
@@ -28,6 +30,7 @@ function ModelViewer({ scan }: { scan: Scan }): ReactNode {
   const opposingScans = listOpposingScans(scan, readScans(mediaFiles));
   const opposingScan = opposingScans.find(({ id }) => id === opposingScanId) ?? opposingScans[0];
   const { arch, orientation } = scan.details;
+  const measureTeethButton = <MeasureTeethButton scan={scan} />;
 
   return (
     <Screen>
@@ -43,7 +46,7 @@ function ModelViewer({ scan }: { scan: Scan }): ReactNode {
           label={t('modelViewer:settings.title')}
           onPress={() => setMode('settings')}
         />
-        <MeasureTeethButton scan={scan} />
+        {isWide && measureTeethButton}
       </ScreenHeader>
       {!(arch && orientation) && mode !== 'orienting' && (
         <Banner
@@ -63,6 +66,7 @@ function ModelViewer({ scan }: { scan: Scan }): ReactNode {
             scan={scan}
             mesh={mesh}
             opposingScan={opposingScan}
+            idleAction={!isWide && measureTeethButton}
             isOrienting={mode === 'orienting'}
             onOrientingEnd={() => setMode('viewing')}
           />

@@ -26,6 +26,8 @@ interface ModelWorkspaceProps {
   scan: Scan;
   mesh: Mesh;
   opposingScan?: Scan;
+  /** Shown above the tools while none of them is in use. */
+  idleAction: ReactNode;
   isOrienting: boolean;
   onOrientingEnd: () => void;
 }
@@ -40,6 +42,7 @@ export function ModelWorkspace(props: ModelWorkspaceProps): ReactNode {
   const [isWireframe, setIsWireframe] = useState(false);
   const [isViewPickerOpen, setIsViewPickerOpen] = useState(false);
   const [isListOpen, setIsListOpen] = useState(false);
+  const hasMeasurementBar = isMeasuring || tool.draft !== null;
 
   const actions: BarAction[] = [
     {
@@ -72,7 +75,8 @@ export function ModelWorkspace(props: ModelWorkspaceProps): ReactNode {
       actions={actions}
       floatingContent={
         <>
-          {(isMeasuring || tool.draft) && <MeasurementBar tool={tool} />}
+          {!hasMeasurementBar && !isViewPickerOpen && props.idleAction}
+          {hasMeasurementBar && <MeasurementBar tool={tool} />}
           {isViewPickerOpen && <ViewPicker display={display} />}
         </>
       }

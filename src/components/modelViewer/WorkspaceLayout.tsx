@@ -39,7 +39,7 @@ export function WorkspaceLayout(props: WorkspaceLayoutProps): ReactNode {
             <ActionBar
               actions={props.actions}
               isVertical={isShort}
-              className={clsx(!isShort && 'w-full max-w-md')}
+              className={clsx(!isShort && 'w-full max-w-md gap-0.5')}
             />
           </>
         )}

@@ -14,10 +14,12 @@ import type { Mesh } from '@/domain/mesh/mesh';
 import { createArchGuide } from '@/domain/scan/archGuide';
 import { getFieldArch } from '@/domain/scan/fieldGeometry';
 import type { Scan } from '@/domain/scan/scan';
+import { snapToCrown } from '@/domain/scan/snapToCrown';
 import { useOrientationEditor } from '@/hooks/modelViewer/useOrientationEditor';
 import { useFieldPlacement } from '@/hooks/toothMeasurement/useFieldPlacement';
 import { useFollowingCamera } from '@/hooks/toothMeasurement/useFollowingCamera';
 import { useLocalizer } from '@/i18n/useLocalizer';
+import { getViewDirection } from '@/rendering/camera/camera';
 import type { MeasuringRun, MeasuringRunStore } from '@/stores/measuringRunStore';
 
 /** Spaces run along the teeth, so only the fields of the active field's kind are drawn. */
@@ -61,7 +63,10 @@ export function ArchWorkspace({
     [mesh, orientation, arch],
   );
   const { store, isWholeArchShown, toggleWholeArch } = useFollowingCamera(mesh, pose, guide, run);
-  const { placePoint, changeLine } = useFieldPlacement(runStore, guide);
+  const { placePoint, changeLine } = useFieldPlacement(runStore, guide, (points) => {
+    const viewDirection = getViewDirection(store.getState().camera);
+    return orientation ? snapToCrown(mesh, orientation, viewDirection, points) : points;
+  });
   const orientationEditor = useOrientationEditor(scan, mesh, store);
   const [isOrienting, setIsOrienting] = useState(!orientation);
 

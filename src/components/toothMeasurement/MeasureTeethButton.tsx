@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import RulerDimensionLine from 'lucide-react-native/icons/ruler-dimension-line';
 import { type ReactNode, useState } from 'react';
 
 import { MethodMenu } from '@/components/analyses/MethodMenu';
@@ -16,7 +17,7 @@ export function MeasureTeethButton({ scan }: { scan: Scan }): ReactNode {
       <Button
         label={t('toothMeasurement:title')}
         onPress={() => setIsMenuOpen(true)}
-        className="px-3"
+        icon={RulerDimensionLine}
       />
       {isMenuOpen && (
         <MethodMenu

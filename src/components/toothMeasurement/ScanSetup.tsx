@@ -57,45 +57,50 @@ export function ScanSetup({
   }
 
   return (
-    <ScrollView contentContainerClassName="w-full max-w-4xl gap-4 self-center p-4 pt-2">
-      {scans.length === 0 ? (
-        <StatusMessage
-          icon={Box}
-          title={t('toothMeasurement:setup.emptyTitle')}
-          message={t('toothMeasurement:setup.emptyMessage')}
-        />
-      ) : (
-        <>
-          <View className="gap-1">
-            <AppText role="heading" variant="heading">
-              {t('toothMeasurement:setup.title')}
-            </AppText>
-            <AppText color="textMuted">{t('toothMeasurement:setup.message')}</AppText>
-          </View>
-          <View className={clsx('gap-4', isWide && 'flex-row')}>
-            {ARCHES.map((arch) => (
-              <View key={arch} className={clsx(isWide && 'flex-1')}>
-                <FormField label={t(`toothMeasurement:setup.${arch}`)}>
-                  <ScanPicker
-                    label={t(`toothMeasurement:setup.${arch}`)}
-                    scans={scans}
-                    selectedScan={archScans[arch]}
-                    onSelect={(scan) => toggleScan(arch, scan)}
-                  />
-                </FormField>
-              </View>
-            ))}
-          </View>
-        </>
-      )}
-      {importingFiles.map((file) => (
-        <ImportingFileRow key={file.id} mediaFile={file} />
-      ))}
-      {failedFiles.map((file) => (
-        <FailedFileRow key={file.id} mediaFile={file} />
-      ))}
-      {hasFailed && <Banner tone="danger" message={t('common:changeError')} />}
-      <View className="flex-row flex-wrap gap-2">
+    <View className="w-full max-w-4xl flex-1 self-center">
+      <ScrollView
+        className={clsx(isWide && 'grow-0')}
+        contentContainerClassName="grow gap-4 px-4 py-2"
+      >
+        {scans.length === 0 ? (
+          <StatusMessage
+            icon={Box}
+            title={t('toothMeasurement:setup.emptyTitle')}
+            message={t('toothMeasurement:setup.emptyMessage')}
+          />
+        ) : (
+          <>
+            <View className="gap-1">
+              <AppText role="heading" variant="heading">
+                {t('toothMeasurement:setup.title')}
+              </AppText>
+              <AppText color="textMuted">{t('toothMeasurement:setup.message')}</AppText>
+            </View>
+            <View className={clsx('gap-4', isWide && 'flex-row')}>
+              {ARCHES.map((arch) => (
+                <View key={arch} className={clsx(isWide && 'flex-1')}>
+                  <FormField label={t(`toothMeasurement:setup.${arch}`)}>
+                    <ScanPicker
+                      label={t(`toothMeasurement:setup.${arch}`)}
+                      scans={scans}
+                      selectedScan={archScans[arch]}
+                      onSelect={(scan) => toggleScan(arch, scan)}
+                    />
+                  </FormField>
+                </View>
+              ))}
+            </View>
+          </>
+        )}
+        {importingFiles.map((file) => (
+          <ImportingFileRow key={file.id} mediaFile={file} />
+        ))}
+        {failedFiles.map((file) => (
+          <FailedFileRow key={file.id} mediaFile={file} />
+        ))}
+      </ScrollView>
+      {hasFailed && <Banner tone="danger" message={t('common:changeError')} className="mx-4" />}
+      <View className="flex-row flex-wrap gap-2 p-4">
         <ImportFileButton patientId={patientId} className="grow" />
         {scans.length > 0 && (
           <Button
@@ -107,6 +112,6 @@ export function ScanSetup({
           />
         )}
       </View>
-    </ScrollView>
+    </View>
   );
 }

@@ -29,7 +29,7 @@ export interface MeasuredFields {
 }
 
 /** The dental midline can be this far from the center of the arch. */
-const MIDLINE_TOLERANCE_MM = 2;
+const MIDLINE_TOLERANCE_MM = 2.5;
 /** A larger offset comes from a measurement of the wrong tooth. */
 const MAX_ESTIMATE_OFFSET_MM = 12;
 const MAX_SLOPE_SINE = Math.sin((25 * Math.PI) / 180);

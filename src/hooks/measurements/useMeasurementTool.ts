@@ -35,12 +35,24 @@ function createSavedLine({ id, plane, pointA, pointB }: Measurement): Measuremen
   return { id, plane, points: [pointA, pointB], isActive: false, isEditable: false };
 }
 
+/** Follows a rename of the draft's original, and drops the draft when the original is deleted. */
+function refreshOriginal(
+  draft: MeasurementDraft | null,
+  measurements: Measurement[],
+): MeasurementDraft | null {
+  if (!draft?.original) return draft;
+  const original = measurements.find(({ id }) => id === draft.original?.id);
+  return original ? { ...draft, original } : null;
+}
+
 export function useMeasurementTool(fileId: string): MeasurementTool {
   const savedQuery = useMeasurementListQuery(fileId);
   const saveMutation = useSaveMeasurementMutation();
-  const [draft, setDraft] = useState<MeasurementDraft | null>(null);
+  const [storedDraft, setDraft] = useState<MeasurementDraft | null>(null);
+  const measurements = savedQuery.data ?? [];
+  const draft = refreshOriginal(storedDraft, measurements);
 
-  const lines = (savedQuery.data ?? [])
+  const lines = measurements
     .filter((measurement) => measurement.id !== draft?.original?.id)
     .map(createSavedLine);
   if (draft) lines.push({ ...draft, id: DRAFT_LINE_ID, isActive: true, isEditable: true });

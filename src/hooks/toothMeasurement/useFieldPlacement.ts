@@ -18,6 +18,7 @@ interface FieldPlacement {
 export function useFieldPlacement(
   runStore: MeasuringRunStore,
   guide: ArchGuide | null,
+  snapTappedPoints: (points: PointPair) => PointPair,
 ): FieldPlacement {
   const localizer = useLocalizer();
   const { t, formatMm } = localizer;
@@ -49,7 +50,7 @@ export function useFieldPlacement(
     async placePoint(position) {
       const { firstPoint, activeField } = runStore.getState();
       if (!firstPoint) return actions.setFirstPoint(position);
-      const points: PointPair = [firstPoint, position];
+      const points = snapTappedPoints([firstPoint, position]);
       if (await validatePoints(activeField, points)) actions.completeField(points);
       else actions.setFirstPoint(null);
     },

@@ -1,0 +1,108 @@
+import { screen, waitFor, within } from '@testing-library/react-native';
+
+import { PATIENT } from './support/analyses';
+import { enterText, pressButton, pressControl, renderApp } from './support/renderApp';
+import { TRIANGLE_STL } from '../builders/importFiles';
+import { buildMeasurement } from '../builders/records';
+import { buildScan, buildStoredScan } from '../builders/scans';
+import { createFakeDependencies } from '../fakes/createFakeDependencies';
+
+const ORIENTATION = { occlusalDirection: [0, 0, 1], anteriorDirection: [0, 1, 0] };
+const MOYERS_FORM = `/analyses/new?type=moyers&patientId=${PATIENT.id}`;
+const INCISOR_MEASUREMENTS = [42, 41, 31, 32].map((fdi) => ({ fieldId: `tooth.${fdi}` }));
+
+/** Each of `measurements` is 5.0 mm long. Without `href`, it opens the scan. */
+async function renderWithScan({ name = 'lower.stl', measurements = [], href = '' }) {
+  const dependencies = createFakeDependencies();
+  const file = { name, bytes: TRIANGLE_STL };
+  const { scan } = await buildStoredScan(dependencies.fileStore, PATIENT.id, file);
+  const records = {
+    patients: [PATIENT],
+    mediaFiles: [{ ...scan, details: { ...scan.details, orientation: ORIENTATION } }],
+    measurements: measurements.map((overrides) => buildMeasurement(scan.id, overrides)),
+  };
+  await renderApp({ dependencies, records, href: href || `/models/${scan.id}` });
+  return { repository: dependencies.repository, fileId: scan.id };
+}
+
+describe('model viewer', () => {
+  it('reports a scan whose files are missing', async () => {
+    const scan = buildScan(PATIENT.id, 'upper');
+    await renderApp({
+      records: { patients: [PATIENT], mediaFiles: [scan] },
+      href: `/models/${scan.id}`,
+    });
+    expect(await screen.findByText('Could not read this model')).toBeOnTheScreen();
+  });
+
+  it('marks right and left only once the arch is known', async () => {
+    await renderWithScan({ name: 'scan.stl' });
+    const pane = within(await screen.findByLabelText('3D model'));
+    expect(pane.queryByText('R')).toBeNull();
+
+    await pressButton('Set');
+    await pressControl('radio', 'Lower');
+    await pressButton('Close');
+    expect(await pane.findByText('R')).toBeOnTheScreen();
+  });
+
+  it('renames a saved measurement', async () => {
+    const { repository, fileId } = await renderWithScan({ measurements: [{ label: 'Width' }] });
+    await pressButton('Saved');
+    await pressButton('Rename Width');
+    await enterText('Label', 'Overjet');
+    await pressButton('Save');
+    await screen.findByText('Overjet');
+    expect(await repository.listMeasurements(fileId)).toMatchObject([{ label: 'Overjet' }]);
+  });
+
+  it('deletes a saved measurement after confirmation', async () => {
+    await renderWithScan({ measurements: [{ label: 'Width' }] });
+    await pressButton('Saved');
+    await pressButton('Delete Width');
+    await pressButton('Delete');
+    expect(await screen.findByText('No measurements yet')).toBeOnTheScreen();
+  });
+
+  it('stops showing a selected measurement that is deleted', async () => {
+    await renderWithScan({ measurements: [{ label: 'Width' }] });
+    for (const name of ['Saved', /^Width/, 'Saved', 'Delete Width', 'Delete', 'Close']) {
+      await pressButton(name);
+    }
+    await waitFor(() => expect(screen.queryByText('5.0 mm')).toBeNull());
+  });
+});
+
+describe('measuring teeth', () => {
+  it('offers an import when the patient has no scan', async () => {
+    await renderApp({ records: { patients: [PATIENT] }, href: MOYERS_FORM });
+    await pressButton('Measure on scan');
+    expect(await screen.findByText('No scans yet')).toBeOnTheScreen();
+  });
+
+  it('resumes at the first tooth that is not measured', async () => {
+    await renderWithScan({ measurements: INCISOR_MEASUREMENTS.slice(0, 2), href: MOYERS_FORM });
+    await pressButton('Measure on scan');
+    await pressButton('Start measuring');
+    expect(await screen.findByRole('heading', { name: 'Tooth 31' })).toBeOnTheScreen();
+  });
+
+  it('takes saved widths from the viewer to an analysis that names the scan', async () => {
+    await renderWithScan({ measurements: INCISOR_MEASUREMENTS });
+    for (const name of ['Measure teeth', 'Moyers', 'Start measuring', 'Use widths', 'Save']) {
+      await pressButton(name);
+    }
+    expect(await screen.findByLabelText('Measured on scan')).toHaveTextContent(/lower\.stl/);
+  });
+
+  it('asks before replacing a typed width', async () => {
+    await renderWithScan({ measurements: INCISOR_MEASUREMENTS, href: MOYERS_FORM });
+    await enterText('Tooth 42', '6.2');
+    for (const name of ['Measure on scan', 'Start measuring', 'Use widths'])
+      await pressButton(name);
+    expect(await screen.findByText('These values will change: Tooth 42.')).toBeOnTheScreen();
+
+    await pressButton('Replace');
+    expect(screen.getByLabelText('Tooth 42')).toHaveDisplayValue('5.0');
+  });
+});
