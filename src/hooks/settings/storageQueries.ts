@@ -26,7 +26,8 @@ export function useDeleteAllDataMutation(): UseMutationResult<void, Error, void>
     mutationFn: async () => {
       await deleteRecordsAndFiles(context);
       // Resetting the settings unmounts the navigator, so the route must change first.
-      router.replace('/');
+      // router.replace would remount AppShell if its queued action ran after that.
+      router.navigate('/');
       await resetSettings();
     },
   });
