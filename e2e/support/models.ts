@@ -97,5 +97,8 @@ export async function preloadModelViewer(page: Page) {
   await openSquares(page, 'preload.stl');
   await getButton(page, 'Back').tap();
   // Chromium would request the tab's icon again on each navigation.
-  await page.locator('link[rel~="icon"]').evaluate((link) => link.setAttribute('href', 'data:,'));
+  await page.evaluate(() => {
+    document.querySelector('link[rel~="icon"]')?.remove();
+    document.head.insertAdjacentHTML('beforeend', '<link rel="icon" href="data:,">');
+  });
 }

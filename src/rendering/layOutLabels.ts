@@ -6,7 +6,7 @@ const LABEL_HEIGHT = 24;
 const CHARACTER_WIDTH = 7.6;
 const LABEL_PADDING = 16;
 /** The gaps from a line at which its label is tried, in order. Negative is the opposite side. */
-const CANDIDATE_GAPS = [22, 50, -22, -50];
+const CANDIDATE_GAPS = [26, -26, 54, -54];
 
 interface LabeledSegment {
   ends: ScreenPoint[];

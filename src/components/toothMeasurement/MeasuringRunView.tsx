@@ -24,7 +24,7 @@ import { useLocalizer } from '@/i18n/useLocalizer';
 
 import { ArchWorkspace } from './ArchWorkspace';
 import { FieldList } from './FieldList';
-import { LastResult } from './LastResult';
+import { RunNotice } from './RunNotice';
 import { RunSummary } from './RunSummary';
 
 interface MeasuringRunViewProps extends StartedRun {
@@ -46,7 +46,6 @@ export function MeasuringRunView(props: MeasuringRunViewProps): ReactNode {
   const arches = scans.flatMap(({ details }) => details.arch ?? []);
   const scan = scans[arches.indexOf(arch)];
   const results = listFieldResults(localizer, scans, run);
-  const lastResult = results.find(({ field }) => field === run.changes.at(-1)?.field);
 
   function handleFieldSelect(field: AnalysisField): void {
     run.actions.selectField(field);
@@ -74,7 +73,7 @@ export function MeasuringRunView(props: MeasuringRunViewProps): ReactNode {
       <Button variant="outline" label={t('common:actions.retry')} onPress={retrySave} />
     </Banner>
   ) : (
-    lastResult && <LastResult {...lastResult} />
+    <RunNotice run={run} results={results} />
   );
   const compactSummary = !hasSidePanel && (
     <Card className="w-full max-w-md py-3 pr-3">
