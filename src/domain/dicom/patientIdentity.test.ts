@@ -7,6 +7,7 @@ describe('formatPersonName', () => {
     ['Silva^Ana^Maria', 'Ana Maria Silva'],
     ['Silva^José^^Dr^Filho', 'José Silva Filho'],
     ['ANA SILVA', 'ANA SILVA'],
+    ['JOAO^PEDRO^DA^SILVA^SANTOS^FILHO', 'JOAO PEDRO DA SILVA SANTOS FILHO'],
     ['=王^小東', '小東 王'],
     ['^^^', ''],
   ])('formats %s as %j', (patientName, expected) => {
@@ -26,6 +27,7 @@ describe('hasIdentityConflict', () => {
 
   it.each([
     ["a sibling's name", 'Conceição^João Paulo', '2012-03-04'],
+    ['a further surname in the prefix component', 'João^Pedro^Conceição^Lima', null],
     ['a name with fewer words', 'Conceição^João', null],
     ['another birth date', 'Conceição^João Pedro', '2012-04-03'],
   ])('reports %s', (_title, patientName, patientBirthDate) => {

@@ -2,14 +2,24 @@ import type { SeriesDetails } from './seriesDetails';
 import type { PatientFields } from '../patient/patient';
 import { foldText } from '../patient/patientSearch';
 
-/** A PatientName has up to three representations, each "family^given^middle^prefix^suffix". */
+const TITLE_PATTERN = /^\s*((dra?|sra?|srta|mrs?|ms|miss|profa?)\.?)?\s*$/i;
+
+/**
+ * The components are "family^given^middle^prefix^suffix". A prefix that is not a title means that
+ * the exporter replaced each space with "^", so every component is part of the name.
+ */
+function formatRepresentation(representation: string): string {
+  const components = representation.split('^');
+  const [family, given, middle, prefix = '', ...suffixes] = components;
+  const words = TITLE_PATTERN.test(prefix) ? [given, middle, family, ...suffixes] : components;
+  return words.join(' ').trim().replace(/\s+/g, ' ');
+}
+
+/** A PatientName has up to three representations: alphabetic, ideographic and phonetic. */
 function listRepresentations(patientName: string): string[] {
   return patientName
     .split('=')
-    .map((representation) => {
-      const [family, given, middle, , suffix] = representation.split('^');
-      return [given, middle, family, suffix].join(' ').trim().replace(/\s+/g, ' ');
-    })
+    .map(formatRepresentation)
     .filter((name) => name !== '');
 }
 
