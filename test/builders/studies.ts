@@ -2,13 +2,11 @@ import type { PixelEncoding } from '@/domain/dicom/pixels/pixelEncoding';
 import { TRANSFER_SYNTAX } from '@/domain/dicom/transferSyntax';
 import { getMediaDirectory } from '@/domain/media/mediaFile';
 import { openSeries, type Series } from '@/services/studies/openSeries';
-import { storeStudy } from '@/services/studies/storeStudy';
-import type { ReportStage } from '@/services/studies/studyStage';
 
+import { storeStagedStudy } from './storeStagedStudy';
 import type { DicomAttributes } from '../../dev/encoders/encodeDicomDataSet';
 import { type DicomImageOptions, encodeDicomImage } from '../../dev/encoders/encodeDicomImage';
 import { encodeDicomSeries } from '../../dev/encoders/encodeDicomSeries';
-import { createSequentialId } from '../fakes/createFakeServiceContext';
 import { FakeFileStore } from '../fakes/FakeFileStore';
 
 export const IMAGE_VALUES = [1, 2, 3, 4];
@@ -68,16 +66,11 @@ export function buildPixelEncoding(overrides: Partial<PixelEncoding> = {}): Pixe
 export async function importStudy(
   files: Uint8Array[],
   fileStore = new FakeFileStore(),
-  reportStage: ReportStage = async () => {},
+  reportStage = async (_stage: string, _fraction: number) => {},
 ) {
   const sourcePaths = files.map((_, index) => `staging/picked${index}`);
   sourcePaths.forEach((path, index) => fileStore.files.set(path, files[index]));
-  const context = { fileStore, createId: createSequentialId };
-  const storedSeries = await storeStudy(
-    context,
-    { sourcePaths, stagingDirectory: 'staging' },
-    reportStage,
-  );
+  const storedSeries = await storeStagedStudy(fileStore, sourcePaths, reportStage);
   return Promise.all(
     storedSeries.map(({ fileId, details }) =>
       openSeries(fileStore, { path: getMediaDirectory(fileId), details }),

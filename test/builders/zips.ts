@@ -1,3 +1,7 @@
+import { crc32, deflateRawSync } from 'node:zlib';
+
+import { zipSync } from 'fflate';
+
 /** The offset and size of fields in a central directory header. */
 export const CENTRAL_FIELD = {
   flags: [8, 2],
@@ -18,6 +22,14 @@ export function setCentralField(
   const copy = Buffer.from(zip);
   copy.writeUIntLE(value, copy.indexOf(CENTRAL_HEADER_SIGNATURE) + offset, byteLength);
   return new Uint8Array(copy);
+}
+
+/** One deflated entry in stored blocks, as zlib writes at level 0 or for incompressible content. */
+export function zipInStoredBlocks(content: Uint8Array) {
+  let zip = zipSync({ a: new Uint8Array(deflateRawSync(content, { level: 0 })) }, { level: 0 });
+  zip = setCentralField(zip, CENTRAL_FIELD.compressionMethod, 8);
+  zip = setCentralField(zip, CENTRAL_FIELD.crc32, crc32(content));
+  return setCentralField(zip, CENTRAL_FIELD.sizeBytes, content.length);
 }
 
 function encodeUint64s(...values: number[]) {

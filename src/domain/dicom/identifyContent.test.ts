@@ -23,6 +23,7 @@ describe('identifyContent', () => {
     ['a gzip file', 'unsupported_archive', gzipSync(encodeText('x'))],
     ['an NRRD volume', 'unsupported_volume_format', encodeText('NRRD0004\ntype: short\n')],
     ['text', 'unknown', encodeText('solid model')],
+    ['a header of small integers', 'unknown', Uint8Array.of(2, 0, 0, 0, 16, 0, 0, 0)],
     ['zeros', 'unknown', new Uint8Array(400)],
     ['an empty file', 'unknown', new Uint8Array(0)],
   ])('identifies %s as %s', (_title, expected, bytes) => {

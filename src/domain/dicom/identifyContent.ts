@@ -11,8 +11,10 @@ export const PART_10_PREFIX_SIZE_BYTES = 132;
 
 /** Patterns over the first bytes, one character per byte. */
 const SIGNATURES: [ContentType, RegExp][] = [
-  // With no preamble, the first element has group 0002 or 0008, then a VR or a short length.
-  ['dicom', /^[\x02\x08]\0[\0-\x70]\0(?:UL|UI|OB|CS|DA|[^]\0\0\0)/],
+  // With no preamble, a file starts with the meta group, which names a standard UID,
+  ['dicom', /^\x02\0[\0-\x10]\0[^]*1\.2\.840\.10008\./],
+  // or with an element of group 0008, followed by a VR or a short length.
+  ['dicom', /^\x08\0[\0-\x70]\0(?:UL|UI|CS|DA|[^]\0\0\0)/],
   // Java programs and office documents are zips too. Their first entry's name tells them apart.
   ['unknown', /^PK\x03\x04[^]{26}(?:META-INF\/|\[Content_Types]|_rels\/|docProps\/|mimetype)/],
   ['zip', /^PK(?:\x03\x04|\x05\x06|\x07\x08)/],

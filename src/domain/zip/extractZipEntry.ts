@@ -9,7 +9,7 @@ import { concatenateBytes } from '../media/concatenateBytes';
 const LOCAL_HEADER: ZipRecordType = { signature: 0x04034b50, sizeBytes: 30 };
 const STORED_METHOD = 0;
 const DEFLATE_METHOD = 8;
-const PREFIX_COMPRESSED_SIZE_BYTES = 768;
+const PREFIX_GROWTH_FACTOR = 3;
 
 async function streamEntry(
   source: ByteSource,
@@ -66,12 +66,22 @@ export async function extractZipEntry(
   }
 }
 
-/** Returns at least the first few hundred unpacked bytes of `entry`, unverified. */
-export async function readZipEntryPrefix(source: ByteSource, entry: ZipEntry): Promise<Uint8Array> {
-  const compressedSizeBytes = Math.min(entry.compressedSizeBytes, PREFIX_COMPRESSED_SIZE_BYTES);
-  const chunks: Uint8Array[] = [];
-  await streamEntry(source, { ...entry, compressedSizeBytes }, async (bytes) => {
-    chunks.push(bytes);
-  });
-  return concatenateBytes(chunks);
+/**
+ * Returns at least the first `byteLength` unpacked bytes of `entry`, or all of them, unverified.
+ * fflate emits nothing of a stored block until the block is complete, so the input may have to grow.
+ */
+export async function readZipEntryPrefix(
+  source: ByteSource,
+  entry: ZipEntry,
+  byteLength: number,
+): Promise<Uint8Array> {
+  for (let inputSizeBytes = byteLength; ; inputSizeBytes *= PREFIX_GROWTH_FACTOR) {
+    const compressedSizeBytes = Math.min(entry.compressedSizeBytes, inputSizeBytes);
+    const chunks: Uint8Array[] = [];
+    await streamEntry(source, { ...entry, compressedSizeBytes }, async (bytes) => {
+      chunks.push(bytes);
+    });
+    const prefix = concatenateBytes(chunks);
+    if (prefix.length >= byteLength || inputSizeBytes >= entry.compressedSizeBytes) return prefix;
+  }
 }

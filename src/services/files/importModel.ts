@@ -1,9 +1,10 @@
+import { MediaError } from '@/domain/media/MediaError';
 import { validateStlSize } from '@/domain/mesh/modelLimits';
 
 import type { ImportTask, StoredMedia } from './importTask';
-import type { StagedFile } from './stageFiles';
 import { storeModel } from '../models/storeModel';
 import { waitUnlessCancelled } from '../task/waitUnlessCancelled';
+import type { StagedFile } from '../unpacking/ImportStaging';
 
 const LARGE_MODEL_SIZE_BYTES = 100_000_000;
 
@@ -13,6 +14,7 @@ let pendingModels: Promise<unknown> = Promise.resolve();
 /** Returns the stored model, or nothing when the user declines a large one. */
 export async function importModel(task: ImportTask, file: StagedFile): Promise<StoredMedia[]> {
   const { context, callbacks, record, signal, reportStage } = task;
+  if (file.errorCode) throw new MediaError(file.errorCode, `Unzipping to path ${file.path} failed`);
   validateStlSize(file.sizeBytes);
   await reportStage('waiting', 0);
   const isLarge = file.sizeBytes > LARGE_MODEL_SIZE_BYTES;

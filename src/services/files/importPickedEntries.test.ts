@@ -51,6 +51,31 @@ describe('classification', () => {
     expect(describeRows(await importEntries([pickModel('scan.dcm')]))).toEqual(['scan.dcm: stl']);
   });
 
+  it('joins the slices of a directory that are named .stl', async () => {
+    const slices = buildPickedSlices(fileStore, 3).map((file) => ({
+      ...file,
+      name: `${file.name}.stl`,
+    }));
+
+    expect(await importEntries([buildPickedDirectory('Disc', slices)])).toMatchObject([
+      { sliceCount: 3 },
+    ]);
+  });
+
+  it('imports a padded model with no extension from a directory', async () => {
+    const padded = fileStore.createPickedFile('lower', Uint8Array.of(...TRIANGLE_STL, 0, 0));
+    const mediaFiles = await importEntries([buildPickedDirectory('Scans', [padded, pickModel()])]);
+
+    expect(describeRows(mediaFiles)).toEqual(['lower: stl', 'upper.stl: stl']);
+  });
+
+  it('reports a proprietary volume beside a model', async () => {
+    const volume = fileStore.createPickedFile('CT_0.vol', new Uint8Array(2000));
+    const mediaFiles = await importEntries([buildPickedDirectory('Disc', [volume, pickModel()])]);
+
+    expect(describeRows(mediaFiles)).toEqual(['Disc: unsupported_volume_format', 'upper.stl: stl']);
+  });
+
   it('ignores the documents and macOS metadata beside a model in a directory', async () => {
     const entries = [pickModel(), pickText('._upper.stl'), pickText('order.xml')];
     const mediaFiles = await importEntries([buildPickedDirectory('Export', entries)]);

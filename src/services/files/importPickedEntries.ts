@@ -1,38 +1,42 @@
-import { assertStudySize } from '@/domain/dicom/studyLimits';
+import { hasStlExtension } from '@/domain/media/classifyFile';
 import { MediaError } from '@/domain/media/MediaError';
 import { sumSizeBytes } from '@/domain/media/sumSizeBytes';
 import { validateStlSize } from '@/domain/mesh/modelLimits';
 import type { Patient } from '@/domain/patient/patient';
-import type { PickedEntry, PickedFile } from '@/interfaces/FilePicker';
+import type { PickedEntry } from '@/interfaces/FilePicker';
 
+import { copyPickedFiles } from './copyPickedFiles';
 import { importModel } from './importModel';
 import { importStudy } from './importStudy';
 import type { ImportCallbacks, ImportRequest, ImportTask, StoredMedia } from './importTask';
 import { listPickedFiles } from './listPickedFiles';
 import { runImport } from './runImport';
-import { type StagedFile, stageFiles } from './stageFiles';
 import { getStagingDirectory } from './staging';
 import type { ServiceContext } from '../ServiceContext';
+import type { StagedFile } from '../unpacking/ImportStaging';
+import { unpackFiles } from '../unpacking/unpackFiles';
 
-/**
- * Content is readable only after the copy. Until then the name decides which files get a row of
- * their own, and which size limit applies.
- */
-function hasStlName(entry: PickedEntry): boolean {
-  return entry.kind === 'file' && /\.stl$/i.test(entry.name);
+/** Content is readable only after the copy. Until then the name selects the row's icon and limit. */
+function isNamedAsModel({ kind, name }: PickedEntry): boolean {
+  return kind === 'file' && hasStlExtension(name);
 }
 
-function importSingleFile(request: ImportRequest, file: PickedFile): Promise<void> {
-  const kind = hasStlName(file) ? 'stl' : 'dicom_series';
-  const id = request.context.createId();
-  return runImport(request, { id, kind, displayName: file.name }, async (task) => {
-    if (kind === 'stl') validateStlSize(file.sizeBytes);
-    assertStudySize(file.sizeBytes);
-    const [stagedFile] = await stageFiles(task, [file]);
-    const { fileClass } = stagedFile;
-    const isModel = fileClass === 'unknown' ? kind === 'stl' : fileClass !== 'study';
-    return isModel ? importModel(task, stagedFile) : importStudy(task, [stagedFile]);
-  });
+/** Like Promise.all, but a rejection is reported only after every import has settled. */
+async function waitForImports(imports: Promise<void>[]): Promise<void> {
+  await Promise.allSettled(imports);
+  await Promise.all(imports);
+}
+
+async function stageEntries(
+  { record, staging, reportStage }: ImportTask,
+  entries: PickedEntry[],
+): Promise<StagedFile[]> {
+  const files = await listPickedFiles(entries, (fraction) => reportStage('listing', fraction));
+  if (record.kind === 'stl') validateStlSize(sumSizeBytes(files));
+  const copies = await copyPickedFiles(staging, files, (fraction) =>
+    reportStage('copying', fraction),
+  );
+  return unpackFiles(staging, copies, (fraction) => reportStage('unpacking', fraction));
 }
 
 /** Imports `entries` as one study, and starts a separate import for each model among them. */
@@ -40,34 +44,31 @@ async function importGroup(request: ImportRequest, entries: PickedEntry[]): Prom
   const { fileStore, createId } = request.context;
   const modelImports: Promise<void>[] = [];
 
-  function addModelImport(modelImport: Promise<void>): void {
+  async function startModelImport(file: StagedFile): Promise<void> {
+    const id = createId();
+    // The group's staging directory is deleted as soon as its study is stored.
+    const path = `${getStagingDirectory(id)}/model`;
+    if (!file.errorCode) await fileStore.moveFile(file.path, path);
+    const modelImport = runImport(request, { id, kind: 'stl', displayName: file.name }, (task) =>
+      importModel(task, { ...file, path }),
+    );
     // waitForImports reports a rejection later. Until then it must not count as unhandled.
     modelImport.catch(() => undefined);
     modelImports.push(modelImport);
   }
 
-  async function startStagedModelImport(file: StagedFile): Promise<void> {
-    const id = createId();
-    const path = `${getStagingDirectory(id)}/model`;
-    await fileStore.moveFile(file.path, path);
-    addModelImport(
-      runImport(request, { id, kind: 'stl', displayName: file.name }, (task) =>
-        importModel(task, { ...file, path }),
-      ),
-    );
-  }
-
   async function storeGroup(task: ImportTask): Promise<StoredMedia[]> {
-    const files = await listPickedFiles(entries, (fraction) =>
-      task.reportStage('listing', fraction),
-    );
-    for (const file of files.filter(hasStlName)) addModelImport(importSingleFile(request, file));
-
-    const otherFiles = files.filter((file) => !hasStlName(file));
-    assertStudySize(sumSizeBytes(otherFiles));
+    const files = await stageEntries(task, entries);
+    if (
+      files.length === 1 &&
+      files[0].type === 'stl' &&
+      files[0].name === task.record.displayName
+    ) {
+      return importModel(task, files[0]);
+    }
     const studyFiles: StagedFile[] = [];
-    for (const file of await stageFiles(task, otherFiles)) {
-      if (file.fileClass === 'model') await startStagedModelImport(file);
+    for (const file of files) {
+      if (file.type === 'stl') await startModelImport(file);
       else studyFiles.push(file);
     }
 
@@ -81,18 +82,12 @@ async function importGroup(request: ImportRequest, entries: PickedEntry[]): Prom
     }
   }
 
-  const displayName = entries[0].name;
+  const kind = isNamedAsModel(entries[0]) ? 'stl' : 'dicom_series';
   try {
-    await runImport(request, { id: createId(), kind: 'dicom_series', displayName }, storeGroup);
+    await runImport(request, { id: createId(), kind, displayName: entries[0].name }, storeGroup);
   } finally {
     await waitForImports(modelImports);
   }
-}
-
-/** Like Promise.all, but a rejection is reported only after every import has settled. */
-async function waitForImports(imports: Promise<void>[]): Promise<void> {
-  await Promise.allSettled(imports);
-  await Promise.all(imports);
 }
 
 /**
@@ -106,14 +101,8 @@ export function importPickedEntries(
 ): Promise<void> {
   const request = { context, patient, callbacks, importedAt: new Date().toISOString() };
   const groups = [
-    ...entries.filter(hasStlName).map((entry) => [entry]),
-    entries.filter((entry) => !hasStlName(entry)),
+    ...entries.filter(isNamedAsModel).map((entry) => [entry]),
+    entries.filter((entry) => !isNamedAsModel(entry)),
   ].filter((group) => group.length > 0);
-  return waitForImports(
-    groups.map((group) =>
-      group.length === 1 && group[0].kind === 'file'
-        ? importSingleFile(request, group[0])
-        : importGroup(request, group),
-    ),
-  );
+  return waitForImports(groups.map((group) => importGroup(request, group)));
 }

@@ -4,10 +4,9 @@ import { joinDetails } from '@/helpers/joinDetails';
 
 import { deleteUnreferencedPaths } from './deleteUnreferencedPaths';
 import type { ImportTask, StoredMedia } from './importTask';
-import type { StagedFile } from './stageFiles';
-import { getStagingDirectory } from './staging';
 import { type StoredSeries, storeStudy } from '../studies/storeStudy';
 import { waitUnlessCancelled } from '../task/waitUnlessCancelled';
+import type { StagedFile } from '../unpacking/ImportStaging';
 
 /** Asks once about each identity that differs from the patient's, since an export can mix people. */
 async function selectAcceptedSeries(
@@ -28,15 +27,8 @@ async function selectAcceptedSeries(
 
 /** Returns the series in `files` that belong to the patient, and deletes the others. */
 export async function importStudy(task: ImportTask, files: StagedFile[]): Promise<StoredMedia[]> {
-  const { context, record, reportStage } = task;
-  const allSeries = await storeStudy(
-    context,
-    {
-      sourcePaths: files.map(({ path }) => path),
-      stagingDirectory: getStagingDirectory(record.id),
-    },
-    reportStage,
-  );
+  const { context, record, staging, reportStage } = task;
+  const allSeries = await storeStudy(context, { staging, files }, reportStage);
 
   let acceptedSeries: StoredSeries[] = [];
   try {

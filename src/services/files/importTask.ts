@@ -4,8 +4,9 @@ import type { Patient } from '@/domain/patient/patient';
 
 import type { ServiceContext } from '../ServiceContext';
 import type { StudyStage } from '../studies/studyStage';
+import type { ImportStaging } from '../unpacking/ImportStaging';
 
-export type ImportStage = 'waiting' | 'listing' | 'copying' | 'meshing' | StudyStage;
+export type ImportStage = 'waiting' | 'listing' | 'copying' | 'unpacking' | 'meshing' | StudyStage;
 
 export interface ImportCallbacks {
   /** Called after a media file record is added, changed or removed. */
@@ -29,6 +30,8 @@ export interface ImportRequest {
 export interface ImportTask extends ImportRequest {
   /** The saved record, with status "importing". */
   record: MediaFile;
+  /** Its directory is deleted when the import ends. */
+  staging: ImportStaging;
   signal: AbortSignal;
   /** Like ReportProgress, it yields to the UI and rejects after cancellation. */
   reportStage(stage: ImportStage, fraction: number): Promise<void>;

@@ -1,8 +1,7 @@
 import { assertDirectoryDepth, assertEntryCount } from '@/domain/dicom/studyLimits';
+import { isMacOsMetadata } from '@/domain/media/classifyFile';
 import type { ReportProgress } from '@/domain/task/progress';
 import type { PickedEntry, PickedFile } from '@/interfaces/FilePicker';
-
-const MACOS_METADATA_PATTERN = /^(\._|__MACOSX$)/;
 
 /** Returns the files in `entries` and below them. Rejects past the entry and depth limits. */
 export async function listPickedFiles(
@@ -24,7 +23,7 @@ export async function listPickedFiles(
       const children = await entry.listEntries();
       entryCount += children.length;
       await collectFiles(
-        children.filter(({ name }) => !MACOS_METADATA_PATTERN.test(name)),
+        children.filter(({ name }) => !isMacOsMetadata(name)),
         depth + 1,
       );
     }

@@ -9,6 +9,7 @@ import { deleteUnreferencedPaths } from './deleteUnreferencedPaths';
 import type { ImportRequest, ImportStage, ImportTask, StoredMedia } from './importTask';
 import { getStagingDirectory } from './staging';
 import { createProgressReporter } from '../task/createProgressReporter';
+import { ImportStaging } from '../unpacking/ImportStaging';
 
 type StoreMedia = (task: ImportTask) => Promise<StoredMedia[]>;
 
@@ -30,7 +31,8 @@ function createImportTask(
     return reportProgress(fraction);
   }
 
-  return { ...request, record, signal, reportStage };
+  const staging = new ImportStaging(request.context.fileStore, getStagingDirectory(record.id));
+  return { ...request, record, staging, signal, reportStage };
 }
 
 function getErrorCode(error: unknown): ImportErrorCode {

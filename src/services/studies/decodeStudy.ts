@@ -12,9 +12,9 @@ import type { ReportProgress } from '@/domain/task/progress';
 import type { FileStore } from '@/interfaces/FileStore';
 
 import { decodeFrames } from './decodeFrames';
-import { mapWithProgress } from './mapWithProgress';
 import { FRAMES_FILE_NAME, getOriginalFileName } from './seriesFiles';
 import { assertFreeSpace } from '../storage/assertFreeSpace';
+import { mapWithProgress } from '../task/mapWithProgress';
 
 export interface SeriesOutput {
   fileId: string;

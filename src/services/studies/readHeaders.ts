@@ -8,15 +8,15 @@ import { sumSizeBytes } from '@/domain/media/sumSizeBytes';
 import type { ReportProgress } from '@/domain/task/progress';
 import { streamInflatedBytes } from '@/domain/zip/streamBytes';
 
-import { mapWithProgress } from './mapWithProgress';
-import type { StagedFile, StudyStaging } from './StudyStaging';
 import { withFileReader, withFileWriter } from '../storage/fileAccess';
+import { mapWithProgress } from '../task/mapWithProgress';
+import type { ImportStaging, StagedFile } from '../unpacking/ImportStaging';
 
 type FileHeader = SourceImage | RejectedImage | null;
 
 /** A deflated data set declares no size, so the limit is checked as it grows. */
 async function inflateDataSet(
-  staging: StudyStaging,
+  staging: ImportStaging,
   source: ByteSource,
   offset: number,
   reportProgress: ReportProgress,
@@ -37,7 +37,7 @@ async function inflateDataSet(
 }
 
 function readHeader(
-  staging: StudyStaging,
+  staging: ImportStaging,
   originalPath: string,
   reportProgress: ReportProgress,
 ): Promise<FileHeader> {
@@ -75,12 +75,15 @@ function rejectFile(code: StudyErrorCode, path: string): RejectedImage {
 }
 
 async function inspectFile(
-  staging: StudyStaging,
-  { path, content }: StagedFile,
+  staging: ImportStaging,
+  { path, type, errorCode }: StagedFile,
   reportProgress: ReportProgress,
 ): Promise<FileHeader> {
-  if (content === 'unknown' || content === 'zip') return null;
-  if (content !== 'dicom') return rejectFile(content, path);
+  if (errorCode) return rejectFile(errorCode, path);
+  if (type === 'unsupported_archive' || type === 'unsupported_volume_format') {
+    return rejectFile(type, path);
+  }
+  if (type !== 'dicom') return null;
   try {
     return await readHeader(staging, path, reportProgress);
   } catch (error) {
@@ -91,15 +94,15 @@ async function inspectFile(
 
 /** An unsupported archive that is smaller than the DICOM files is part of a disc's viewer program. */
 function dropViewerArchives(files: StagedFile[]): StagedFile[] {
-  const dicomSizeBytes = sumSizeBytes(files.filter(({ content }) => content === 'dicom'));
+  const dicomSizeBytes = sumSizeBytes(files.filter(({ type }) => type === 'dicom'));
   return files.filter(
-    ({ content, sizeBytes }) => content !== 'unsupported_archive' || sizeBytes > dicomSizeBytes,
+    ({ type, sizeBytes }) => type !== 'unsupported_archive' || sizeBytes > dicomSizeBytes,
   );
 }
 
 /** Reads the header of each DICOM file. Files that hold no image are left out. */
 export async function readHeaders(
-  staging: StudyStaging,
+  staging: ImportStaging,
   files: StagedFile[],
   reportProgress: ReportProgress,
 ): Promise<{ images: SourceImage[]; rejectedImages: RejectedImage[] }> {

@@ -1,44 +1,26 @@
-import { planSeries, type StudyPlan } from '@/domain/dicom/series/planSeries';
+import { planSeries } from '@/domain/dicom/series/planSeries';
 import type { SeriesDetails } from '@/domain/dicom/seriesDetails';
 import { StudyError } from '@/domain/dicom/studyError';
 import { getMediaDirectory } from '@/domain/media/mediaFile';
 import type { FileStore } from '@/interfaces/FileStore';
 
 import { decodeStudy, type SeriesOutput } from './decodeStudy';
-import { expandArchives, identifyFiles } from './listStudyFiles';
 import { readHeaders } from './readHeaders';
 import { storeSeries } from './storeSeries';
 import type { ReportStage } from './studyStage';
-import { StudyStaging } from './StudyStaging';
 import type { ServiceContext } from '../ServiceContext';
+import type { ImportStaging, StagedFile } from '../unpacking/ImportStaging';
 
-export interface StudySource {
-  /** Staged copies of the picked files, of any content. They are moved or deleted. */
-  sourcePaths: readonly string[];
-  /** Receives temporary files. The caller deletes it. */
-  stagingDirectory: string;
+interface StudySource {
+  staging: ImportStaging;
+  /** The unpacked files of the export. The images among them are moved out of `staging`. */
+  files: StagedFile[];
 }
 
 export interface StoredSeries {
   fileId: string;
   sliceCount: number;
   details: SeriesDetails;
-}
-
-async function planStudy(
-  fileStore: FileStore,
-  { sourcePaths, stagingDirectory }: StudySource,
-  reportStage: ReportStage,
-): Promise<StudyPlan> {
-  const staging = new StudyStaging(fileStore, stagingDirectory);
-  const sourceFiles = await identifyFiles(staging, sourcePaths, () => reportStage('reading', 0));
-  const files = await expandArchives(staging, sourceFiles, (fraction) =>
-    reportStage('unpacking', fraction),
-  );
-  const { images, rejectedImages } = await readHeaders(staging, files, (fraction) =>
-    reportStage('reading', fraction),
-  );
-  return planSeries(images, rejectedImages, () => reportStage('reading', 1));
 }
 
 async function writeStudy(
@@ -85,10 +67,15 @@ async function writeStudy(
  */
 export async function storeStudy(
   { fileStore, createId }: Pick<ServiceContext, 'fileStore' | 'createId'>,
-  source: StudySource,
+  { staging, files }: StudySource,
   reportStage: ReportStage,
 ): Promise<StoredSeries[]> {
-  const { series, skippedImageCount } = await planStudy(fileStore, source, reportStage);
+  const { images, rejectedImages } = await readHeaders(staging, files, (fraction) =>
+    reportStage('reading', fraction),
+  );
+  const { series, skippedImageCount } = await planSeries(images, rejectedImages, () =>
+    reportStage('reading', 1),
+  );
   const outputs = series.map((plan) => ({ fileId: createId(), plan }));
   try {
     return await writeStudy(fileStore, { outputs, skippedImageCount }, reportStage);

@@ -12,6 +12,7 @@ import {
   importStudy,
   readFirstValues,
 } from '../../../test/builders/studies';
+import { zipInStoredBlocks } from '../../../test/builders/zips';
 import { FakeFileStore } from '../../../test/fakes/FakeFileStore';
 
 const SAGITTAL = [0, 1, 0, 0, 0, -1];
@@ -41,6 +42,18 @@ describe('grouping', () => {
     expect(
       await importSliceCounts(buildSlices(4, (index) => (index === 0 ? attributes : {}))),
     ).toEqual([3, 1]);
+  });
+
+  it.each([
+    ['StudyDate', '20230105', '20240105'],
+    ['StudyInstanceUID', '2.25.5', '2.25.6'],
+    ['SeriesNumber', 1, 2],
+    ['PatientBirthDate', '19800101', '20100101'],
+  ])('separates scans with no SeriesInstanceUID by %s', async (keyword, ...values) => {
+    const files = values.flatMap((value) =>
+      buildSlices(3, () => ({ SeriesInstanceUID: undefined, [keyword]: value })),
+    );
+    expect(await importSliceCounts(files)).toEqual([3, 3]);
   });
 
   it('tolerates rounding in the orientation', async () => {
@@ -82,6 +95,14 @@ describe('archives', () => {
     expect(
       await importSliceCounts([zipSync({ 'a/export': zipSync({ ...buildSlices(3) }) })]),
     ).toEqual([3]);
+  });
+
+  it('opens an entry whose first deflate block is stored', async () => {
+    const image = buildImage(
+      {},
+      { columnCount: 200, rowCount: 200, pixels: new Int16Array(40_000) },
+    );
+    expect(await importSliceCounts([zipInStoredBlocks(image)])).toEqual([1]);
   });
 
   it('skips macOS metadata entries', async () => {

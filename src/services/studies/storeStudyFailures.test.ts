@@ -90,6 +90,11 @@ describe('an export that cannot be imported', () => {
       'a JPEG XL volume with a readable scout',
       [buildImage(), buildImage({ NumberOfFrames: 9 }, JPEG_XL)],
     ],
+    [
+      'unsupported_compression',
+      'signed 8-bit JPEG 2000',
+      [buildImage({ BitsStored: 8 }, { transferSyntaxUid: TRANSFER_SYNTAX.jpeg2000 })],
+    ],
     ['unsupported_pixel_format', '32-bit samples', [buildImage({ BitsAllocated: 32 })]],
     ['unsupported_archive', 'a RAR inside a zip', [zipSync({ a: strToU8('Rar!\x1a\x07\0') })]],
     ['unsupported_volume_format', 'an NRRD volume', [strToU8('NRRD0004')]],

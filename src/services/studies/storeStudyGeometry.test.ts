@@ -25,6 +25,11 @@ describe('slice order and position', () => {
     expect(await readFirstValues(series)).toEqual([0, 1, 2]);
   });
 
+  it('gives no warning for a slice that occurs twice', async () => {
+    const [series] = await importStudy([...buildSlices(3), ...buildSlices(3)]);
+    expect(series.details.skippedImageCount).toBe(0);
+  });
+
   it('positions a voxel of a tilted series with non-square pixels', async () => {
     const [series] = await importStudy(
       buildSlices(3, () => ({
@@ -61,6 +66,13 @@ describe('slice order and position', () => {
     expect(getDepthsMm(series)).toEqual([0, 2, 6]);
   });
 
+  it('steps by SliceThickness when InstanceNumber increases by 10', async () => {
+    const [series] = await importStudy(
+      buildSlices(3, (index) => ({ ImagePositionPatient: undefined, InstanceNumber: index * 10 })),
+    );
+    expect(getDepthsMm(series)).toEqual([0, 2, 4]);
+  });
+
   it('keeps every slice when all have the same position', async () => {
     const [series] = await importStudy(buildSlices(3, () => ({ ImagePositionPatient: [0, 0, 9] })));
     expect(getDepthsMm(series)).toEqual([9, 11, 13]);
@@ -68,7 +80,35 @@ describe('slice order and position', () => {
   });
 });
 
+describe('a series with two acquisitions at the same positions', () => {
+  const first = buildSlices(2);
+  const second = buildSlices(2, (index) => ({
+    SOPInstanceUID: `2.25.9.${index}`,
+    InstanceNumber: index + 3,
+    RescaleIntercept: 100,
+  }));
+  const files = [first[0], second[1], second[0], first[1]];
+
+  it('keeps the slices of the first acquisition, whatever the file order', async () => {
+    const [series] = await importStudy(files);
+    expect(await readFirstValues(series)).toEqual([0, 1]);
+  });
+
+  it('counts the slices of the second acquisition as skipped', async () => {
+    const [series] = await importStudy(files);
+    expect(series.details.skippedImageCount).toBe(2);
+  });
+});
+
 describe('a multi-frame file', () => {
+  it('applies a single per-frame item to every frame', async () => {
+    const groups = [{ ImagePositionPatient: [0, 0, 5], SliceThickness: 0.25 }];
+    const [series] = await importStudy([
+      buildMultiFrameImage(3, { PerFrameFunctionalGroupsSequence: groups }),
+    ]);
+    expect(getDepthsMm(series)).toEqual([5, 5.25, 5.5]);
+  });
+
   it('takes attributes per frame, then shared, then from the top level', async () => {
     const image = buildMultiFrameImage(2, {
       RescaleSlope: 3,

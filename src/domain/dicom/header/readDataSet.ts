@@ -57,8 +57,11 @@ export async function readDataSet(
   if (sharedItem) sharedGroups.push(sharedItem);
   return {
     attributes,
-    getFrameAttributes: (frameIndex) =>
-      new Attributes([...(frameGroups[frameIndex] ?? []), ...sharedGroups, ...dataSets]),
+    getFrameAttributes(frameIndex) {
+      // A single item describes the whole volume: otherwise frame 0 would form its own series.
+      const groups = frameGroups[frameGroups.length === 1 ? 0 : frameIndex] ?? [];
+      return new Attributes([...groups, ...sharedGroups, ...dataSets]);
+    },
     pixelData,
   };
 }

@@ -1,3 +1,4 @@
+import type { Attributes } from './Attributes';
 import { locateFrames } from './locateFrames';
 import { type DicomDataSet, readDataSet } from './readDataSet';
 import type { FileMeta } from './readFileMeta';
@@ -23,9 +24,10 @@ export interface DicomFrame extends FrameHeader {
 
 export interface DicomImage {
   kind: 'image';
-  seriesUid: string | null;
+  /** SeriesInstanceUID, or a substitute for an absent one. */
+  seriesKey: string;
   instanceUid: string | null;
-  instanceNumber: number | null;
+  instanceNumber: number;
   labels: SeriesLabels;
   encoding: PixelEncoding;
   frames: DicomFrame[];
@@ -37,6 +39,16 @@ export interface RejectedImage {
   seriesUid: string | null;
   frameCount: number;
   error: StudyError;
+}
+
+/** Anonymizers can remove SeriesInstanceUID, and two scans must not merge because of that. */
+function readSeriesKey(attributes: Attributes): string {
+  const substitutes = [
+    attributes.getString('StudyInstanceUID'),
+    attributes.getString('StudyDate'),
+    attributes.getString('SeriesNumber'),
+  ];
+  return attributes.getString('SeriesInstanceUID') ?? substitutes.join();
 }
 
 async function readImage(
@@ -61,9 +73,9 @@ async function readImage(
   }
   return {
     kind: 'image',
-    seriesUid: attributes.getString('SeriesInstanceUID'),
+    seriesKey: readSeriesKey(attributes),
     instanceUid: attributes.getString('SOPInstanceUID'),
-    instanceNumber: attributes.getNumber('InstanceNumber'),
+    instanceNumber: attributes.getNumber('InstanceNumber') ?? 0,
     labels: readSeriesLabels(attributes),
     encoding,
     frames,

@@ -16,6 +16,8 @@ const COLOR_MODELS = new Map<string, ColorModel>([
   ['YBR_FULL_422', 'ybr422'],
 ]);
 
+const JPEG_2000_UIDS: string[] = [TRANSFER_SYNTAX.jpeg2000Lossless, TRANSFER_SYNTAX.jpeg2000];
+
 const PALETTE_KEYWORDS: Keyword[] = [
   'RedPaletteColorLookupTableData',
   'GreenPaletteColorLookupTableData',
@@ -95,6 +97,14 @@ export function readPixelEncoding(
   const isBigEndian = transferSyntaxUid === TRANSFER_SYNTAX.explicitBigEndian;
   const bitsStored = Math.min(attributes.getUint16('BitsStored') || bitsAllocated, bitsAllocated);
   const colorModel = readColorModel(attributes);
+  const isSigned = attributes.getUint16('PixelRepresentation') === 1;
+  // The JPEG 2000 codec clamps negative samples of up to 8 bits to 0.
+  if (isSigned && bitsStored <= 8 && JPEG_2000_UIDS.includes(transferSyntaxUid)) {
+    throw new StudyError(
+      'unsupported_compression',
+      `Signed JPEG 2000 with BitsStored ${bitsStored}`,
+    );
+  }
   return {
     transferSyntaxUid,
     columnCount,
@@ -103,7 +113,7 @@ export function readPixelEncoding(
     bitsAllocated,
     bitsStored,
     highBit: clampValue(attributes.getUint16('HighBit') ?? 0, bitsStored - 1, bitsAllocated - 1),
-    isSigned: attributes.getUint16('PixelRepresentation') === 1,
+    isSigned,
     isInverted: attributes.getString('PhotometricInterpretation') === 'MONOCHROME1',
     isPlanar: attributes.getUint16('PlanarConfiguration') === 1,
     hasSwappedBytes: isBigEndian && (bitsAllocated === 16 || pixelDataVr === 'OW'),

@@ -27,9 +27,10 @@ function isStandalone({ frames }: SourceImage): boolean {
 }
 
 function getGroupKey(image: SourceImage): string {
-  const { seriesUid, labels, encoding, instanceUid, instanceNumber, originalPath } = image;
+  const { seriesKey, labels, encoding, instanceUid, instanceNumber, originalPath } = image;
   const instanceKey = isStandalone(image) ? [instanceUid ?? originalPath, instanceNumber] : null;
-  return JSON.stringify([seriesUid, labels.patientName, getStoredFormat(encoding), instanceKey]);
+  const patientKey = [labels.patientName, labels.patientBirthDate];
+  return JSON.stringify([seriesKey, patientKey, getStoredFormat(encoding), instanceKey]);
 }
 
 /** Groups frames by series, then by size, pixel format, spacing and orientation. */

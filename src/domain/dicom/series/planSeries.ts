@@ -17,7 +17,7 @@ export interface SeriesPlan extends SliceStack {
 export interface StudyPlan {
   /** Largest first. */
   series: SeriesPlan[];
-  /** Frames that are unsupported, or damaged and of no readable series. */
+  /** Frames that are unsupported, overlap a slice, or are damaged and of no readable series. */
   skippedImageCount: number;
 }
 
@@ -43,7 +43,7 @@ function findOwner(
   { seriesUid, error }: RejectedImage,
 ): SeriesPlan | undefined {
   if (error.code !== 'damaged_images') return undefined;
-  return series.find(({ slices }) => seriesUid === null || slices[0].image.seriesUid === seriesUid);
+  return series.find(({ slices }) => seriesUid === null || slices[0].image.seriesKey === seriesUid);
 }
 
 /** Groups and sorts the images, and accounts for each rejected one. */
@@ -69,9 +69,10 @@ export async function planSeries(
     else skippedImages.push(image);
   }
 
-  const skippedImageCount = skippedImages.reduce((sum, image) => sum + image.frameCount, 0);
+  const rejectedFrameCount = skippedImages.reduce((sum, image) => sum + image.frameCount, 0);
   // Importing only the scout of an unreadable volume would hide the cause from the user.
-  if (skippedImageCount > (series[0]?.slices.length ?? 0)) throw skippedImages[0].error;
+  if (rejectedFrameCount > (series[0]?.slices.length ?? 0)) throw skippedImages[0].error;
   if (series.length === 0) throw new StudyError('no_images', 'No file has DICOM PixelData');
-  return { series, skippedImageCount };
+  const overlappingFrameCount = series.reduce((sum, plan) => sum + plan.overlappingFrameCount, 0);
+  return { series, skippedImageCount: rejectedFrameCount + overlappingFrameCount };
 }

@@ -16,6 +16,8 @@ export interface SliceStack {
     Pick<SeriesManifest, 'hasOrientation' | 'isDirectionUnknown' | 'isSliceSpacingMissing'>;
   /** Ascending along the normal, with damaged slices and without duplicates. */
   slices: PositionedSlice[];
+  /** Frames that were dropped for sharing a position with a slice, without being a copy of it. */
+  overlappingFrameCount: number;
 }
 
 /** Keeps one of each run of duplicates, and prefers one whose pixels are present. */
@@ -32,6 +34,7 @@ function dropDuplicates<Slice extends SourceSlice>(
   return slices;
 }
 
+/** Equal positions sort by InstanceNumber, so that the kept slices come from one acquisition. */
 function sortByPosition(group: SourceSlice[], normal: Vector3): PositionedSlice[] {
   const slices = group
     .flatMap(({ image, frame }) => {
@@ -40,7 +43,7 @@ function sortByPosition(group: SourceSlice[], normal: Vector3): PositionedSlice[
         ? { image, frame, positionMm, depthMm: getDotProduct(positionMm, normal) }
         : [];
     })
-    .sort((a, b) => a.depthMm - b.depthMm);
+    .sort((a, b) => a.depthMm - b.depthMm || a.image.instanceNumber - b.image.instanceNumber);
   return dropDuplicates(slices, (a, b) => b.depthMm - a.depthMm < DUPLICATE_TOLERANCE_MM);
 }
 
@@ -55,18 +58,27 @@ function sortByNumber(group: SourceSlice[], stepMm: Vector3): PositionedSlice[] 
     .map(({ image, frame }) => ({
       image,
       frame,
-      number: image.frames.length > 1 ? frame.frameIndex : (image.instanceNumber ?? 0),
+      number: image.frames.length > 1 ? frame.frameIndex : image.instanceNumber,
       key: getNumericSortKey(image.instanceUid ?? image.originalPath),
     }))
     .sort((a, b) => a.number - b.number || Number(a.key > b.key) - Number(a.key < b.key));
   const slices = dropDuplicates(numberedSlices, (a, b) => a.number === b.number && a.key === b.key);
 
-  const hasDistinctNumbers = new Set(slices.map(({ number }) => number)).size === slices.length;
+  const numberStep = slices
+    .slice(1)
+    .reduce((step, { number }, index) => Math.min(step, number - slices[index].number), Infinity);
   const originMm = slices[0].frame.positionMm ?? [0, 0, 0];
   return slices.map(({ image, frame, number }, index) => {
-    const stepCount = hasDistinctNumbers ? number - slices[0].number : index;
+    const stepCount = numberStep > 0 ? (number - slices[0].number) / numberStep : index;
     return { image, frame, positionMm: addVectors(originMm, scaleVector(stepMm, stepCount)) };
   });
+}
+
+function countDistinctFrames(slices: SourceSlice[]): number {
+  const keys = slices.map(
+    ({ image, frame }) => `${image.instanceUid} ${image.instanceNumber} ${frame.frameIndex}`,
+  );
+  return new Set(keys).size;
 }
 
 /** Sorts a group by its slices' own positions or, if those do not differ, by their numbers. */
@@ -89,5 +101,6 @@ export function sortSlices(group: SourceSlice[]): SliceStack {
       isSliceSpacingMissing: isDirectionUnknown && stepMm === null,
     },
     slices,
+    overlappingFrameCount: countDistinctFrames(group) - countDistinctFrames(slices),
   };
 }

@@ -1,17 +1,20 @@
-import type { ContentType } from '@/domain/dicom/identifyContent';
 import type { StudyErrorCode } from '@/domain/dicom/studyError';
 import { assertEntryCount, assertStudySize } from '@/domain/dicom/studyLimits';
+import type { FileType } from '@/domain/media/classifyFile';
 import type { FileStore } from '@/interfaces/FileStore';
 
 export interface StagedFile {
+  /** The user's name for the file. Never use it as a path. */
+  name: string;
   path: string;
   sizeBytes: number;
-  /** An error code if the file is a zip, or an entry of one, that could not be unpacked. */
-  content: ContentType | StudyErrorCode;
+  type: FileType;
+  /** Set if the file is a zip, or an entry of one, that could not be unpacked. */
+  errorCode?: StudyErrorCode;
 }
 
 /** The temporary files of one import, and its totals, which throw as soon as they pass a limit. */
-export class StudyStaging {
+export class ImportStaging {
   readonly fileStore: FileStore;
   private readonly directory: string;
   private pathCount = 0;
@@ -24,7 +27,7 @@ export class StudyStaging {
   }
 
   createPath(): string {
-    return `${this.directory}/unpacked${this.pathCount++}.bin`;
+    return `${this.directory}/file${this.pathCount++}.bin`;
   }
 
   addEntries(entryCount: number): void {
