@@ -1,6 +1,6 @@
 import { createBrickGrid, summarizeBricks } from './brickGrid';
 
-/** 16 x 16 x 8 grid units of 1 x 1 x 2 mm. */
+/** 40 x 64 x 64 mm from x = 100, which is 10 x 16 x 16 bricks of 4 mm. */
 const GRID = {
   originMm: [100, 0, 0],
   axes: [
@@ -9,13 +9,17 @@ const GRID = {
     [0, 0, 1],
   ],
   spacingMm: [1, 1, 2],
-  bounds: { min: [0, 0, 0], max: [16, 16, 8] },
+  bounds: { min: [0, 0, 0], max: [40, 64, 32] },
 };
-const MAXIMA = Float32Array.from([0, 0, 0, 0, 0, 900, 0, 0]);
+
+/** A wall of 900 from x = 112 to x = 116. */
+function buildMaxima() {
+  return new Float32Array(10 * 16 * 16).map((_, index) => (index % 10 === 3 ? 900 : 0));
+}
 
 describe('createBrickGrid', () => {
   it('makes bricks cubic in millimeters', () => {
-    expect(createBrickGrid(GRID)).toMatchObject({ brickSize: [8, 8, 4], counts: [2, 2, 2] });
+    expect(createBrickGrid(GRID)).toMatchObject({ brickSize: [4, 4, 2], counts: [10, 16, 16] });
   });
 
   it('limits the brick count of a stack with a very long gap', () => {
@@ -25,16 +29,21 @@ describe('createBrickGrid', () => {
 });
 
 describe('summarizeBricks', () => {
-  it('encloses only the bricks that reach the threshold', () => {
-    const { maximumValue, cornersMm } = summarizeBricks(GRID, MAXIMA, 300);
-    expect(maximumValue).toBe(900);
-    expect(cornersMm[0]).toEqual([108, 0, 8]);
-    expect(cornersMm[7]).toEqual([116, 8, 16]);
+  it('encloses the bricks that reach the threshold, with one brick of padding', () => {
+    const { cornersMm } = summarizeBricks(GRID, buildMaxima(), 300);
+    expect(cornersMm[0]).toEqual([108, 0, 0]);
+    expect(cornersMm[7]).toEqual([120, 64, 64]);
+  });
+
+  it('counts an outlying brick in the maximum but not in the box', () => {
+    const { maximumValue, cornersMm } = summarizeBricks(GRID, buildMaxima().fill(3000, -1), 300);
+    expect(maximumValue).toBe(3000);
+    expect(cornersMm[7]).toEqual([120, 64, 64]);
   });
 
   it('encloses the whole volume when no brick reaches the threshold', () => {
-    const { cornersMm } = summarizeBricks(GRID, MAXIMA, 1000);
+    const { cornersMm } = summarizeBricks(GRID, buildMaxima(), 1000);
     expect(cornersMm[0]).toEqual([100, 0, 0]);
-    expect(cornersMm[7]).toEqual([116, 16, 16]);
+    expect(cornersMm[7]).toEqual([140, 64, 64]);
   });
 });

@@ -3,8 +3,10 @@ import { toPatientPosition, type VolumeGrid } from './volumeGrid';
 import type { Vector3 } from '../math/vector3';
 
 /** In voxels of the finest axis. */
-const BRICK_SIDE = 8;
+const BRICK_SIDE = 4;
 const MAX_BRICKS_PER_AXIS = 96;
+/** Ignored at each end of an axis, so that a stray speck does not move the anatomy off center. */
+const OUTLIER_FRACTION = 0.005;
 const CORNER_INDICES = [0, 1, 2, 3, 4, 5, 6, 7];
 
 /** Divides a VolumeGrid's bounds into nearly cubic bricks. All lengths are in grid units. */
@@ -34,6 +36,19 @@ export function createBrickGrid({ bounds, spacingMm }: VolumeGrid): BrickGrid {
   };
 }
 
+/** Returns the start and end of the bins without outliers, padded by one. If all are empty, of all. */
+function findOccupiedRange(histogram: Uint32Array): number[] {
+  const outlierCount = OUTLIER_FRACTION * histogram.reduce((sum, count) => sum + count, 0);
+  const countSkippedBins = (counts: Uint32Array): number => {
+    let sum = 0;
+    return Math.max(counts.findIndex((count) => (sum += count) > outlierCount) - 1, 0);
+  };
+  return [
+    countSkippedBins(histogram),
+    histogram.length - countSkippedBins(histogram.slice().reverse()),
+  ];
+}
+
 /** `maxima` has the greatest value of each brick, with x varying fastest and z slowest. */
 export function summarizeBricks(
   grid: VolumeGrid,
@@ -41,8 +56,8 @@ export function summarizeBricks(
   threshold: number,
 ): VolumeSummary {
   const { origin, brickSize, counts } = createBrickGrid(grid);
-  // For each axis, 1 at the indices that have a brick that reaches the threshold.
-  const occupancies = counts.map((count) => new Uint8Array(count));
+  // The number of bricks that reach the threshold, at each index of each axis.
+  const histograms = counts.map((count) => new Uint32Array(count));
   let maximumValue = -Infinity;
   let brickIndex = 0;
   for (let z = 0; z < counts[2]; z++) {
@@ -50,16 +65,15 @@ export function summarizeBricks(
       for (let x = 0; x < counts[0]; x++) {
         const value = maxima[brickIndex++];
         if (value > maximumValue) maximumValue = value;
-        if (value >= threshold) occupancies[0][x] = occupancies[1][y] = occupancies[2][z] = 1;
+        if (value < threshold) continue;
+        histograms[0][x]++;
+        histograms[1][y]++;
+        histograms[2][z]++;
       }
     }
   }
 
-  const ranges = occupancies.map((occupancy) =>
-    occupancy.includes(1)
-      ? [occupancy.indexOf(1), occupancy.lastIndexOf(1) + 1]
-      : [0, occupancy.length],
-  );
+  const ranges = histograms.map(findOccupiedRange);
   const cornersMm = CORNER_INDICES.map((cornerIndex) => {
     const corner = mapAxes(
       (axis) => origin[axis] + ranges[axis][(cornerIndex >> axis) & 1] * brickSize[axis],

@@ -8,7 +8,7 @@ import { BRICK_MAP_WIDTH, BRICK_MAXIMUM_SHADER } from './shaders/brickGlsl';
 import { getFormatDefines } from './uniforms';
 import type { VolumeTexture } from './VolumeTexture';
 
-const ROWS_PER_DRAW = 8;
+const ROWS_PER_DRAW = 32;
 const ROW_SIZE_BYTES = BRICK_MAP_WIDTH * Float32Array.BYTES_PER_ELEMENT;
 
 /** The greatest value in each brick of a volume. It lets rays skip empty space at any threshold. */

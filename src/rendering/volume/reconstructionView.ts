@@ -20,8 +20,8 @@ interface RayUniforms {
   rayStep: number[];
   cutT: number;
   depthRange: number[];
-  /** Column-major. It maps a gradient per grid unit to one per millimeter, in view space. */
-  gradientToView: number[];
+  /** Column-major. It maps millimeters in view space to grid units. */
+  viewToGrid: number[];
 }
 
 const STEP_VOXELS = 0.7;
@@ -48,13 +48,12 @@ export function getRayUniforms(
   );
   const [nearT, farT] = [Math.min(...cornerTs), Math.max(...cornerTs)];
   const viewAxes = [camera.right, camera.up, scaleVector(direction, -1)];
-  const matrixRows = viewAxes.map((axis) => toGridVector(grid, axis));
   return {
     rayStep: toGridVector(grid, scaleVector(direction, stepMm)).map((component) =>
       Math.abs(component) < MIN_STEP_COMPONENT ? MIN_STEP_COMPONENT : component,
     ),
     cutT: cutFraction > 0 ? nearT + cutFraction * (farT - nearT) : NO_CUT_T,
     depthRange: [nearT, farT],
-    gradientToView: [0, 1, 2].flatMap((column) => matrixRows.map((row) => row[column])),
+    viewToGrid: viewAxes.flatMap((axis) => toGridVector(grid, axis)),
   };
 }

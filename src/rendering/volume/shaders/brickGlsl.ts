@@ -55,10 +55,9 @@ export const BRICK_MAP_GLSL = /* glsl */ `
   ${BRICK_GRID_GLSL}
   uniform sampler2D brickMap;
 
-  float fetchBrickMaximum(ivec3 brick) {
-    int index = brick.x + brickCounts.x * (brick.y + brickCounts.y * brick.z);
+  float fetchBrickMaximum(int index) {
     ivec2 texel = ivec2(index & (BRICK_MAP_WIDTH - 1), index >> ${Math.log2(BRICK_MAP_WIDTH)});
-    uvec4 bytes = uvec4(texelFetch(brickMap, texel, 0) * 255.0 + 0.5);
-    return uintBitsToFloat(bytes.r | bytes.g << 8 | bytes.b << 16 | bytes.a << 24);
+    ivec4 bytes = ivec4(texelFetch(brickMap, texel, 0) * 255.0 + 0.5);
+    return intBitsToFloat(bytes.r | bytes.g << 8 | bytes.b << 16 | bytes.a << 24);
   }
 `;

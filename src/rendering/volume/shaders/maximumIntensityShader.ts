@@ -4,10 +4,10 @@ import { RAY_GLSL } from './rayGlsl';
 export const MAXIMUM_INTENSITY_SHADER = /* glsl */ `
   ${RAY_GLSL}
 
-  // Brightness approaches 1 exponentially on this scale, so metal does not darken everything else.
-  const float VALUE_SCALE = 1500.0;
+  // Brightness is linear to about this far above the threshold, and then saturates for metal.
+  const float VALUE_SCALE = 2600.0;
   // A brick that could raise the maximum by less than about one gray level is skipped.
-  const float MIN_VALUE_GAIN = 4.0;
+  const float MIN_VALUE_GAIN = 10.0;
 
   void main() {
     vec3 origin = getViewPosition();
@@ -18,6 +18,7 @@ export const MAXIMUM_INTENSITY_SHADER = /* glsl */ `
       float exitT = skipEmptyBricks(origin, t, span.y, maximum + MIN_VALUE_GAIN);
       for (; t <= exitT; t += 1.0) maximum = max(maximum, sampleVolume(origin + t * rayStep, 0));
     }
-    fragmentColor = vec4(1.0 - exp((threshold - maximum) / VALUE_SCALE));
+    float level = (maximum - threshold) / VALUE_SCALE;
+    fragmentColor = vec4(level / pow(1.0 + level * level * level * level, 0.25));
   }
 `;
