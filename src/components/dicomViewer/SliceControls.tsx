@@ -11,14 +11,13 @@ import { useLocalizer } from '@/i18n/useLocalizer';
 import type { SlicePlane } from '@/rendering/volume/slicePlanes';
 import { setSliceIndex, type SliceStore } from '@/stores/sliceStore';
 
-import { OverlayLabel } from './OverlayLabel';
 import { PLANE_COLORS } from './planeColors';
 
 interface SliceControlsProps {
   store: SliceStore;
   plane: SlicePlane;
   paneLabel: string;
-  /** Shows the counter above the row, to leave its width to the slider. */
+  /** Shows `paneLabel` and the counter in a row above the slider. */
   isCompact: boolean;
 }
 
@@ -35,41 +34,54 @@ export function SliceControls({
   const showSlice = (index: number): void => setSliceIndex(store, plane.name, index);
 
   return (
-    <View className="flex-row items-center bg-card">
-      <Button
-        isIconOnly
-        variant="plain"
-        icon={Minus}
-        label={t('dicomViewer:slice.previous', { pane: paneLabel })}
-        isDisabled={sliceIndex === 0}
-        onPress={() => showSlice(sliceIndex - 1)}
-      />
-      <AppSlider
-        label={t('dicomViewer:slice.slider', { pane: paneLabel })}
-        value={sliceIndex}
-        valueText={counter}
-        minimum={0}
-        maximum={lastIndex}
-        color={PLANE_COLORS[plane.name]}
-        onChange={showSlice}
-      />
-      <Button
-        isIconOnly
-        variant="plain"
-        icon={Plus}
-        label={t('dicomViewer:slice.next', { pane: paneLabel })}
-        isDisabled={sliceIndex === lastIndex}
-        onPress={() => showSlice(sliceIndex + 1)}
-      />
-      {isCompact ? (
-        <View pointerEvents="none" className="absolute bottom-full right-1 mb-2">
-          <OverlayLabel text={counter} />
+    <View className="bg-card">
+      {isCompact && (
+        <View className="-mb-2 flex-row justify-between px-3 pt-1">
+          <AppText variant="micro" weight="semibold" color={PLANE_COLORS[plane.name]}>
+            {paneLabel}
+          </AppText>
+          <AppText isNumeric variant="micro" color="textMuted">
+            {counter}
+          </AppText>
         </View>
-      ) : (
-        <AppText isNumeric variant="caption" color="textMuted" className="min-w-20 pr-3 text-right">
-          {counter}
-        </AppText>
       )}
+      <View className="flex-row items-center">
+        <Button
+          isIconOnly
+          variant="plain"
+          icon={Minus}
+          label={t('dicomViewer:slice.previous', { pane: paneLabel })}
+          isDisabled={sliceIndex === 0}
+          onPress={() => showSlice(sliceIndex - 1)}
+        />
+        <AppSlider
+          label={t('dicomViewer:slice.slider', { pane: paneLabel })}
+          value={sliceIndex}
+          valueText={counter}
+          minimum={0}
+          maximum={lastIndex}
+          color={PLANE_COLORS[plane.name]}
+          onChange={showSlice}
+        />
+        <Button
+          isIconOnly
+          variant="plain"
+          icon={Plus}
+          label={t('dicomViewer:slice.next', { pane: paneLabel })}
+          isDisabled={sliceIndex === lastIndex}
+          onPress={() => showSlice(sliceIndex + 1)}
+        />
+        {!isCompact && (
+          <AppText
+            isNumeric
+            variant="caption"
+            color="textMuted"
+            className="min-w-20 pr-3 text-right"
+          >
+            {counter}
+          </AppText>
+        )}
+      </View>
     </View>
   );
 }

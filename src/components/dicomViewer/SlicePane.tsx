@@ -22,8 +22,8 @@ import { SeriesOrientationMarks } from './SeriesOrientationMarks';
 import { SliceControls } from './SliceControls';
 import type { ToolProps } from './toolProps';
 
-/** In a narrower pane, the slice counter moves above the slider. */
-const MIN_INLINE_COUNTER_WIDTH = 300;
+/** In a narrower pane, the name and the slice counter are in a row above the slider. */
+const MIN_REGULAR_WIDTH = 300;
 
 interface SlicePaneProps extends ToolProps {
   pane: Pane;
@@ -39,6 +39,7 @@ export function SlicePane({ view, tool, measurementTool, pane, frame }: SlicePan
   const isVolume = !isRadiograph(series);
   const isMain = pane === visiblePanes[0];
   const isEnlarged = visiblePanes.length === 1;
+  const isCompact = frame.width < MIN_REGULAR_WIDTH;
   const label = t(isVolume ? `dicomViewer:planes.${pane.name}` : 'dicomViewer:image');
 
   return (
@@ -65,30 +66,27 @@ export function SlicePane({ view, tool, measurementTool, pane, frame }: SlicePan
           <ScaleBar series={series} store={pane.store} />
         </MeasurablePane>
         <View pointerEvents="none" className="absolute left-2 top-2 items-start gap-1">
-          {isVolume && <OverlayLabel text={label} color={PLANE_COLORS[pane.name]} />}
+          {isVolume && !isCompact && <OverlayLabel text={label} color={PLANE_COLORS[pane.name]} />}
           {isMain && <WindowValues store={sliceStore} />}
           {isMain && isVolume && <CrosshairValue view={view} />}
         </View>
         {isVolume && (
-          <Button
-            isIconOnly
-            variant="plain"
-            icon={isEnlarged ? Minimize2 : Maximize2}
-            label={t(isEnlarged ? 'dicomViewer:showAllPanes' : 'dicomViewer:enlarge', {
-              pane: label,
-            })}
-            onPress={() => view.toggleEnlargement(pane)}
-            className="absolute right-0 top-0"
-          />
+          <View className="absolute right-0 top-0">
+            <View className="absolute inset-2 rounded-md bg-background" />
+            <Button
+              isIconOnly
+              variant="plain"
+              icon={isEnlarged ? Minimize2 : Maximize2}
+              label={t(isEnlarged ? 'dicomViewer:showAllPanes' : 'dicomViewer:enlarge', {
+                pane: label,
+              })}
+              onPress={() => view.toggleEnlargement(pane)}
+            />
+          </View>
         )}
       </View>
       {pane.depthsMm.length > 1 && (
-        <SliceControls
-          store={sliceStore}
-          plane={pane}
-          paneLabel={label}
-          isCompact={frame.width < MIN_INLINE_COUNTER_WIDTH}
-        />
+        <SliceControls store={sliceStore} plane={pane} paneLabel={label} isCompact={isCompact} />
       )}
       {/* The canvas is below the pane and cannot be clipped, so a wide border covers its corners. */}
       <View
