@@ -14,8 +14,17 @@ import {
   preloadModelViewer,
   SQUARE_DISTANCE_PATTERN,
 } from './support/models';
+import { expectRegion, isSurface } from './support/panePixels';
 import { addPatient, enterBirthDate, getPatientRow, showPatientList } from './support/patients';
 import { getStorageUsed, openSettings } from './support/settings';
+import {
+  dragAcross,
+  encodeSphereWith120Slices,
+  enterThreshold,
+  getAxialLinePositions,
+  openReconstruction,
+  openStudy,
+} from './support/studies';
 import { expect, test } from './support/test';
 import { ROUND_SUM_DENTITION } from '../test/builders/dentitions';
 import { TEXT_FILE, TRIANGLE_STL } from '../test/builders/importFiles';
@@ -86,6 +95,26 @@ test('8. fails a text file that was renamed to .stl', async ({ page }) => {
 
   await expect(getVisibleText(page, /^Failed/)).toBeVisible();
   await expect(page.getByRole('alert')).toContainText('Could not read this model');
+});
+
+test('9. moves the crosshair in the other panes with the axial slider', async ({ page }) => {
+  await openStudy(page, encodeSphereWith120Slices());
+  await expect(getVisibleText(page, '61 / 120')).toBeVisible();
+  const [coronalY, sagittalY] = await getAxialLinePositions(page);
+
+  await dragAcross(page.getByRole('slider', { name: 'Axial: slice' }), 0.5, 1);
+  await expect(getVisibleText(page, '120 / 120')).toBeVisible();
+  const [movedCoronalY, movedSagittalY] = await getAxialLinePositions(page);
+  expect(movedCoronalY).toBeLessThan(coronalY);
+  expect(movedSagittalY).toBeLessThan(sagittalY);
+});
+
+test('10. rebuilds a larger surface when the threshold is lowered to 200 HU', async ({ page }) => {
+  await openStudy(page, encodeSphereWith120Slices());
+  const pane = await openReconstruction(page);
+  await expectRegion(pane, isSurface, { width: 28, height: 28 });
+  await enterThreshold(page, 200);
+  await expectRegion(pane, isSurface, { width: 32, height: 32 });
 });
 
 test('11. deletes a patient with 2 analyses and 1 file, and frees the storage', async ({
