@@ -8,3 +8,12 @@ textarea:focus {
 [role='dialog'] [style*='overflow: hidden'] {
   overflow: clip !important;
 }
+
+/* Tailwind's reset overrides placeholderTextColor, and react-native-web ignores selectionColor. */
+#root ::placeholder {
+  color: var(--color-textMuted);
+}
+
+#root ::selection {
+  background: var(--color-selection);
+}

@@ -20,6 +20,7 @@ const LIGHT_COLORS = {
   toothRoot: '#f2ebdd',
   toothRootOutline: '#ddd0b6',
   normBand: '#9cc7aa',
+  selection: '#087a7033',
   backdrop: '#0b101180',
   shadow: '#087a7047',
 };
@@ -50,6 +51,7 @@ const DARK_COLORS: Palette = {
   toothRoot: '#363c39',
   toothRootOutline: '#4b524c',
   normBand: '#2f6b47',
+  selection: '#3cc9b94d',
   backdrop: '#000000a6',
   shadow: '#00000080',
 };
@@ -71,13 +73,16 @@ export type Tone = keyof typeof TONE_COLORS;
 
 /** One shade is the avatar's fill and the other its initials; the dark scheme swaps them. */
 export const AVATAR_COLORS = [
-  { light: '#d3f2ee', dark: '#0a554e' },
-  { light: '#f5e4d5', dark: '#63380f' },
-  { light: '#d8e0f5', dark: '#1c3470' },
   { light: '#ead7f5', dark: '#4f1a6e' },
-  { light: '#f5d7e1', dark: '#6e1836' },
+  { light: '#f5e4d5', dark: '#63380f' },
   { light: '#d7f3d7', dark: '#175a19' },
   { light: '#d6eaf5', dark: '#14496b' },
+  { light: '#f6eec2', dark: '#574a08' },
+  { light: '#d8e0f5', dark: '#1c3470' },
+  { light: '#bfeae4', dark: '#0a554e' },
+  { light: '#fadbd4', dark: '#772414' },
+  { light: '#dde3ea', dark: '#334252' },
+  { light: '#f5d7e1', dark: '#6e1836' },
 ];
 
 /** Returns the CSS variable through which Tailwind classes read the color `name`. */

@@ -5,5 +5,5 @@ import { PatientBrowserScreen } from '@/components/patients/PatientBrowserScreen
 
 export default function PatientsRoute(): ReactNode {
   const { patientId } = useLocalSearchParams<{ patientId?: string }>();
-  return <PatientBrowserScreen selectedPatientId={patientId} />;
+  return <PatientBrowserScreen requestedPatientId={patientId} />;
 }

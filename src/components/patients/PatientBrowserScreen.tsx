@@ -12,6 +12,7 @@ import { FloatingButton } from '@/components/ui/FloatingButton';
 import { StatusMessage } from '@/components/ui/StatusMessage';
 import { usePatientCountQuery } from '@/hooks/patients/patientQueries';
 import { usePatientNavigation } from '@/hooks/patients/usePatientNavigation';
+import { useSelectedPatientId } from '@/hooks/patients/useSelectedPatientId';
 import { useLocalizer } from '@/i18n/useLocalizer';
 
 import { PatientFormSheet } from './PatientFormSheet';
@@ -19,13 +20,14 @@ import { PatientList } from './PatientList';
 import { SelectedPatientPane } from './SelectedPatientPane';
 
 export function PatientBrowserScreen({
-  selectedPatientId,
+  requestedPatientId,
 }: {
-  selectedPatientId?: string;
+  requestedPatientId?: string;
 }): ReactNode {
   const { t } = useLocalizer();
   const { isSplitView, openPatient } = usePatientNavigation();
   const countQuery = usePatientCountQuery();
+  const selectedPatientId = useSelectedPatientId(requestedPatientId);
   const [isFormOpen, setIsFormOpen] = useState(false);
   const patientCount = countQuery.data ?? 0;
   const hasDetailPane = isSplitView && patientCount > 0;

@@ -1,11 +1,9 @@
-import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { QueryContent } from '@/components/shell/QueryContent';
-import { StatusMessage } from '@/components/ui/StatusMessage';
+import { SkeletonList } from '@/components/ui/SkeletonList';
 import { usePatientQuery } from '@/hooks/patients/patientQueries';
-import { useLocalizer } from '@/i18n/useLocalizer';
 
 import { PatientActions } from './PatientActions';
 import { PatientEditControls } from './PatientEditControls';
@@ -13,20 +11,8 @@ import { PatientMetrics } from './PatientMetrics';
 import { PatientRecordTabs } from './PatientRecordTabs';
 import { PatientSummary } from './PatientSummary';
 
-function NoSelectionMessage(): ReactNode {
-  const { t } = useLocalizer();
-  return (
-    <StatusMessage
-      icon={UserRound}
-      title={t('patients:list.selectTitle')}
-      message={t('patients:list.selectMessage')}
-    />
-  );
-}
-
 function PatientRecord({ patientId }: { patientId: string }): ReactNode {
   const query = usePatientQuery(patientId);
-  if (query.data === null) return <NoSelectionMessage />;
   return (
     <QueryContent query={query}>
       {(patient) => (
@@ -45,7 +31,7 @@ function PatientRecord({ patientId }: { patientId: string }): ReactNode {
 export function SelectedPatientPane({ patientId }: { patientId?: string }): ReactNode {
   return (
     <View className="flex-1 gap-4 px-6 pt-6">
-      {patientId ? <PatientRecord key={patientId} patientId={patientId} /> : <NoSelectionMessage />}
+      {patientId ? <PatientRecord key={patientId} patientId={patientId} /> : <SkeletonList />}
     </View>
   );
 }

@@ -1,5 +1,5 @@
 import type { ReactNode, Ref } from 'react';
-import { TextInput, type TextInputProps } from 'react-native';
+import { Platform, TextInput, type TextInputProps } from 'react-native';
 
 import { TYPE_SCALE } from '@/tokens/typography';
 
@@ -25,6 +25,9 @@ export function AppTextInput({
       keyboardAppearance={scheme}
       placeholderTextColor={colors.textMuted}
       cursorColor={colors.primary}
+      // iOS derives the cursor and a translucent highlight from it; Android fills the highlight.
+      selectionColor={Platform.OS === 'ios' ? colors.primary : colors.selection}
+      selectionHandleColor={colors.primary}
       {...inputProps}
       className={mergeClassNames(
         'min-h-touch rounded-control border bg-card px-3 py-2 font-regular text-text',

@@ -13,8 +13,11 @@ function getInitials(name: string): string {
 }
 
 function getColorIndex(name: string): number {
-  const checksum = [...name].reduce((sum, character) => sum + character.charCodeAt(0), 0);
-  return checksum % AVATAR_COLORS.length;
+  const hash = [...name].reduce(
+    (value, character) => (value * 33 + character.charCodeAt(0)) >>> 0,
+    0,
+  );
+  return hash % AVATAR_COLORS.length;
 }
 
 export function Avatar({ name, size = 42 }: { name: string; size?: number }): ReactNode {
