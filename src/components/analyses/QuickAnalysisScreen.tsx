@@ -22,7 +22,7 @@ import { MethodHeading } from './MethodHeading';
 function MeasuredTeethPreview({ type }: { type: AnalysisType }): ReactNode {
   const measuredTeeth = getToothFields(getMethod(type).fields).map(({ fdi }) => fdi);
   return (
-    <View className="items-center gap-1 rounded-control bg-background px-2 py-5">
+    <View className="items-center gap-1 rounded-control bg-background px-2 py-7">
       {ARCHES.map((arch) => (
         <View key={arch} className="w-full max-w-[440px] flex-row">
           {ARCH_TEETH[arch].map((fdi) => (

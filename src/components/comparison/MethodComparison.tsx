@@ -50,6 +50,7 @@ export function MethodComparison({ analyses }: { analyses: Analysis[] }): ReactN
       <ValueChart
         fields={fields}
         flaggedTeeth={changedFields.map(({ fdi }) => fdi)}
+        flagHighlight="active"
         getQuantity={(field) => getFieldChange(pair, field)}
         getCaption={({ arch }) =>
           t('comparison:chartCaption', { arch: t(`analyses:arch.${arch}`) })

@@ -64,7 +64,7 @@ function createProbabilityRows(
 
 function createTable({ t }: Localizer, heading: string, rows: TableRow[]): ResultTable {
   const columns = [heading, t('comparison:earlier'), t('comparison:later'), t('comparison:change')];
-  return { columns, labelColumnWeight: 2.4, rows };
+  return { columns, labelColumnWeight: 2.4, rows, flagTone: 'primary' };
 }
 
 export function compareResults(localizer: Localizer, pair: AnalysisPair): ResultSection {

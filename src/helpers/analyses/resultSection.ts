@@ -26,6 +26,8 @@ export interface ResultTable {
   /** The width of the first column, relative to each other column. */
   labelColumnWeight: number;
   rows: { cells: string[]; isFlagged: boolean }[];
+  /** The tone of flagged rows on screen. The default is "warning". */
+  flagTone?: Tone;
 }
 
 /** One card of results, in the user's language. Screens and the PDF draw its parts in this order. */

@@ -15,11 +15,11 @@ interface InputsLayoutProps {
 
 /** Puts the spaces below the tooth chart, or on a tablet beside a chart of one row. */
 export function InputsLayout({ fields, toothChart, spaceGrid }: InputsLayoutProps): ReactNode {
-  const { isWide, isShort } = useWindowLayout();
+  const { isWide, isExpanded, isShort } = useWindowLayout();
   const isSideBySide = isWide && !isShort && getChartRows(fields).length === 1;
-  const columnClassName = clsx(isSideBySide && 'flex-1');
+  const columnClassName = isSideBySide ? 'flex-1' : 'grow';
   return (
-    <View className={clsx('gap-3', isSideBySide && 'flex-row')}>
+    <View className={clsx('gap-3', isSideBySide && 'flex-row', isExpanded && 'grow')}>
       <View className={columnClassName}>{toothChart}</View>
       {getSpaceFields(fields).length > 0 && <View className={columnClassName}>{spaceGrid}</View>}
     </View>

@@ -8,13 +8,22 @@ import { ToothSilhouette, type ToothSilhouetteProps } from './ToothSilhouette';
 
 const NUMBER_COLORS = { none: 'textMuted', active: 'primary', flagged: 'warning' } as const;
 
-export function NumberedTooth({
-  isNumberAbove,
-  ...toothProps
-}: ToothSilhouetteProps & { isNumberAbove: boolean }): ReactNode {
+const LAYOUT_CLASS_NAMES = {
+  above: 'flex-col-reverse',
+  below: 'flex-col',
+  beside: 'flex-row justify-center',
+};
+
+export interface NumberedToothProps extends ToothSilhouetteProps {
+  numberPosition: keyof typeof LAYOUT_CLASS_NAMES;
+}
+
+export function NumberedTooth({ numberPosition, ...toothProps }: NumberedToothProps): ReactNode {
   return (
-    <View className={clsx('items-center gap-0.5', isNumberAbove && 'flex-col-reverse')}>
-      <ToothSilhouette {...toothProps} />
+    <View className={clsx('items-center gap-0.5', LAYOUT_CLASS_NAMES[numberPosition])}>
+      <View className={numberPosition === 'beside' ? 'w-6' : 'self-stretch'}>
+        <ToothSilhouette {...toothProps} />
+      </View>
       <AppText
         variant="micro"
         weight="semibold"

@@ -9,6 +9,7 @@ import { getToothArch } from '@/domain/dentition/tooth';
 import { type ChartRow, getChartRows } from '@/helpers/analyses/chartLayout';
 import { formatFieldTitle } from '@/helpers/analyses/fieldText';
 import { formatQuantityValue, type Quantity } from '@/helpers/analyses/quantity';
+import type { ToothHighlight } from '@/helpers/analyses/toothDrawing';
 import { joinDetails } from '@/helpers/joinDetails';
 import { useLocalizer } from '@/i18n/useLocalizer';
 
@@ -21,6 +22,7 @@ const DENSE_TEXT_STYLE = { fontSize: 11, letterSpacing: -0.3 };
 interface ValueChartProps {
   fields: AnalysisField[];
   flaggedTeeth?: number[];
+  flagHighlight?: ToothHighlight;
   getQuantity: (field: ToothField) => Quantity;
   getCaption: (row: ChartRow) => string;
 }
@@ -29,6 +31,7 @@ interface ValueChartProps {
 export function ValueChart({
   fields,
   flaggedTeeth = [],
+  flagHighlight = 'flagged',
   getQuantity,
   getCaption,
 }: ValueChartProps): ReactNode {
@@ -51,9 +54,9 @@ export function ValueChart({
       >
         <NumberedTooth
           fdi={field.fdi}
-          highlight={isFlagged ? 'flagged' : 'none'}
-          height={isDense ? 52 : 96}
-          isNumberAbove={isUpper}
+          highlight={isFlagged ? flagHighlight : 'none'}
+          height={isDense ? 42 : 96}
+          numberPosition={isUpper ? 'above' : 'below'}
         />
         <AppText
           variant={isDense ? 'micro' : 'body'}

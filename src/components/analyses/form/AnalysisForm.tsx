@@ -35,25 +35,28 @@ interface AnalysisFormProps {
 export function AnalysisForm({ type, patient, analysis }: AnalysisFormProps): ReactNode {
   const method = getMethod(type);
   const { defaultProbability } = useSettings().settings;
-  const { isExpanded, isShort } = useWindowLayout();
+  const { isWide, isExpanded, isShort } = useWindowLayout();
   const hasSideKeypad = isExpanded || isShort;
   const [store] = useState(() => {
     const probability = method.hasProbability ? defaultProbability : undefined;
     return createAnalysisFormStore(method, analysis?.values ?? { lengthsMm: {}, probability });
   });
+  const measureButton = patient && <MeasureOnScanButton type={type} patientId={patient.id} />;
+  const copyButton = patient && method.canCopyBoltonWidths && (
+    <CopyBoltonButton patientId={patient.id} />
+  );
 
   return (
     <AnalysisFormContext value={store}>
       <Screen excludedEdge={hasSideKeypad ? undefined : 'bottom'}>
-        <FormHeader type={type} patient={patient} analysisId={analysis?.id} />
+        <FormHeader type={type} patient={patient} analysisId={analysis?.id}>
+          {isExpanded && copyButton}
+          {isWide && measureButton}
+        </FormHeader>
         <View className={clsx('flex-1', hasSideKeypad && 'flex-row')}>
           <FormScrollView>
-            {patient && (
-              <View className="flex-row flex-wrap gap-2">
-                <MeasureOnScanButton type={type} patientId={patient.id} />
-                {method.canCopyBoltonWidths && <CopyBoltonButton patientId={patient.id} />}
-              </View>
-            )}
+            {!isWide && measureButton}
+            {!isExpanded && copyButton}
             <InputsLayout
               fields={method.fields}
               toothChart={

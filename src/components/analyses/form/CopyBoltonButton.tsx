@@ -20,8 +20,9 @@ export function CopyBoltonButton({ patientId }: { patientId: string }): ReactNod
         label={t('analyses:copy.action')}
         isDisabled={!bolton}
         onPress={() => bolton && fillFields(bolton.values)}
+        className="grow"
       />
-      <AppText variant="caption" color="textMuted">
+      <AppText variant="caption" color="textMuted" className="mr-1">
         {bolton ? formatDate(bolton.createdAt) : t('analyses:copy.unavailable')}
       </AppText>
     </View>

@@ -18,9 +18,11 @@ interface FormHeaderProps {
   type: AnalysisType;
   patient?: Patient;
   analysisId?: string;
+  /** Further actions, shown before Save. */
+  children?: ReactNode;
 }
 
-export function FormHeader({ type, patient, analysisId }: FormHeaderProps): ReactNode {
+export function FormHeader({ type, patient, analysisId, children }: FormHeaderProps): ReactNode {
   const localizer = useLocalizer();
   const { t } = localizer;
   const canSave = useAnalysisForm((state) => state.canSave);
@@ -44,6 +46,7 @@ export function FormHeader({ type, patient, analysisId }: FormHeaderProps): Reac
         subtitle={subtitle}
         onBackPress={navigateBack}
       >
+        {children}
         <Button
           label={t('common:actions.save')}
           accessibilityHint={statusLabel}

@@ -14,6 +14,7 @@ import { useAnalysisForm, useAnalysisFormActions } from '@/providers/analysisFor
 
 import { ActiveFieldDetail } from './ActiveFieldDetail';
 import { Keypad } from './Keypad';
+import { LiveFigures } from './LiveFigures';
 import { SaveStatus } from './SaveStatus';
 
 function ActiveFieldName(): ReactNode {
@@ -64,11 +65,9 @@ export function DockedKeypadPanel(): ReactNode {
   const isOpen = useAnalysisForm((state) => state.activeField !== null);
 
   return (
-    <View
-      className="gap-1.5 border-t border-border bg-card px-4 pt-1.5"
-      style={{ paddingBottom: insets.bottom + 8 }}
-    >
-      <View className="min-h-touch flex-row items-center">
+    <View className="border-t border-border bg-card" style={{ paddingBottom: insets.bottom + 8 }}>
+      {isOpen && !isWide && <LiveFigures />}
+      <View className="mt-1.5 min-h-touch flex-row items-center px-4">
         <View className="flex-1">
           <SaveStatus />
           {isOpen && !isWide && <ActiveFieldName />}
@@ -85,7 +84,7 @@ export function DockedKeypadPanel(): ReactNode {
         )}
       </View>
       {isOpen && (
-        <View className="flex-row gap-4">
+        <View className="mt-1.5 flex-row gap-4 px-4">
           {isWide && (
             <View className="flex-1 flex-row items-center justify-center gap-3">
               <ActiveFieldDetail />

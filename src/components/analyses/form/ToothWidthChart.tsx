@@ -1,9 +1,9 @@
+import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
-import { DashedDivider } from '@/components/ui/DashedDivider';
 import { useWindowLayout } from '@/components/ui/useWindowLayout';
 import type { ToothField } from '@/domain/analysis/analysisField';
 import { getToothArch, isRightTooth } from '@/domain/dentition/tooth';
@@ -14,9 +14,8 @@ import { useAnalysisForm } from '@/providers/analysisFormContext';
 import { FieldMessages } from './FieldMessages';
 import { ToothWidthField } from './ToothWidthField';
 import { ArchChart } from '../chart/ArchChart';
-import { SideLabels } from '../chart/SideLabels';
 
-const TOOTH_HEIGHTS = { phone: 60, tablet: 116 };
+const TOOTH_HEIGHTS = { quadrant: 34, phone: 52, tablet: 112 };
 
 function RowCaption({ row }: { row: ChartRow }): ReactNode {
   const localizer = useLocalizer();
@@ -24,23 +23,32 @@ function RowCaption({ row }: { row: ChartRow }): ReactNode {
   return formatRowCaption(localizer, row, lengthsMm);
 }
 
-function QuadrantRow({ fields }: { fields: ToothField[] }): ReactNode {
+function QuadrantRow({ row, side }: { row: ChartRow; side: 'right' | 'left' }): ReactNode {
   const { t } = useLocalizer();
+  const fields = row.fields.filter(({ fdi }) => isRightTooth(fdi) === (side === 'right'));
   return (
-    <>
-      <AppText role="heading" variant="caption" weight="semibold" className="px-1">
-        {t(`analyses:quadrant.${fields[0].quadrant}`)}
+    <View className="gap-0.5">
+      <AppText
+        role="heading"
+        variant="micro"
+        color="textMuted"
+        className={clsx('px-1', side === 'left' && 'text-right')}
+      >
+        {t(`analyses:chart.${side}`)}
       </AppText>
       <View className="flex-row">
         {fields.map((field) => (
           <View key={field.id} className="flex-1">
-            <ToothWidthField field={field} toothHeight={TOOTH_HEIGHTS.phone} />
+            <ToothWidthField
+              field={field}
+              toothHeight={TOOTH_HEIGHTS.quadrant}
+              numberPosition="beside"
+            />
           </View>
         ))}
       </View>
       <FieldMessages fields={fields} />
-      <DashedDivider />
-    </>
+    </View>
   );
 }
 
@@ -65,7 +73,7 @@ export function ToothWidthChart({ fields, children }: ToothWidthChartProps): Rea
           <ToothWidthField
             field={field}
             toothHeight={TOOTH_HEIGHTS[isTablet ? 'tablet' : 'phone']}
-            isInputAbove={getToothArch(field.fdi) === 'upper'}
+            numberPosition={getToothArch(field.fdi) === 'upper' ? 'above' : 'below'}
           />
         )}
       >
@@ -78,13 +86,12 @@ export function ToothWidthChart({ fields, children }: ToothWidthChartProps): Rea
   return (
     <View className="gap-3">
       {rows.map((row) => (
-        <Card key={row.arch} className="gap-2 px-2 py-3">
-          <SideLabels />
-          <QuadrantRow fields={row.fields.filter(({ fdi }) => isRightTooth(fdi))} />
-          <QuadrantRow fields={row.fields.filter(({ fdi }) => !isRightTooth(fdi))} />
-          <AppText variant="caption" weight="semibold" className="text-center">
+        <Card key={row.arch} className="gap-1.5 px-2 py-2.5">
+          <AppText role="heading" variant="caption" weight="semibold" className="px-1">
             <RowCaption row={row} />
           </AppText>
+          <QuadrantRow row={row} side="right" />
+          <QuadrantRow row={row} side="left" />
         </Card>
       ))}
       {children}

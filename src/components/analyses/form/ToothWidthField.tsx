@@ -6,18 +6,19 @@ import type { ToothField } from '@/domain/analysis/analysisField';
 import { useAnalysisForm, useAnalysisFormActions } from '@/providers/analysisFormContext';
 
 import { LengthInput } from './LengthInput';
-import { NumberedTooth } from '../chart/NumberedTooth';
+import { NumberedTooth, type NumberedToothProps } from '../chart/NumberedTooth';
 
 interface ToothWidthFieldProps {
   field: ToothField;
   toothHeight: number;
-  isInputAbove?: boolean;
+  /** A number above the tooth has the input above it. */
+  numberPosition: NumberedToothProps['numberPosition'];
 }
 
 export function ToothWidthField({
   field,
   toothHeight,
-  isInputAbove = false,
+  numberPosition,
 }: ToothWidthFieldProps): ReactNode {
   const { selectField } = useAnalysisFormActions();
   const highlight = useAnalysisForm(({ activeField, flaggedTeeth }) => {
@@ -26,7 +27,7 @@ export function ToothWidthField({
   });
 
   return (
-    <View className={clsx('gap-1 px-[3px]', isInputAbove && 'flex-col-reverse')}>
+    <View className={clsx('gap-1 px-[3px]', numberPosition === 'above' && 'flex-col-reverse')}>
       <Pressable
         aria-hidden
         accessible={false}
@@ -39,7 +40,7 @@ export function ToothWidthField({
           fdi={field.fdi}
           highlight={highlight}
           height={toothHeight}
-          isNumberAbove={isInputAbove}
+          numberPosition={numberPosition}
         />
       </Pressable>
       <LengthInput field={field} />

@@ -9,6 +9,7 @@ import { TYPE_SCALE } from '@/tokens/typography';
 const VARIANTS = {
   large: { value: 'result', unit: 'body' },
   small: { value: 'heading', unit: 'micro' },
+  inline: { value: 'body', unit: 'micro' },
 } as const;
 
 interface FigureStyle {

@@ -3,14 +3,22 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
+import { useTheme } from '@/components/ui/ThemeScope';
 import type { ResultTable } from '@/helpers/analyses/resultSection';
 import { joinDetails } from '@/helpers/joinDetails';
 import { useLocalizer } from '@/i18n/useLocalizer';
+import { TONE_COLORS } from '@/tokens/colors';
 
 import { FlagDot } from './FlagDot';
 
-export function ResultTableView({ columns, labelColumnWeight, rows }: ResultTable): ReactNode {
+export function ResultTableView({
+  columns,
+  labelColumnWeight,
+  rows,
+  flagTone = 'warning',
+}: ResultTable): ReactNode {
   const { t } = useLocalizer();
+  const { colors } = useTheme();
 
   function renderRow({
     cells: [label, ...values],
@@ -24,16 +32,16 @@ export function ResultTableView({ columns, labelColumnWeight, rows }: ResultTabl
         accessible
         role="listitem"
         aria-label={joinDetails([label, ...namedValues, isFlagged && t('analyses:chart.flagged')])}
-        className={clsx(
-          'flex-row items-center rounded-md px-1.5 py-1.5',
-          isFlagged ? 'bg-warningSoft' : 'bg-background',
-        )}
+        className="flex-row items-center rounded-md px-1.5 py-1.5"
+        style={{
+          backgroundColor: colors[isFlagged ? TONE_COLORS[flagTone].background : 'background'],
+        }}
       >
         <View className="flex-row items-center gap-1.5" style={{ flex: labelColumnWeight }}>
           <AppText variant="caption" weight="medium" className="shrink">
             {label}
           </AppText>
-          {isFlagged && <FlagDot />}
+          {isFlagged && <FlagDot tone={flagTone} />}
         </View>
         {values.map((value, index) => (
           <AppText
