@@ -8,6 +8,7 @@ import { mergeMediaFile, selectNewerRecords } from '@/domain/backup/mergeRecords
 import { getMediaDirectory } from '@/domain/media/mediaFile';
 import type { RecordBatch } from '@/interfaces/Repository';
 
+import { mergeMeasurements } from './mergeMeasurements';
 import type { ServiceContext } from '../ServiceContext';
 
 export interface RestorePlan {
@@ -32,9 +33,10 @@ function assertSamePatient(
 
 /** Compares `manifest` with this device's records and files. It writes nothing. */
 export async function planRestore(
-  { repository, fileStore }: ServiceContext,
+  context: ServiceContext,
   manifest: ArchiveManifest,
 ): Promise<RestorePlan> {
+  const { repository, fileStore } = context;
   const patientId = manifest.patient.id;
   const existingPatient = await repository.getPatient(patientId);
   const analyses = manifest.analyses.map((analysis) => ({ ...analysis, patientId }));
@@ -60,10 +62,8 @@ export async function planRestore(
 
     const mediaFile = mergeMediaFile({ patientId, archived, existing, isExtracted });
     if (mediaFile) records.mediaFiles.push(mediaFile);
-    const measurements = archived.measurements.map((measurement) => ({ ...measurement, fileId }));
-    records.measurements.push(
-      ...selectNewerRecords(measurements, await repository.listMeasurements(fileId)),
-    );
+    const completeFile = isReady && !isExtracted ? existing : null;
+    records.measurements.push(...(await mergeMeasurements(context, archived, completeFile)));
   }
   return plan;
 }

@@ -10,6 +10,7 @@ import {
   RESTORE_CALLBACKS,
   restoreArchiveBytes,
 } from '../../../test/builders/archives';
+import { buildPickedDirectory } from '../../../test/builders/importFiles';
 import {
   createFakeServiceContext,
   createSequentialId,
@@ -91,6 +92,15 @@ describe('archive validation', () => {
     const file = { kind: 'file', name: 'Large.zip', sizeBytes: 40e9, uri: 'picked://unreadable' };
     expect(await restoreArchives(createFakeServiceContext(), [file], RESTORE_CALLBACKS)).toEqual([
       { name: 'Large.zip', outcome: 'too_large' },
+    ]);
+  });
+
+  it('reports an archive in a directory whose content is all zeros', async () => {
+    const target = createFakeServiceContext();
+    const file = target.fileStore.createPickedFile('Arcada-Ana-1234abcd.zip', new Uint8Array(900));
+    const entries = [buildPickedDirectory('Backup', [file])];
+    expect(await restoreArchives(target, entries, RESTORE_CALLBACKS)).toEqual([
+      { name: file.name, outcome: 'not_archive' },
     ]);
   });
 

@@ -13,6 +13,8 @@ import { withFileReader } from '../storage/fileAccess';
 
 /** The part of one archive's progress that copying and validating it take. */
 const OPENING_FRACTION = 0.1;
+/** It also matches iCloud's placeholder for a file that is not downloaded: ".<name>.icloud". */
+const ARCHIVE_NAME_PATTERN = /^\.?Arcada-.*\.zip/;
 
 async function restoreFile(
   context: ServiceContext,
@@ -40,7 +42,8 @@ async function restoreFile(
 
 /**
  * Restores each archive in `entries` and below them, until one is cancelled. Returns one result per
- * patient and one per refused file. Other files inside a directory are ignored.
+ * patient and one per refused file. In a directory, a file with neither an archive's content
+ * nor its name is ignored.
  */
 export async function restoreArchives(
   context: ServiceContext,
@@ -64,7 +67,8 @@ export async function restoreArchives(
       if (!isRepeat) resultsByPatientId.set(patientId, result);
     } catch (error) {
       const outcome = getFailureOutcome(error);
-      if (outcome !== 'not_archive' || entries.includes(file))
+      const isExpectedArchive = entries.includes(file) || ARCHIVE_NAME_PATTERN.test(file.name);
+      if (outcome !== 'not_archive' || isExpectedArchive)
         failures.push({ name: file.name, outcome });
       if (outcome === 'cancelled') break;
     }

@@ -1,6 +1,7 @@
 import { getSliceNormal } from '@/domain/dicom/seriesGeometry';
 import type { SeriesManifest } from '@/domain/dicom/seriesManifest';
 import { addVectors, getDotProduct, scaleVector, type Vector3 } from '@/domain/math/vector3';
+import type { Measurement } from '@/domain/measurement/measurement';
 import type { MediaFile } from '@/domain/media/mediaFile';
 
 import { openSeries } from './openSeries';
@@ -13,6 +14,14 @@ function flipPosition(series: SeriesManifest, positionMm: Vector3): Vector3 {
   const endPositionSumMm = addVectors(slices[0].positionMm, slices[slices.length - 1].positionMm);
   const shiftMm = getDotProduct(endPositionSumMm, normal) - 2 * getDotProduct(positionMm, normal);
   return addVectors(positionMm, scaleVector(normal, shiftMm));
+}
+
+export function flipMeasurement(series: SeriesManifest, measurement: Measurement): Measurement {
+  return {
+    ...measurement,
+    pointA: flipPosition(series, measurement.pointA),
+    pointB: flipPosition(series, measurement.pointB),
+  };
 }
 
 /**
@@ -30,9 +39,7 @@ export async function flipSeries(
   await repository.saveRecords({
     mediaFiles: [{ ...mediaFile, details, updatedAt }],
     measurements: measurements.map((measurement) => ({
-      ...measurement,
-      pointA: flipPosition(series, measurement.pointA),
-      pointB: flipPosition(series, measurement.pointB),
+      ...flipMeasurement(series, measurement),
       updatedAt,
     })),
   });
