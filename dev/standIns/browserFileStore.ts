@@ -79,4 +79,5 @@ export const browserFileStore: FileStore = {
 
   // The browser stand-ins make no temporary copies.
   clearCache: async () => {},
+  deleteCachedPdfs: async () => {},
 };

@@ -69,5 +69,6 @@ export function createNodeFileStore(rootDirectory: string): FileStore {
     },
     // This store makes no temporary copies.
     clearCache: async () => {},
+    deleteCachedPdfs: async () => {},
   };
 }

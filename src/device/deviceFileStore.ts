@@ -44,6 +44,14 @@ function listIosPickerCopies(): (File | Directory)[] {
     .filter((entry) => IOS_PICKER_INBOX_PATTERN.test(entry.uri));
 }
 
+function deletePdfs(directory: Directory): void {
+  if (!directory.exists) return;
+  for (const entry of directory.list()) {
+    if (entry instanceof Directory) deletePdfs(entry);
+    else if (entry.name.endsWith('.pdf')) entry.delete();
+  }
+}
+
 export const deviceFileStore: FileStore = {
   async openReader(path) {
     const file = findEntry(path);
@@ -100,4 +108,6 @@ export const deviceFileStore: FileStore = {
     const printDirectory = getPrintCacheDirectory();
     if (printDirectory.exists) printDirectory.delete();
   },
+
+  deleteCachedPdfs: async () => deletePdfs(getPrintCacheDirectory()),
 };

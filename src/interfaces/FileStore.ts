@@ -33,6 +33,8 @@ export interface FileStore {
   getFreeBytes(): Promise<number>;
   /** Deletes the temporary copies that pickers, printing and sharing leave outside the store. */
   clearCache(): Promise<void>;
+  /** Unlike clearCache, it keeps picker copies and exported archives, which may still be in use. */
+  deleteCachedPdfs(): Promise<void>;
 }
 
 export class DiskFullError extends Error {

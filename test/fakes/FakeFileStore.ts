@@ -86,6 +86,8 @@ export class FakeFileStore implements FileStore {
     this.cacheClearCount++;
   }
 
+  async deleteCachedPdfs() {}
+
   getUsedBytes() {
     return this.sumSizeBytes([...this.files.keys()]);
   }

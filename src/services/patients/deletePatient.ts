@@ -11,4 +11,6 @@ export async function deletePatient(
   const paths = (await repository.listMediaFiles(patientId)).map(({ path }) => path);
   await repository.deletePatient(patientId);
   await deleteUnreferencedPaths(fileStore, paths);
+  // A failure is ignored, because the next launch clears the cache.
+  await fileStore.deleteCachedPdfs().catch(() => undefined);
 }
