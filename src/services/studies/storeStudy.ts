@@ -8,6 +8,7 @@ import { decodeStudy, type SeriesOutput } from './decodeStudy';
 import { readHeaders } from './readHeaders';
 import { storeSeries } from './storeSeries';
 import type { ReportStage } from './studyStage';
+import { deleteUnreferencedPaths } from '../files/deleteUnreferencedPaths';
 import type { ServiceContext } from '../ServiceContext';
 import type { ImportStaging, StagedFile } from '../unpacking/ImportStaging';
 
@@ -80,7 +81,8 @@ export async function storeStudy(
   try {
     return await writeStudy(fileStore, { outputs, skippedImageCount }, reportStage);
   } catch (error) {
-    for (const { fileId } of outputs) await fileStore.deletePath(getMediaDirectory(fileId));
+    const directories = outputs.map(({ fileId }) => getMediaDirectory(fileId));
+    await deleteUnreferencedPaths(fileStore, directories);
     throw error;
   }
 }

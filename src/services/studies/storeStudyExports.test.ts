@@ -138,23 +138,27 @@ describe('headers', () => {
     expect(await importImageValues(file)).toEqual(IMAGE_VALUES);
   });
 
-  it('opens a file with no preamble and with data after PixelData', async () => {
-    expect(
-      await importImageValues(concatenateBytes([buildImage().subarray(132), [1, 2, 3]])),
-    ).toEqual(IMAGE_VALUES);
+  it.each([
+    ['no preamble', buildImage().subarray(132)],
+    ['data after PixelData', concatenateBytes([buildImage(), [1, 2, 3]])],
+  ])('opens a file with %s', async (_title, file) => {
+    expect(await importImageValues(file)).toEqual(IMAGE_VALUES);
   });
 
-  it("reads the study's labels, and ignores an impossible date", async () => {
+  it('ignores an impossible date', async () => {
+    const [{ details }] = await importStudy([buildImage({ PatientBirthDate: '00000000' })]);
+    expect(details.patientBirthDate).toBeNull();
+  });
+
+  it("reads the study's labels", async () => {
     const image = buildImage({
       PatientName: 'Muñoz^José',
-      PatientBirthDate: '00000000',
       StudyDate: '20240229',
       StudyDescription: 'Maxilar',
     });
     const [{ details }] = await importStudy([image]);
     expect(details).toMatchObject({
       patientName: 'Muñoz^José',
-      patientBirthDate: null,
       studyDate: '2024-02-29',
       description: 'Maxilar',
       modality: 'CT',

@@ -159,6 +159,16 @@ describe('an export that cannot be imported', () => {
 });
 
 describe('a corrupted file', () => {
+  it('is not scanned to its end when its header continues with zeros', async () => {
+    const file = new Uint8Array(2 ** 22);
+    file.set(buildImage({ PixelData: undefined }));
+    const reportStage = jest.fn();
+    await expect(importStudy([file], new FakeFileStore(), reportStage)).rejects.toMatchObject({
+      code: 'damaged_images',
+    });
+    expect(reportStage.mock.calls.length).toBeLessThan(10);
+  });
+
   it.each([
     ['explicitLittleEndian', 500],
     ['implicitLittleEndian', 500],

@@ -42,7 +42,10 @@ export async function readDataSet(
     bufferSizeBytes <= MAX_BUFFER_SIZE_BYTES
   ) {
     const { offset } = scanner;
-    scanner.scanBuffer(new ByteStream(parser, await source.readBytes(offset, bufferSizeBytes), 0));
+    const bytes = await source.readBytes(offset, bufferSizeBytes);
+    // An interrupted download can leave hundreds of megabytes of zeros, which parse as elements.
+    if (bytes.every((byte) => byte === 0)) break;
+    scanner.scanBuffer(new ByteStream(parser, bytes, 0));
     assertEntryCount(scanner.frameGroups.length);
     bufferSizeBytes = scanner.offset > offset ? BUFFER_SIZE_BYTES : bufferSizeBytes * 4;
     await reportProgress(offset / source.sizeBytes);

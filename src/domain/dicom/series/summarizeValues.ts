@@ -20,10 +20,10 @@ export function summarizeValues(
   const counts = new Uint32Array(BIN_COUNT);
   values.forEach((value) => counts[Math.round((value - minimum) / binWidth)]++);
   const getQuantile = (fraction: number): number => {
-    let sum = 0;
-    return (
-      minimum + binWidth * counts.findIndex((count) => (sum += count) >= fraction * values.length)
-    );
+    let binIndex = 0;
+    let cumulativeCount = counts[0];
+    while (cumulativeCount < fraction * values.length) cumulativeCount += counts[++binIndex];
+    return minimum + binWidth * binIndex;
   };
 
   const low = getQuantile(OUTLIER_FRACTION);
