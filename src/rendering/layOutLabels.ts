@@ -5,6 +5,8 @@ import type { ScreenPoint, Size } from './camera/camera';
 const LABEL_HEIGHT = 24;
 const CHARACTER_WIDTH = 7.6;
 const LABEL_PADDING = 16;
+/** Keeps labels off the orientation marks. */
+const SIDE_MARGIN = 32;
 /** The gaps from a line at which its label is tried, in order. Negative is the opposite side. */
 const CANDIDATE_GAPS = [26, -26, 54, -54];
 
@@ -44,6 +46,7 @@ function listCandidates<Segment extends LabeledSegment>(
 
   const size = getLabelSize(segment.text);
   const [halfWidth, halfHeight] = [size.width / 2, size.height / 2];
+  const minX = halfWidth + SIDE_MARGIN;
   const normalAngle = Math.atan2(end.y - start.y, end.x - start.x) + Math.PI / 2;
   const normal = { x: Math.cos(normalAngle), y: Math.sin(normalAngle) };
   const outward = origin ? { x: middle.x - origin.x, y: middle.y - origin.y } : { x: 0, y: -1 };
@@ -52,7 +55,7 @@ function listCandidates<Segment extends LabeledSegment>(
 
   return CANDIDATE_GAPS.map((gap) => {
     const offset = side * (gap + Math.sign(gap) * halfExtent);
-    const x = clampValue(middle.x + normal.x * offset, halfWidth, bounds.width - halfWidth);
+    const x = clampValue(middle.x + normal.x * offset, minX, bounds.width - minX);
     const y = clampValue(middle.y + normal.y * offset, halfHeight, bounds.height - halfHeight);
     return { segment, size, center: { x, y } };
   });

@@ -29,17 +29,20 @@ export function ScanPicker({ label, scans, selectedScan, onSelect }: ScanPickerP
             aria-checked={isSelected}
             isSelected={isSelected}
             onPress={() => onSelect(scan)}
+            className="py-2"
           >
             <Icon
               icon={isSelected ? CircleCheck : Circle}
               color={isSelected ? 'primary' : 'inputBorder'}
             />
-            <AppText weight="semibold" numberOfLines={2} className="flex-1">
-              {scan.displayName}
-            </AppText>
-            <AppText variant="caption" color="textMuted">
-              {formatDate(scan.importedAt)}
-            </AppText>
+            <View className="flex-1">
+              <AppText weight="semibold" numberOfLines={2}>
+                {scan.displayName}
+              </AppText>
+              <AppText variant="caption" color="textMuted">
+                {formatDate(scan.importedAt)}
+              </AppText>
+            </View>
           </PressableCard>
         );
       })}

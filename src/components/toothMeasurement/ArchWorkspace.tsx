@@ -53,7 +53,7 @@ export function ArchWorkspace({
   notice,
   summary,
 }: ArchWorkspaceProps): ReactNode {
-  const { t } = useLocalizer();
+  const { t, formatDecimal } = useLocalizer();
   const run = useStore(runStore);
   const { orientation } = scan.details;
   const arch = getFieldArch(run.activeField);
@@ -114,6 +114,7 @@ export function ArchWorkspace({
         pose={pose}
         lines={listRunLines(run)}
         labelOrigin={guide?.center}
+        formatDistance={(distanceMm) => formatDecimal(distanceMm, 1)}
         onLineChange={changeLine}
         onPointPlace={run.isFinished ? undefined : placePoint}
         onDoubleTap={isWholeArchShown ? undefined : toggleWholeArch}

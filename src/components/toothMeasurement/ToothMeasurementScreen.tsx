@@ -1,5 +1,5 @@
 import { Redirect, router, useNavigation } from 'expo-router';
-import type { ReactNode } from 'react';
+import { type ReactNode, useMemo } from 'react';
 
 import { QueryScreen } from '@/components/shell/QueryScreen';
 import { Screen } from '@/components/ui/Screen';
@@ -32,6 +32,8 @@ function ToothMeasurement({ type, patient, mediaFiles, fileId }: ToothMeasuremen
   const { t } = useLocalizer();
   const navigation = useNavigation();
   const { data: startedRun, mutateAsync: startRun } = useStartRunMutation(getMethod(type).fields);
+  // A new orientation object would rebuild the arch guide and move the camera.
+  const currentScans = useMemo(() => readScans(mediaFiles), [mediaFiles]);
   const patientId = patient.id;
 
   function handleUseWidths(sources: ScanSource[]): void {
@@ -45,7 +47,6 @@ function ToothMeasurement({ type, patient, mediaFiles, fileId }: ToothMeasuremen
 
   if (startedRun) {
     // The current records include an orientation that was corrected during the run.
-    const currentScans = readScans(mediaFiles);
     const scans = startedRun.scans.map((scan) => {
       const { orientation } = (currentScans.find(({ id }) => id === scan.id) ?? scan).details;
       return { ...scan, details: { ...scan.details, orientation } };

@@ -39,6 +39,24 @@ export function LineMark({ ends, isActive }: LineMarkProps): ReactNode {
   );
 }
 
+interface LeaderLineProps {
+  ends: ScreenPoint[];
+  labelCenter: ScreenPoint;
+}
+
+/** Joins a label to the middle of its line, since a crowded label can be nearer to another. */
+export function LeaderLine({ ends: [start, end], labelCenter }: LeaderLineProps): ReactNode {
+  return (
+    <Line
+      x1={(start.x + end.x) / 2}
+      y1={(start.y + end.y) / 2}
+      x2={labelCenter.x}
+      y2={labelCenter.y}
+      stroke={COLORS.inputBorder}
+    />
+  );
+}
+
 interface DistanceLabelProps {
   text: string;
   center: ScreenPoint;

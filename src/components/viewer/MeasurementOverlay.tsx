@@ -12,7 +12,7 @@ import { getMagnifier } from '@/rendering/camera/magnifier';
 import { layOutLabels } from '@/rendering/layOutLabels';
 import type { DraggedPoint, ViewportStore } from '@/stores/viewportStore';
 
-import { DistanceLabel, LineMark, MagnifierFrame } from './MeasurementMarks';
+import { DistanceLabel, LeaderLine, LineMark, MagnifierFrame } from './MeasurementMarks';
 
 interface MeasurementOverlayProps {
   store: ViewportStore;
@@ -54,6 +54,9 @@ export function MeasurementOverlay({
   const magnifier = draggedPoint && getMagnifier(viewport, draggedPoint);
   const marks = (
     <>
+      {labels.map(({ segment, center }) => (
+        <LeaderLine key={segment.id} ends={segment.ends} labelCenter={center} />
+      ))}
       {segments.map(({ id, ends, isActive }) => (
         <LineMark key={id} ends={ends} isActive={isActive} />
       ))}

@@ -21,7 +21,7 @@ interface MeasurementDraft {
 export interface MeasurementTool {
   savedQuery: UseQueryResult<Measurement[]>;
   draft: MeasurementDraft | null;
-  /** The saved measurements and the draft. */
+  /** The draft and the saved measurements, without the many teeth and spaces of analyses. */
   lines: MeasurementLine[];
   /** Completes a one-point draft on the same plane; otherwise starts a new draft. */
   placePoint: (plane: MeasurementPlane, position: Vector3) => void;
@@ -53,7 +53,7 @@ export function useMeasurementTool(fileId: string): MeasurementTool {
   const draft = refreshOriginal(storedDraft, measurements);
 
   const lines = measurements
-    .filter((measurement) => measurement.id !== draft?.original?.id)
+    .filter(({ id, fieldId }) => fieldId === null && id !== draft?.original?.id)
     .map(createSavedLine);
   if (draft) lines.push({ ...draft, id: DRAFT_LINE_ID, isActive: true, isEditable: true });
 
