@@ -1,5 +1,6 @@
 import { type ReactNode, useEffect, useState } from 'react';
 import { AccessibilityInfo } from 'react-native';
+import { shallow } from 'zustand/shallow';
 
 import { type Confirmation, ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import { OverlayHost } from '@/components/ui/overlay/OverlayHost';
@@ -43,8 +44,14 @@ export function DialogProvider({ children }: { children: ReactNode }): ReactNode
   }, [toast]);
 
   function handleAnswer(isConfirmed: boolean): void {
-    setRequests((queued) => queued.filter((request) => request !== currentRequest));
-    currentRequest.resolve(isConfirmed);
+    // A double tap queues one confirmation twice. The duplicate is declined without being shown.
+    const answeredRequests = requests.filter(({ confirmation }) =>
+      shallow(confirmation, currentRequest.confirmation),
+    );
+    setRequests((queued) => queued.filter((request) => !answeredRequests.includes(request)));
+    for (const request of answeredRequests) {
+      request.resolve(isConfirmed && request === currentRequest);
+    }
   }
 
   return (

@@ -4,7 +4,13 @@ import { unzipSync } from 'fflate';
 import { buildArchive, seedPatient } from '../builders/archives';
 import { createFakeDependencies } from '../fakes/createFakeDependencies';
 import { FakeWritableDirectory } from '../fakes/FakeWritableDirectory';
-import { enterText, pressButton, pressControl, renderApp } from './support/renderApp';
+import {
+  doubleTapButton,
+  enterText,
+  pressButton,
+  pressControl,
+  renderApp,
+} from './support/renderApp';
 
 let dependencies;
 let patient;
@@ -44,11 +50,11 @@ describe('export patient', () => {
 });
 
 describe('back up all', () => {
-  async function startBackup() {
+  async function startBackup(pressStartButton = pressButton) {
     const directory = new FakeWritableDirectory(dependencies.fileStore);
     dependencies.filePicker.pickWritableDirectory.mockResolvedValue(directory);
     await renderApp({ dependencies, href: '/settings' });
-    await pressButton('Back up all');
+    await pressStartButton('Back up all');
     await pressButton('Choose a folder');
   }
 
@@ -56,6 +62,11 @@ describe('back up all', () => {
     await startBackup();
     await pressButton('Done');
     expect(await screen.findByText(/^Last backup: /)).toBeOnTheScreen();
+  });
+
+  it('shows the summary of a backup that a double tap started', async () => {
+    await startBackup(doubleTapButton);
+    expect(await screen.findByText('1 patient backed up')).toBeOnTheScreen();
   });
 
   it('records no date when a patient fails', async () => {

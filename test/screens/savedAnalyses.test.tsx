@@ -1,7 +1,13 @@
 import { screen } from '@testing-library/react-native';
 
 import { findSection, PATIENT, renderPatientDetail } from './support/analyses';
-import { enterText, pressButton, pressControl, TABLET_SIZE } from './support/renderApp';
+import {
+  doubleTapButton,
+  enterText,
+  pressButton,
+  pressControl,
+  TABLET_SIZE,
+} from './support/renderApp';
 import { buildAnalysis } from '../builders/analyses';
 import { ROUND_SUM_DENTITION } from '../builders/dentitions';
 
@@ -58,6 +64,14 @@ describe('analysis result', () => {
     expect(await repository.listAnalyses(PATIENT.id)).toMatchObject([
       { id: MOYERS.id, createdAt: MOYERS.createdAt, results: { predictedUpper: 22.6 } },
     ]);
+  });
+
+  it('asks once after a double tap on Delete', async () => {
+    await renderPatientDetail([MOYERS]);
+    await pressButton('Moyers');
+    await doubleTapButton('Delete');
+    await pressButton('Cancel');
+    expect(screen.queryByText('Delete this analysis?')).not.toBeOnTheScreen();
   });
 
   it('returns to the patient after a confirmed deletion', async () => {

@@ -1,6 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 
+import { useSubmission } from '@/components/ui/useSubmission';
 import { type ReportProgress, TaskCancelledError } from '@/domain/task/progress';
 import { useLocalizer } from '@/i18n/useLocalizer';
 import { useDependencies } from '@/providers/dependenciesContext';
@@ -53,14 +54,16 @@ export function useArchiveTask<Input = void>(
     onSettled: () => setController(null),
   });
 
+  const { submit } = useSubmission(async (input: Input) => {
+    await mutation.mutateAsync(input);
+  });
+
   useEffect(() => () => controller?.abort(), [controller]);
 
   return {
     fraction: controller ? fraction : null,
     results: mutation.data ?? null,
-    start: (input) => {
-      if (!mutation.isPending) mutation.mutate(input);
-    },
+    start: submit,
     cancel: () => controller?.abort(),
     dismissResults: mutation.reset,
   };

@@ -1,4 +1,4 @@
-import { act, render, screen, userEvent } from '@testing-library/react-native';
+import { act, fireEvent, render, screen, userEvent } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { Dimensions } from 'react-native';
 
@@ -38,6 +38,12 @@ export async function pressControl(role: string, name: string | RegExp) {
 
 export function pressButton(name: string | RegExp) {
   return pressControl('button', name);
+}
+
+/** Delivers both presses before the next render, as a busy JavaScript thread does. */
+export async function doubleTapButton(name: string | RegExp) {
+  const button = await screen.findByRole('button', { name });
+  await act(async () => [1, 2].forEach(() => fireEvent.press(button)));
 }
 
 /** Replaces the text of the input labeled `label`, and blurs it. */
