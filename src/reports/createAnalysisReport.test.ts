@@ -33,6 +33,21 @@ describe('createAnalysisReport', () => {
     );
   });
 
+  it('identifies the patient by birth date', () => {
+    expect(getText(createReport('bolton'))).toContain('Born Oct 1, 2012');
+  });
+
+  it('gives the time of the last edit', () => {
+    const updatedAt = new Date(2026, 3, 5, 14, 30).toISOString();
+    expect(getText(createReport('bolton', { updatedAt }))).toContain(
+      'Edited Apr 5, 2026, 2:30 PM.',
+    );
+  });
+
+  it('gives the unit of the deviation from the norm', () => {
+    expect(getText(createReport('bolton'))).toContain('+0.72 pp from the norm');
+  });
+
   it('names the file after the method, the date and the patient', () => {
     expect(createReport('bolton').fileName).toBe('Bolton-2026-03-02-b-Ana-Zé-b.pdf');
   });

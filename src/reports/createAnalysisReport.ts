@@ -4,6 +4,7 @@ import { toCalendarDate } from '@/domain/patient/calendarDate';
 import type { Patient } from '@/domain/patient/patient';
 import { type Analysis, getResultCardContent } from '@/helpers/analyses/analysis';
 import { createFileName } from '@/helpers/createFileName';
+import { joinDetails } from '@/helpers/joinDetails';
 import { formatPatientAge, formatPatientSummary } from '@/helpers/patients/patientText';
 import type { Localizer } from '@/i18n/localizer';
 import type { PdfDocument } from '@/interfaces/DocumentSharer';
@@ -40,8 +41,10 @@ function renderPatient(localizer: Localizer, patient: Patient, analysisDate: str
     { ...patient, birthDate: null },
     analysisDate,
   );
+  const birthDate =
+    patient.birthDate && t('files:identity.birthDate', { date: formatDate(patient.birthDate) });
   return html`<dl>
-    ${renderFact(t('reports:patient'), patient.name, summaryWithoutAge)}
+    ${renderFact(t('reports:patient'), patient.name, joinDetails([summaryWithoutAge, birthDate]))}
     ${renderFact(t('reports:date'), formatDate(analysisDate))}
     ${age && renderFact(t('reports:age'), age)}
   </dl>`;

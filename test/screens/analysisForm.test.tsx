@@ -3,8 +3,20 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import * as textInputModule from '@/components/ui/AppTextInput';
 import { i18n } from '@/i18n/i18n';
 
-import { findSection, PATIENT, pressKeys, renderAnalysisForm } from './support/analyses';
-import { enterText, pressButton, TABLET_SIZE } from './support/renderApp';
+import {
+  findSection,
+  PATIENT,
+  pressKeys,
+  renderAnalysisForm,
+  renderPatientDetail,
+} from './support/analyses';
+import {
+  doubleTapButton,
+  enterText,
+  pressButton,
+  pressControl,
+  TABLET_SIZE,
+} from './support/renderApp';
 import { buildAnalysis } from '../builders/analyses';
 import { ROUND_SUM_DENTITION, toKeypadDigits } from '../builders/dentitions';
 
@@ -88,6 +100,16 @@ describe('analysis form', () => {
     expect(await screen.findByLabelText('Tooth 16')).toHaveDisplayValue('12.1');
   });
 
+  it('copies only into the empty fields when entered widths are kept', async () => {
+    await renderAnalysisForm('wolford', { analyses: [buildAnalysis(PATIENT.id, 'bolton')] });
+    pressKeys('99');
+    await screen.findByText(/Mar 2, 2026/);
+    await pressButton(/^Copy from last Bolton/);
+    await pressButton('Keep mine');
+    expect(await screen.findByLabelText('Tooth 16')).toHaveDisplayValue('9.9');
+    expect(screen.getByLabelText('Tooth 15')).toHaveDisplayValue('7.3');
+  });
+
   it('keeps a changed form when leaving is cancelled', async () => {
     await renderAnalysisForm('moyers');
     pressKeys('55');
@@ -131,10 +153,22 @@ describe('saving', () => {
     const { repository } = await renderAnalysisForm('moyers');
     const saveRecords = jest.spyOn(repository, 'saveRecords');
     pressKeys('55605560');
-    const saveButton = screen.getByRole('button', { name: 'Save' });
-    await act(async () => [1, 2].forEach(() => fireEvent.press(saveButton)));
+    await doubleTapButton('Save');
     await screen.findByText(/^Method version/);
     expect(saveRecords).toHaveBeenCalledTimes(1);
+  });
+
+  it('returns to the Analyses tab when the form was opened from the Files tab', async () => {
+    await renderPatientDetail();
+    await pressControl('tab', /^Files/);
+    await pressButton('New analysis');
+    await pressButton('Moyers');
+    await screen.findByLabelText('Tooth 42');
+    pressKeys('55605560');
+    await pressButton('Save');
+    await screen.findByText(/^Method version/);
+    await pressButton('Back');
+    expect(await screen.findByRole('tab', { name: /^Analyses/ })).toBeSelected();
   });
 
   it('keeps the input when the write fails', async () => {

@@ -55,9 +55,22 @@ interface ResultCardContent {
   footnote: string;
 }
 
+/** The time of an edit distinguishes a corrected report from the one that it replaces. */
+function formatFootnote(
+  { t, formatDate, formatTime }: Localizer,
+  { methodVersion, createdAt, updatedAt }: Analysis,
+): string {
+  const sentences = [
+    t('analyses:result.version', { version: methodVersion }),
+    updatedAt > createdAt &&
+      t('analyses:result.edited', { date: formatDate(updatedAt), time: formatTime(updatedAt) }),
+    t('common:disclaimer.notice'),
+  ];
+  return sentences.filter(Boolean).join(' ');
+}
+
 /** Returns the wording that the result card and the PDF share. */
 export function getResultCardContent(localizer: Localizer, analysis: Analysis): ResultCardContent {
-  const { t } = localizer;
   const { method, results, inputs, values } = analysis;
   const sections = [
     ...method.getSections(localizer, results, inputs),
@@ -66,9 +79,6 @@ export function getResultCardContent(localizer: Localizer, analysis: Analysis): 
   return {
     mainSections: sections.filter((section) => !section.isDetail),
     detailSections: sections.filter((section) => section.isDetail),
-    footnote: [
-      t('analyses:result.version', { version: analysis.methodVersion }),
-      t('common:disclaimer.notice'),
-    ].join(' '),
+    footnote: formatFootnote(localizer, analysis),
   };
 }

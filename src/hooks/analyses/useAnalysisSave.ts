@@ -9,6 +9,7 @@ import { useAnalysisForm, useAnalysisFormStore } from '@/providers/analysisFormC
 import { useDialogs } from '@/providers/DialogProvider';
 import { useServiceContext } from '@/providers/servicesContext';
 import { selectIsDirty } from '@/stores/analysisFormSelectors';
+import { selectPatientTab } from '@/stores/patientTabStore';
 
 import { useSaveAnalysisMutation } from './analysisQueries';
 import { useDiscardConfirmation } from '../navigation/useDiscardConfirmation';
@@ -36,6 +37,7 @@ export function useAnalysisSave(type: AnalysisType, existingAnalysisId?: string)
   const { submit, isSubmitting, hasFailed } = useSubmission(async (patientId: string) => {
     const { values } = store.getState();
     await saveMutation.mutateAsync({ analysisId, patientId, type, values });
+    selectPatientTab(patientId, 'analyses');
     showToast(t('analyses:form.saved'));
   });
 

@@ -4,7 +4,7 @@ import { useLocalizer } from '@/i18n/useLocalizer';
 import { useAnalysisFormStore } from '@/providers/analysisFormContext';
 import { useDialogs } from '@/providers/DialogProvider';
 
-/** Returns a function that fills the form by field id. It asks before changing an entered value. */
+/** Returns a function that fills the form's empty fields, and asks before changing the others. */
 export function useFieldFill(): (source: AnalysisValues) => Promise<void> {
   const localizer = useLocalizer();
   const { t } = localizer;
@@ -24,7 +24,9 @@ export function useFieldFill(): (source: AnalysisValues) => Promise<void> {
           fields: formatFieldList(localizer, replacedFields),
         }),
         confirmLabel: t('analyses:replace.confirm'),
+        cancelLabel: t('analyses:replace.cancel'),
       }));
-    if (isConfirmed) actions.fillFields(lengthsMm, scanSources);
+    const keptLengthsMm = isConfirmed ? {} : store.getState().values.lengthsMm;
+    actions.fillFields({ ...lengthsMm, ...keptLengthsMm }, scanSources);
   };
 }

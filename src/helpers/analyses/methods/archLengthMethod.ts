@@ -20,19 +20,21 @@ function classifyDiscrepancy({ t }: Localizer, discrepancyMm: number): Verdict {
 
 /** The verdict describes the arch with the larger discrepancy. */
 function getHeadline(localizer: Localizer, results: ArchLengthResults): Headline {
-  const { t, formatMm, formatSignedMm } = localizer;
+  const { t, formatSignedMm } = localizer;
   const summaries = ARCHES.map(
     (arch) =>
       results[arch] &&
       `${t(`analyses:archLength.${arch}`)} ${formatSignedMm(results[arch].discrepancy)}`,
   );
-  const [largestMm] = ARCHES.map((arch) => results[arch]?.discrepancy ?? 0).sort(
-    (a, b) => Math.abs(b) - Math.abs(a),
-  );
-  const { label, tone } = classifyDiscrepancy(localizer, largestMm);
+  const [{ arch, discrepancyMm }] = ARCHES.map((arch) => ({
+    arch,
+    discrepancyMm: results[arch]?.discrepancy ?? 0,
+  })).sort((a, b) => Math.abs(b.discrepancyMm) - Math.abs(a.discrepancyMm));
+  const { label, tone } = classifyDiscrepancy(localizer, discrepancyMm);
+  const archName = discrepancyMm !== 0 && t(`analyses:archLength.${arch}`);
   return {
     summary: joinDetails(summaries),
-    verdict: { label: largestMm === 0 ? label : `${label} ${formatMm(Math.abs(largestMm))}`, tone },
+    verdict: { label: joinDetails([archName, label]), tone },
   };
 }
 
