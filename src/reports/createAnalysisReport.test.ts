@@ -48,6 +48,12 @@ describe('createAnalysisReport', () => {
     expect(getText(createReport('bolton'))).toContain('+0.72 pp from the norm');
   });
 
+  it('gives the probability beside a Moyers prediction', () => {
+    expect(getText(createReport('moyers', { probability: 95 }))).toContain(
+      '23.2 mm at 95 % probability',
+    );
+  });
+
   it('names the file after the method, the date and the patient', () => {
     expect(createReport('bolton').fileName).toBe('Bolton-2026-03-02-b-Ana-Zé-b.pdf');
   });

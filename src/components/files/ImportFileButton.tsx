@@ -27,7 +27,7 @@ export function ImportFileButton({ patientId, className }: ImportFileButtonProps
       label: t('files:import.files'),
       description: t('files:import.filesDescription'),
       icon: Files,
-      onPress: () => startImport('files'),
+      onPress: () => startImport('file'),
     },
     {
       label: t('files:import.directory'),

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 
 import { MetricTile } from '@/components/ui/MetricTile';
 import { BOLTON_SCOPES, boltonResultsSchema } from '@/domain/analysis/calculateBolton';
+import { sumSizeBytes } from '@/domain/media/sumSizeBytes';
 import { formatQuantityValue } from '@/helpers/analyses/quantity';
 import { useLatestBoltonAnalysis } from '@/hooks/analyses/analysisQueries';
 import { useMediaFileListQuery } from '@/hooks/files/mediaFileQueries';
@@ -16,7 +17,7 @@ export function PatientMetrics({ patientId }: { patientId: string }): ReactNode 
   const bolton = useLatestBoltonAnalysis(patientId);
   const boltonResults = bolton && boltonResultsSchema.parse(bolton.results);
   const { data: mediaFiles = [] } = useMediaFileListQuery(patientId);
-  const totalSizeBytes = mediaFiles.reduce((sum, file) => sum + file.sizeBytes, 0);
+  const totalSizeBytes = sumSizeBytes(mediaFiles);
 
   return (
     <View className="flex-row gap-3">

@@ -5,6 +5,7 @@ import { useDependencies } from '@/providers/dependenciesContext';
 import { useServiceContext } from '@/providers/servicesContext';
 import { restoreArchives } from '@/services/backup/restoreArchives';
 import type { ChartNumberConflict, ConflictResolution } from '@/services/backup/restorePatient';
+import { pickEntries } from '@/services/files/pickEntries';
 
 import { type ArchiveTask, useArchiveTask } from './useArchiveTask';
 
@@ -19,12 +20,6 @@ export function useRestore(): ArchiveTask<PickedEntry['kind']> & {
   const { filePicker } = useDependencies();
   const [conflict, setConflict] = useState<PendingConflict | null>(null);
 
-  async function pickEntries(kind: PickedEntry['kind']): Promise<PickedEntry[]> {
-    if (kind === 'file') return filePicker.pickFiles();
-    const directory = await filePicker.pickDirectory();
-    return directory ? [directory] : [];
-  }
-
   async function resolveConflict(patients: ChartNumberConflict): Promise<ConflictResolution> {
     const resolution = await new Promise<ConflictResolution>((onResolve) =>
       setConflict({ ...patients, onResolve }),
@@ -34,7 +29,7 @@ export function useRestore(): ArchiveTask<PickedEntry['kind']> & {
   }
 
   const task = useArchiveTask(async (trackProgress, kind: PickedEntry['kind']) => {
-    const entries = await pickEntries(kind);
+    const entries = await pickEntries(filePicker, kind);
     if (entries.length === 0) return null;
     return trackProgress((reportProgress) =>
       restoreArchives(context, entries, { reportProgress, resolveConflict }),

@@ -11,27 +11,20 @@ import { invalidateRecordQueries } from '@/providers/LocalQueryProvider';
 import { useServiceContext } from '@/providers/servicesContext';
 import { importPickedEntries } from '@/services/files/importPickedEntries';
 import type { ImportCallbacks } from '@/services/files/importTask';
+import { pickEntries } from '@/services/files/pickEntries';
 import { setImportProgress } from '@/stores/importStore';
 import { selectPatientTab } from '@/stores/patientTabStore';
-
-type ImportSource = 'files' | 'directory';
 
 /** Returns a function that opens a picker and imports the selection. Unmounting does not stop it. */
 export function useFileImport(
   patientId: string,
   renderIdentities: (patient: Patient, details: SeriesDetails) => ReactNode,
-): (source: ImportSource) => void {
+): (kind: PickedEntry['kind']) => void {
   const { t, formatFileSize } = useLocalizer();
   const context = useServiceContext();
   const queryClient = useQueryClient();
   const { filePicker, runWithScreenAwake } = useDependencies();
   const { requestConfirmation, showErrorToast } = useDialogs();
-
-  async function pickEntries(source: ImportSource): Promise<PickedEntry[]> {
-    if (source === 'files') return filePicker.pickFiles();
-    const directory = await filePicker.pickDirectory();
-    return directory ? [directory] : [];
-  }
 
   function createCallbacks(patient: Patient): ImportCallbacks {
     return {
@@ -54,8 +47,8 @@ export function useFileImport(
     };
   }
 
-  async function pickAndImport(source: ImportSource): Promise<void> {
-    const entries = await pickEntries(source);
+  async function pickAndImport(kind: PickedEntry['kind']): Promise<void> {
+    const entries = await pickEntries(filePicker, kind);
     const patient = await context.repository.getPatient(patientId);
     if (entries.length === 0 || !patient) return;
     selectPatientTab(patientId, 'files');

@@ -19,10 +19,11 @@ function createPredictionSection(
   { t }: Localizer,
   arch: Arch,
   predictionMm?: number,
+  caption?: string,
 ): ResultSection {
   return {
     title: t(`analyses:moyers.prediction.${arch}`),
-    figure: { value: predictionMm, unit: 'mm' },
+    figure: { value: predictionMm, unit: 'mm', caption },
     note: t('analyses:moyers.predictionNote'),
   };
 }
@@ -33,10 +34,13 @@ export function getMoyersSections(
   { probability }: MoyersInputs,
 ): ResultSection[] {
   const { t, formatMm, formatPercent } = localizer;
+  const caption = t('analyses:moyers.atProbability', {
+    probability: formatPercent(probability, 0),
+  });
   const derivation = results.tableOrigin === 'transcribed' ? undefined : results.tableOrigin;
   return [
     ...ARCHES.map<ResultSection>((arch) => ({
-      ...createPredictionSection(localizer, arch, getPredictionMm(results, arch)),
+      ...createPredictionSection(localizer, arch, getPredictionMm(results, arch), caption),
       verdict: derivation && { label: t(`analyses:moyers.${derivation}`), tone: 'warning' },
       rows: [
         { label: t('analyses:moyers.crossCheck'), value: formatMm(results.tanakaJohnston[arch]) },
