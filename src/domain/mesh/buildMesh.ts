@@ -1,7 +1,8 @@
+import { accumulateTriangles } from './accumulateTriangles';
 import { calculateBounds } from './calculateBounds';
-import { calculateNormals } from './calculateNormals';
 import type { IndexedTriangles, Mesh } from './mesh';
 import { ModelError } from './modelError';
+import { normalizeNormals } from './normalizeNormals';
 import { buildPickIndex } from './pickIndex';
 import { sortTriangles } from './sortTriangles';
 import { getDistance } from '../math/vector3';
@@ -18,7 +19,12 @@ export async function buildMesh(
   }
   const indices = await sortTriangles(triangles, bounds, scaleProgress(reportProgress, 0.05, 0.35));
   const sorted = { positions, indices };
-  const normals = await calculateNormals(sorted, scaleProgress(reportProgress, 0.35, 0.8));
-  const pickIndex = await buildPickIndex(sorted, scaleProgress(reportProgress, 0.8, 1));
+  const normals = new Float32Array(positions.length);
+  const pickIndex = await buildPickIndex(
+    indices.length / 3,
+    (startIndex, endIndex) => accumulateTriangles(sorted, normals, startIndex, endIndex),
+    scaleProgress(reportProgress, 0.35, 0.9),
+  );
+  await normalizeNormals(normals, scaleProgress(reportProgress, 0.9, 1));
   return { positions, indices, normals, bounds, pickIndex };
 }

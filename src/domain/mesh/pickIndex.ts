@@ -1,4 +1,3 @@
-import type { IndexedTriangles } from './mesh';
 import { BATCH_SIZE, runInBatches } from './runInBatches';
 import type { ReportProgress } from '../task/progress';
 
@@ -20,49 +19,33 @@ export function getPickIndexLength(triangleCount: number): number {
   return 2 * getLeafCount(triangleCount) * VALUES_PER_NODE;
 }
 
-/** The index is correct for any triangle order, and selective after sortTriangles. */
+/**
+ * Calls `measureBox` once for the triangle range of each leaf. The index is correct for any triangle
+ * order, and selective after sortTriangles.
+ */
 export async function buildPickIndex(
-  triangles: IndexedTriangles,
+  triangleCount: number,
+  measureBox: (startIndex: number, endIndex: number) => number[],
   reportProgress: ReportProgress,
 ): Promise<Float32Array> {
-  const triangleCount = triangles.indices.length / 3;
   const leafCount = getLeafCount(triangleCount);
   const nodeCount = 2 * leafCount - 1;
   const pickIndex = new Float32Array(getPickIndexLength(triangleCount));
 
+  const buildLeaf = (nodeIndex: number): void => {
+    const startIndex = (nodeIndex - leafCount) * TRIANGLES_PER_LEAF;
+    const endIndex = Math.min(startIndex + TRIANGLES_PER_LEAF, triangleCount);
+    pickIndex.set(measureBox(startIndex, endIndex), nodeIndex * VALUES_PER_NODE);
+  };
   // Descending order visits the children of a node before the node.
   const buildNodes = (startIndex: number, endIndex: number): void => {
     for (let nodeIndex = nodeCount - startIndex; nodeIndex > nodeCount - endIndex; nodeIndex--) {
       if (nodeIndex < leafCount) mergeChildBoxes(pickIndex, nodeIndex);
-      else pickIndex.set(getLeafBox(triangles, nodeIndex - leafCount), nodeIndex * VALUES_PER_NODE);
+      else buildLeaf(nodeIndex);
     }
   };
   await runInBatches(nodeCount, reportProgress, buildNodes, getLeafCount(BATCH_SIZE));
   return pickIndex;
-}
-
-function getLeafBox({ positions, indices }: IndexedTriangles, leafIndex: number): number[] {
-  const startCorner = leafIndex * TRIANGLES_PER_LEAF * 3;
-  const endCorner = Math.min(startCorner + TRIANGLES_PER_LEAF * 3, indices.length);
-  let minX = Infinity;
-  let minY = Infinity;
-  let minZ = Infinity;
-  let maxX = -Infinity;
-  let maxY = -Infinity;
-  let maxZ = -Infinity;
-  for (let cornerIndex = startCorner; cornerIndex < endCorner; cornerIndex++) {
-    const offset = indices[cornerIndex] * 3;
-    const x = positions[offset];
-    const y = positions[offset + 1];
-    const z = positions[offset + 2];
-    if (x < minX) minX = x;
-    if (x > maxX) maxX = x;
-    if (y < minY) minY = y;
-    if (y > maxY) maxY = y;
-    if (z < minZ) minZ = z;
-    if (z > maxZ) maxZ = z;
-  }
-  return [minX, minY, minZ, maxX, maxY, maxZ];
 }
 
 function mergeChildBoxes(pickIndex: Float32Array, nodeIndex: number): void {

@@ -30,31 +30,40 @@ export async function buildHeightMaps(
 ): Promise<[HeightMap, HeightMap]> {
   const front = createHeightMap(plane.axes[2]);
   const back = createHeightMap(scaleVector(plane.axes[2], -1));
+  const sampleCount = Math.min(positions.length / 3, MAX_SAMPLE_COUNT);
+  await runInBatches(sampleCount, reportProgress, (startIndex, endIndex) =>
+    addSamples(positions, plane, [front, back], startIndex, endIndex),
+  );
+  return [front, back];
+}
+
+function addSamples(
+  positions: Float32Array,
+  plane: PlaneFrame,
+  [front, back]: HeightMap[],
+  startIndex: number,
+  endIndex: number,
+): void {
   const [originX, originY, originZ] = plane.origin;
   const [[uX, uY, uZ], [vX, vY, vZ], [normalX, normalY, normalZ]] = plane.axes;
   const vertexCount = positions.length / 3;
-
-  const addSamples = (startIndex: number, endIndex: number): void => {
-    for (let sampleIndex = startIndex; sampleIndex < endIndex; sampleIndex++) {
-      const vertexIndex =
-        vertexCount > MAX_SAMPLE_COUNT
-          ? getSampledVertexIndex(sampleIndex, vertexCount)
-          : sampleIndex;
-      const x = positions[vertexIndex * 3] - originX;
-      const y = positions[vertexIndex * 3 + 1] - originY;
-      const z = positions[vertexIndex * 3 + 2] - originZ;
-      const column = x * uX + y * uY + z * uZ + MAP_SIZE / 2;
-      const row = x * vX + y * vY + z * vZ + MAP_SIZE / 2;
-      if (column >= 0 && column < MAP_SIZE && row >= 0 && row < MAP_SIZE) {
-        const cellIndex = (row | 0) * MAP_SIZE + (column | 0);
-        const heightMm = x * normalX + y * normalY + z * normalZ;
-        addVertex(front, cellIndex, vertexIndex, heightMm);
-        addVertex(back, cellIndex, vertexIndex, -heightMm);
-      }
+  for (let sampleIndex = startIndex; sampleIndex < endIndex; sampleIndex++) {
+    const vertexIndex =
+      vertexCount > MAX_SAMPLE_COUNT
+        ? getSampledVertexIndex(sampleIndex, vertexCount)
+        : sampleIndex;
+    const x = positions[vertexIndex * 3] - originX;
+    const y = positions[vertexIndex * 3 + 1] - originY;
+    const z = positions[vertexIndex * 3 + 2] - originZ;
+    const column = x * uX + y * uY + z * uZ + MAP_SIZE / 2;
+    const row = x * vX + y * vY + z * vZ + MAP_SIZE / 2;
+    if (column >= 0 && column < MAP_SIZE && row >= 0 && row < MAP_SIZE) {
+      const cellIndex = (row | 0) * MAP_SIZE + (column | 0);
+      const heightMm = x * normalX + y * normalY + z * normalZ;
+      if (heightMm > front.heightsMm[cellIndex]) setCell(front, cellIndex, vertexIndex, heightMm);
+      if (-heightMm > back.heightsMm[cellIndex]) setCell(back, cellIndex, vertexIndex, -heightMm);
     }
-  };
-  await runInBatches(Math.min(vertexCount, MAX_SAMPLE_COUNT), reportProgress, addSamples);
-  return [front, back];
+  }
 }
 
 /** Returns a sample of a per-vertex array, from the same vertices for each array of a mesh. */
@@ -90,10 +99,8 @@ function createHeightMap(direction: Vector3): HeightMap {
   };
 }
 
-function addVertex(map: HeightMap, cellIndex: number, vertexIndex: number, heightMm: number): void {
-  const previousHeightMm = map.heightsMm[cellIndex];
-  if (heightMm <= previousHeightMm) return;
-  if (previousHeightMm === -Infinity) map.occupiedCells.push(cellIndex);
+function setCell(map: HeightMap, cellIndex: number, vertexIndex: number, heightMm: number): void {
+  if (map.heightsMm[cellIndex] === -Infinity) map.occupiedCells.push(cellIndex);
   map.heightsMm[cellIndex] = heightMm;
   map.vertexIndices[cellIndex] = vertexIndex;
 }

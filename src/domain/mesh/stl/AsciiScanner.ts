@@ -42,9 +42,11 @@ export class AsciiScanner {
   /** Consumes `keyword`, in any case, if it follows the next whitespace. */
   acceptKeyword(keyword: Keyword): boolean {
     const { bytes } = this;
-    let { offset } = this;
-    while (bytes[offset] <= SPACE) offset++;
-    if ((bytes[offset] | LOWERCASE_BIT) !== keyword.firstLetter) return false;
+    let offset = this.offset - 1;
+    let byte: number;
+    do byte = bytes[++offset];
+    while (byte <= SPACE);
+    if ((byte | LOWERCASE_BIT) !== keyword.firstLetter) return false;
 
     // With the usual spacing, the first and last letters identify a keyword.
     offset += keyword.length;

@@ -26,9 +26,11 @@ export function getDeclaredTriangleCount({ buffer, byteOffset }: Uint8Array): nu
  */
 export function extractCorners(records: Uint8Array): Float32Array {
   const recordCount = Math.floor(records.length / RECORD_BYTES);
+  // copyWithin moves one element at a time on Hermes, so the elements are as wide as alignment allows.
+  const bytePairs = new Uint16Array(records.buffer, records.byteOffset, records.length >> 1);
   for (let recordIndex = 0; recordIndex < recordCount; recordIndex++) {
-    const start = recordIndex * RECORD_BYTES + NORMAL_BYTES;
-    records.copyWithin(recordIndex * CORNERS_BYTES, start, start + CORNERS_BYTES);
+    const start = (recordIndex * RECORD_BYTES + NORMAL_BYTES) / 2;
+    bytePairs.copyWithin(recordIndex * (CORNERS_BYTES / 2), start, start + CORNERS_BYTES / 2);
   }
   return new Float32Array(records.buffer, records.byteOffset, recordCount * 9);
 }

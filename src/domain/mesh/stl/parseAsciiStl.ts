@@ -7,6 +7,9 @@ import { ModelError } from '../modelError';
 /** Hermes parses this much text in about 5 ms. It also limits the length of one statement. */
 export const ASCII_CHUNK_BYTES = 128 * 1024;
 
+/** Within the third number of a normal in the customary `%e` notation, and less than any facet. */
+const LAST_NORMAL_TOKEN_OFFSET = 35;
+
 const BYTE_ORDER_MARK = createKeyword('\xEF\xBB\xBF');
 const SOLID = createKeyword('solid');
 const FACET_NORMAL = createKeyword('facet normal');
@@ -104,12 +107,22 @@ function readStatement(
 }
 
 function readFacet(scanner: AsciiScanner, corners: Float32Array, cornersOffset: number): boolean {
-  // Stored normals are unused, and exporters spell an undefined one as NaN, -nan(ind) or 1.#QNAN.
-  scanner.skipTokens(3);
-  if (!scanner.acceptKeyword(OUTER_LOOP)) return false;
+  if (!skipToVertices(scanner)) return false;
   for (let offset = cornersOffset; offset < cornersOffset + 9; offset += 3) {
     if (!scanner.acceptKeyword(VERTEX)) return false;
     scanner.readVertex(corners, offset);
   }
   return scanner.acceptKeyword(END_LOOP) && scanner.acceptKeyword(END_FACET);
+}
+
+/** Stored normals are unused, and exporters spell an undefined one as NaN, -nan(ind) or 1.#QNAN. */
+function skipToVertices(scanner: AsciiScanner): boolean {
+  const normalOffset = scanner.offset;
+  scanner.offset += LAST_NORMAL_TOKEN_OFFSET;
+  scanner.skipTokens(1);
+  if (scanner.acceptKeyword(OUTER_LOOP)) return true;
+
+  scanner.offset = normalOffset;
+  scanner.skipTokens(3);
+  return scanner.acceptKeyword(OUTER_LOOP);
 }

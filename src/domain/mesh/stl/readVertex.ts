@@ -5,10 +5,12 @@ const ZERO = 0x30;
  * A symbol is a byte XOR ZERO. That maps the digits to 0-9 and all else above, so one comparison
  * recognizes a digit. Hermes interprets, and these loops read half of an ASCII file.
  */
-const [PLUS, MINUS, PERIOD, COMMA, LOWERCASE_E, UPPERCASE_E] = Array.from(
-  '+-.,eE',
-  (character) => character.charCodeAt(0) ^ ZERO,
-);
+const PLUS = 0x2b ^ ZERO;
+const COMMA = 0x2c ^ ZERO;
+const MINUS = 0x2d ^ ZERO;
+const PERIOD = 0x2e ^ ZERO;
+const UPPERCASE_E = 0x45 ^ ZERO;
+const LOWERCASE_E = 0x65 ^ ZERO;
 
 const POWERS_OF_TEN = Float64Array.from({ length: 23 }, (_, exponent) => 10 ** exponent);
 
@@ -24,8 +26,9 @@ export function readVertex(
 ): number {
   let offset = startOffset;
   for (let axis = 0; axis < 3; axis++) {
-    while (bytes[offset] <= SPACE) offset++;
-    let symbol = bytes[offset] ^ ZERO;
+    let firstByte = bytes[offset];
+    while (firstByte <= SPACE) firstByte = bytes[++offset];
+    let symbol = firstByte ^ ZERO;
     let sign = 1;
     if (symbol > 9 && (symbol === MINUS || symbol === PLUS)) {
       if (symbol === MINUS) sign = -1;
