@@ -11,10 +11,16 @@ export interface ByteRange {
 
 export type HandleChunk = (bytes: Uint8Array) => Promise<void>;
 
-/** Inflating and checksumming this much output takes under 25 ms on Hermes. */
 const CHUNK_SIZE_BYTES = 64 * 1024;
+/** Inflating and checksumming this much output takes under 10 ms on Hermes. */
+const INFLATED_CHUNK_SIZE_BYTES = 32 * 1024;
 /** Deflate expands up to 1032 times, so the input size is what bounds the duration of a step. */
 const INFLATE_STEP_SIZE_BYTES = 256;
+/**
+ * Input without output is a stored block, as in a zip of JPEG slices. fflate copies the incomplete
+ * block at each step, so these steps are larger.
+ */
+const STORED_STEP_SIZE_BYTES = 2048;
 /** Twice the largest stored block. fflate buffers all input after a stream's end without output. */
 const MAX_IDLE_INPUT_SIZE_BYTES = 128 * 1024;
 
@@ -39,10 +45,12 @@ export async function streamInflatedBytes(
   const pendingParts: Uint8Array[] = [];
   let pendingSizeBytes = 0;
   let idleInputSizeBytes = 0;
+  let stepSizeBytes = INFLATE_STEP_SIZE_BYTES;
   const inflater = new Inflate((bytes) => {
     pendingParts.push(bytes);
     pendingSizeBytes += bytes.length;
     if (bytes.length > 0) idleInputSizeBytes = 0;
+    stepSizeBytes = bytes.length > 0 ? INFLATE_STEP_SIZE_BYTES : STORED_STEP_SIZE_BYTES;
   });
   const flushOutput = (): Promise<void> => {
     pendingSizeBytes = 0;
@@ -57,16 +65,18 @@ export async function streamInflatedBytes(
       );
     }
     idleInputSizeBytes += input.length;
-    for (let offset = 0; offset < input.length; offset += INFLATE_STEP_SIZE_BYTES) {
+    for (let offset = 0; offset < input.length;) {
+      const step = input.subarray(offset, offset + stepSizeBytes);
+      offset += step.length;
       try {
-        inflater.push(input.subarray(offset, offset + INFLATE_STEP_SIZE_BYTES));
+        inflater.push(step);
       } catch (error) {
         throw new ZipError(
           'damaged_archive',
           `Invalid deflate stream at offset ${range.offset}: ${error}`,
         );
       }
-      if (pendingSizeBytes >= CHUNK_SIZE_BYTES) await flushOutput();
+      if (pendingSizeBytes >= INFLATED_CHUNK_SIZE_BYTES) await flushOutput();
     }
     await flushOutput();
   });
