@@ -13,7 +13,16 @@ export const DATABASE_FILE_NAME = 'arcada.db';
 const ANALYSES_OF_PATIENT = 'WHERE patientId = ? ORDER BY createdAt DESC, id';
 const MEDIA_FILES_OF_PATIENT =
   'WHERE patientId = ? ORDER BY importedAt DESC, sliceCount DESC, sizeBytes DESC, id';
+const MEDIA_FILES_BY_STATUS = 'WHERE status = coalesce(?, status)';
 const MEASUREMENTS_OF_FILE = 'WHERE fileId = ? ORDER BY createdAt, id';
+
+async function selectReadyMediaPaths(connection: SqlConnection): Promise<string[]> {
+  const rows = await connection.getAllAsync<{ path: string }>(
+    "SELECT path FROM mediaFiles WHERE status = 'ready'",
+    [],
+  );
+  return rows.map(({ path }) => path);
+}
 
 function createRepository(connection: SqlConnection): Repository {
   // withTransactionAsync does not isolate concurrent statements, so reads and writes are queued.
@@ -35,7 +44,11 @@ function createRepository(connection: SqlConnection): Repository {
 
     listMediaFiles: (patientId) =>
       enqueue(() => selectRecords(connection, MEDIA_FILES, MEDIA_FILES_OF_PATIENT, [patientId])),
-    listAllMediaFiles: () => enqueue(() => selectRecords(connection, MEDIA_FILES, '', [])),
+    listAllMediaFiles: (status) =>
+      enqueue(() =>
+        selectRecords(connection, MEDIA_FILES, MEDIA_FILES_BY_STATUS, [status ?? null]),
+      ),
+    listReadyMediaPaths: () => enqueue(() => selectReadyMediaPaths(connection)),
     getMediaFile: (id) => enqueue(() => selectRecordById(connection, MEDIA_FILES, id)),
     deleteMediaFile: (id) => enqueue(() => deleteRecordById(connection, MEDIA_FILES, id)),
     getStorageUsedBytes: () =>

@@ -1,6 +1,6 @@
 import type { AnalysisRecord } from '@/domain/analysis/analysisRecord';
 import type { Measurement } from '@/domain/measurement/measurement';
-import type { MediaFile } from '@/domain/media/mediaFile';
+import type { MediaFile, MediaStatus } from '@/domain/media/mediaFile';
 import type { Patient, PatientListItem } from '@/domain/patient/patient';
 
 export interface PatientQuery {
@@ -38,7 +38,9 @@ export interface Repository {
 
   /** Newest `importedAt` first, then largest `sliceCount` and `sizeBytes` first. */
   listMediaFiles(patientId: string): Promise<MediaFile[]>;
-  listAllMediaFiles(): Promise<MediaFile[]>;
+  listAllMediaFiles(status?: MediaStatus): Promise<MediaFile[]>;
+  /** Each launch reads these, so they come without the rest of their records. */
+  listReadyMediaPaths(): Promise<string[]>;
   getMediaFile(fileId: string): Promise<MediaFile | null>;
   /** Cascades to the file's measurements. */
   deleteMediaFile(fileId: string): Promise<void>;

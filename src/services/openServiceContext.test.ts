@@ -51,7 +51,7 @@ describe('openServiceContext', () => {
   });
 
   it('deletes no media file when the records cannot be read', async () => {
-    jest.spyOn(repository, 'listAllMediaFiles').mockRejectedValue(new Error('SQLITE_IOERR'));
+    jest.spyOn(repository, 'listReadyMediaPaths').mockRejectedValue(new Error('SQLITE_IOERR'));
     await openServiceContext(dependencies);
 
     expect(await fileStore.listDirectory('media')).toHaveLength(3);

@@ -71,6 +71,21 @@ describe.each(REPOSITORY_IMPLEMENTATIONS)(
       expect(await repository.listMediaFiles(patient.id)).toEqual([volume, scout, mediaFile]);
     });
 
+    it('lists the files that have one status', async () => {
+      const importingFile = buildMediaFile(patient.id, { status: 'importing' });
+      await repository.saveRecords({ mediaFiles: [importingFile] });
+
+      expect(await repository.listAllMediaFiles('importing')).toEqual([importingFile]);
+    });
+
+    it('lists the paths of ready files only', async () => {
+      await repository.saveRecords({
+        mediaFiles: [buildMediaFile(patient.id, { status: 'failed' })],
+      });
+
+      expect(await repository.listReadyMediaPaths()).toEqual([mediaFile.path]);
+    });
+
     it('sums sizeBytes past 32 bits', async () => {
       await repository.saveRecords({
         mediaFiles: [buildMediaFile(patient.id, { sizeBytes: 2_000_000_001 })],

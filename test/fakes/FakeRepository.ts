@@ -1,6 +1,6 @@
 import type { AnalysisRecord } from '@/domain/analysis/analysisRecord';
 import type { Measurement } from '@/domain/measurement/measurement';
-import type { MediaFile } from '@/domain/media/mediaFile';
+import type { MediaFile, MediaStatus } from '@/domain/media/mediaFile';
 import { DuplicateChartNumberError, getChartNumberKey } from '@/domain/patient/chartNumber';
 import type { Patient } from '@/domain/patient/patient';
 import { getSearchableText, getSearchTerms } from '@/domain/patient/patientSearch';
@@ -126,8 +126,16 @@ export class FakeRepository implements Repository {
       );
   }
 
-  async listAllMediaFiles() {
-    return Object.values(this.tables.mediaFiles);
+  async listAllMediaFiles(status?: MediaStatus) {
+    return Object.values(this.tables.mediaFiles).filter(
+      (file) => !status || file.status === status,
+    );
+  }
+
+  async listReadyMediaPaths() {
+    return Object.values(this.tables.mediaFiles)
+      .filter(({ status }) => status === 'ready')
+      .map(({ path }) => path);
   }
 
   async getMediaFile(fileId: string): Promise<MediaFile | null> {

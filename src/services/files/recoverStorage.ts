@@ -8,21 +8,16 @@ import type { ServiceContext } from '../ServiceContext';
 
 async function failInterruptedImports({ repository }: ServiceContext): Promise<void> {
   const error: ImportErrorCode = 'interrupted';
-  const mediaFiles = await repository.listAllMediaFiles();
+  const mediaFiles = await repository.listAllMediaFiles('importing');
   // Imports outlive the React tree when Android recreates the activity in the same process.
   await cancelAllImports();
   await repository.saveRecords({
-    mediaFiles: mediaFiles
-      .filter(({ status }) => status === 'importing')
-      .map((mediaFile) => ({ ...mediaFile, status: 'failed', error })),
+    mediaFiles: mediaFiles.map((mediaFile) => ({ ...mediaFile, status: 'failed', error })),
   });
 }
 
 async function deleteOrphanDirectories({ repository, fileStore }: ServiceContext): Promise<void> {
-  const mediaFiles = await repository.listAllMediaFiles();
-  const readyPaths = new Set(
-    mediaFiles.filter(({ status }) => status === 'ready').map(({ path }) => path),
-  );
+  const readyPaths = new Set(await repository.listReadyMediaPaths());
   const paths = (await fileStore.listDirectory(MEDIA_ROOT_DIRECTORY)).map(getMediaDirectory);
   const orphanPaths = paths.filter((path) => !readyPaths.has(path));
   await deleteUnreferencedPaths(fileStore, orphanPaths);
