@@ -1,6 +1,8 @@
 import { transformAsync } from '@babel/core';
 import { build, type Plugin } from 'esbuild';
 
+import { reactNativeFieldPlugin } from './reactNativeFieldPlugin';
+
 const BABEL_PRESET_OPTIONS = {
   dev: false,
   disableImportExportTransform: true,
@@ -21,6 +23,7 @@ export async function bundleForHermes(modulePath: string, plugins: Plugin[] = []
     banner: { js: 'var global = globalThis, self = globalThis, window = globalThis;' },
     bundle: true,
     write: false,
+    minifyWhitespace: true,
     target: 'es2020',
     conditions: ['react-native'],
     mainFields: ['react-native', 'browser', 'main'],
@@ -28,11 +31,12 @@ export async function bundleForHermes(modulePath: string, plugins: Plugin[] = []
     external: ['fs', 'path', 'node:*'],
     define: { __DEV__: 'false', 'process.env.NODE_ENV': '"production"' },
     logLevel: 'error',
-    plugins,
+    plugins: [...plugins, reactNativeFieldPlugin],
   });
 
   const lowered = await transformAsync(outputFiles[0].text, {
     filename: 'bundle.js',
+    compact: true,
     babelrc: false,
     configFile: false,
     presets: [['module:@react-native/babel-preset', BABEL_PRESET_OPTIONS]],

@@ -4,9 +4,7 @@ import { TRANSFER_SYNTAX } from '@/domain/dicom/transferSyntax';
 
 import { importEachFile } from './dicom.scenario';
 import { encodeDicomImage } from '../../dev/encoders/encodeDicomImage';
-import { bundleForHermes } from '../../scripts/hermes/bundleForHermes';
-import { executeOnHermes } from '../../scripts/hermes/executeOnHermes';
-import { reactNativeFieldPlugin } from '../../scripts/hermes/reactNativeFieldPlugin';
+import { runOnHermes } from '../../scripts/hermes/runOnHermes';
 import { compressFrame } from '../builders/compressedFrames';
 import { buildImage, buildSlices } from '../builders/studies';
 
@@ -54,10 +52,8 @@ describe('DICOM import on Hermes', () => {
       }),
     };
     for (const name of LOSSLESS_NAMES) files[name] = await encodeFile(name, SIGNED_PIXELS);
-    const bundle = await bundleForHermes(require.resolve('./dicom.scenario'), [
-      reactNativeFieldPlugin,
-    ]);
-    const { result } = await executeOnHermes(bundle, 'importEachFile', Object.values(files));
+    const scenarioPath = require.resolve('./dicom.scenario');
+    const result = await runOnHermes(scenarioPath, 'importEachFile', ...Object.values(files));
     resultsByName = Object.fromEntries(
       Object.keys(files).map((name, index) => [name, result[index]]),
     );
