@@ -1,6 +1,8 @@
 import { render, screen } from '@testing-library/react-native';
 import { registerRootComponent } from 'expo';
 
+import { routeContext } from '@/routeContext';
+
 import '../../index';
 import { enterText, pressButton } from './support/renderApp';
 
@@ -14,6 +16,20 @@ jest.mock('expo-sqlite', () => ({
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
+
+jest.mock('three', () => mockEvaluateLibrary('three'));
+jest.mock('@react-three/fiber/native', () => mockEvaluateLibrary('fiber'));
+jest.mock('@cornerstonejs/codec-charls/decode', () => mockEvaluateLibrary('charls'));
+jest.mock('@cornerstonejs/codec-openjpeg/decode', () => mockEvaluateLibrary('openjpeg'));
+jest.mock('@cornerstonejs/codec-libjpeg-turbo-8bit/decode', () => mockEvaluateLibrary('libjpeg'));
+
+const mockEvaluateLibrary = jest.fn();
+
+it('loads the production entry and every route without evaluating three or a codec', () => {
+  routeContext.keys().forEach((key) => routeContext(key));
+
+  expect(mockEvaluateLibrary).not.toHaveBeenCalled();
+});
 
 it('boots the production entry and saves a patient through the SQLite Repository', async () => {
   const [[RootComponent]] = jest.mocked(registerRootComponent).mock.calls;
