@@ -8,9 +8,11 @@ import { AppRoot } from '@/AppRoot';
 
 import { createPreviewDependencies } from './createPreviewDependencies';
 import { installStrictGl } from './gl/installStrictGl';
+import { installDatabaseLoader } from './installDatabaseLoader';
 import { SampleLoader } from './samples/SampleLoader';
 
 installStrictGl();
+installDatabaseLoader();
 
 const dependencies = createPreviewDependencies();
 
