@@ -10,7 +10,8 @@ textarea:focus {
 }
 
 /* Tailwind's reset overrides placeholderTextColor, and react-native-web ignores selectionColor. */
-#root ::placeholder {
+#root ::placeholder,
+#root :placeholder-shown {
   color: var(--color-textMuted);
 }
 

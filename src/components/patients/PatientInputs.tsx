@@ -4,6 +4,7 @@ import { Controller, type FieldError } from 'react-hook-form';
 import { ChipGroup } from '@/components/ui/ChipGroup';
 import { FormField } from '@/components/ui/FormField';
 import { TextField, type TextFieldProps } from '@/components/ui/TextField';
+import { useWindowLayout } from '@/components/ui/useWindowLayout';
 import { SEXES } from '@/domain/patient/patient';
 import { PATIENT_LIMITS, type PatientErrorCode } from '@/domain/patient/patientForm';
 import type { PatientFormControl } from '@/hooks/patients/usePatientForm';
@@ -13,6 +14,7 @@ import { BirthDateField } from './BirthDateField';
 
 export function PatientInputs({ control }: { control: PatientFormControl }): ReactNode {
   const { t } = useLocalizer();
+  const { isWide } = useWindowLayout();
   const sexOptions = SEXES.map((sex) => ({ value: sex, label: t(`patients:sex.${sex}`) }));
 
   function translateError(error?: FieldError): string | undefined {
@@ -69,6 +71,7 @@ export function PatientInputs({ control }: { control: PatientFormControl }): Rea
             <ChipGroup
               label={t('patients:form.sex')}
               options={sexOptions}
+              chipClassName={isWide ? undefined : 'w-2/5'}
               value={field.value}
               onChange={field.onChange}
             />

@@ -2,6 +2,7 @@ import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 
+import { CompareButton } from '@/components/comparison/CompareButton';
 import { QueryScreen } from '@/components/shell/QueryScreen';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
@@ -11,6 +12,7 @@ import { usePatientQuery } from '@/hooks/patients/patientQueries';
 
 import { PatientActions } from './PatientActions';
 import { PatientEditControls } from './PatientEditControls';
+import { PatientNotes } from './PatientNotes';
 import { PatientRecordTabs } from './PatientRecordTabs';
 import { PatientSummary } from './PatientSummary';
 
@@ -24,16 +26,23 @@ export function PatientRecordScreen({ patientId }: { patientId: string }): React
     <QueryScreen query={query}>
       {(patient) => (
         <Screen className={clsx(hasTwoColumns && 'flex-row')}>
-          <View className={hasTwoColumns ? 'w-[46%]' : 'max-h-[55%]'}>
+          <View className={hasTwoColumns ? 'w-[46%]' : 'max-h-[60%]'}>
             <ScreenHeader onBackPress={navigateBack}>
+              <CompareButton patientId={patientId} />
               <PatientEditControls patient={patient} onDeleted={navigateBack} />
             </ScreenHeader>
-            <ScrollView alwaysBounceVertical={false} contentContainerClassName="px-4 py-1">
+            <ScrollView
+              alwaysBounceVertical={false}
+              contentContainerClassName="gap-4 px-4 pb-3 pt-1"
+            >
               <PatientSummary patient={patient} />
+              {patient.notes !== null && <PatientNotes notes={patient.notes} />}
             </ScrollView>
+            <View className={clsx('px-4 pt-1', hasTwoColumns && 'pb-4')}>
+              <PatientActions patientId={patientId} />
+            </View>
           </View>
           <View className="flex-1 gap-3 px-4 pt-3">
-            <PatientActions patientId={patientId} />
             <PatientRecordTabs patientId={patientId} />
           </View>
         </Screen>

@@ -9,36 +9,38 @@ import type { Patient } from '@/domain/patient/patient';
 import { formatPatientSummary } from '@/helpers/patients/patientText';
 import { useLocalizer } from '@/i18n/useLocalizer';
 
-import { PatientNotes } from './PatientNotes';
+/** A longer name is set one size smaller, so that all of it is shown. */
+const MAX_SHORT_NAME_LENGTH = 45;
 
-interface PatientSummaryProps {
-  patient: Patient;
-  /** Shown beside the name. */
-  controls?: ReactNode;
-}
+const SIZES = {
+  compact: { avatar: 56, shortName: 'heading', longName: 'body', summary: 'caption' },
+  expanded: { avatar: 72, shortName: 'title', longName: 'heading', summary: 'body' },
+} as const;
 
-export function PatientSummary({ patient, controls }: PatientSummaryProps): ReactNode {
+export function PatientSummary({ patient }: { patient: Patient }): ReactNode {
   const localizer = useLocalizer();
   const { isExpanded } = useWindowLayout();
+  const sizes = isExpanded ? SIZES.expanded : SIZES.compact;
+  const isLongName = patient.name.length > MAX_SHORT_NAME_LENGTH;
   const summary = formatPatientSummary(localizer, patient, toCalendarDate(new Date()));
 
   return (
-    <View className="gap-4">
-      <View className="flex-row items-center gap-3">
-        <Avatar name={patient.name} size={isExpanded ? 72 : 56} />
-        <View className="flex-1">
-          <AppText role="heading" variant={isExpanded ? 'title' : 'heading'} numberOfLines={3}>
-            {patient.name}
+    <View className="flex-row items-center gap-3">
+      <Avatar name={patient.name} size={sizes.avatar} />
+      <View className="flex-1">
+        <AppText
+          role="heading"
+          variant={isLongName ? sizes.longName : sizes.shortName}
+          weight="bold"
+        >
+          {patient.name}
+        </AppText>
+        {summary !== '' && (
+          <AppText variant={sizes.summary} color="textMuted">
+            {summary}
           </AppText>
-          {summary !== '' && (
-            <AppText variant={isExpanded ? 'body' : 'caption'} color="textMuted">
-              {summary}
-            </AppText>
-          )}
-        </View>
-        {controls}
+        )}
       </View>
-      {patient.notes !== null && <PatientNotes notes={patient.notes} />}
     </View>
   );
 }

@@ -17,7 +17,7 @@ import { ArchChart } from './ArchChart';
 import { NumberedTooth } from './NumberedTooth';
 
 /** Twelve values of four characters fit across a 360-point window at this size. */
-const DENSE_TEXT_STYLE = { fontSize: 11, letterSpacing: -0.3 };
+const DENSE_TEXT_STYLE = { fontSize: 10.5, letterSpacing: -0.4 };
 
 interface ValueChartProps {
   fields: AnalysisField[];

@@ -13,7 +13,7 @@ export function CopyBoltonButton({ patientId }: { patientId: string }): ReactNod
   const bolton = useLatestBoltonAnalysis(patientId);
   const fillFields = useFieldFill();
   return (
-    <View className="max-w-full flex-row flex-wrap items-center gap-x-3 gap-y-1">
+    <View className="max-w-md flex-row flex-wrap items-center gap-x-3 gap-y-1">
       <Button
         variant="soft"
         icon={Copy}

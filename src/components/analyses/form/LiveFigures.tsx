@@ -14,7 +14,7 @@ export function LiveFigures(): ReactNode {
     .flatMap(({ title, figure }) => (figure ? { title, figure } : []))
     .slice(0, MAX_FIGURE_COUNT);
   return (
-    <View aria-hidden className="flex-row gap-4 bg-primarySoft px-4 py-1">
+    <View aria-hidden className="flex-row gap-2 bg-primarySoft px-2 py-1">
       {sections.map(({ title, figure }) => (
         <View key={title} className="shrink grow flex-row items-center justify-center gap-1.5">
           <AppText variant="micro" color="textMuted" className="shrink">

@@ -27,12 +27,12 @@ function QuadrantRow({ row, side }: { row: ChartRow; side: 'right' | 'left' }): 
   const { t } = useLocalizer();
   const fields = row.fields.filter(({ fdi }) => isRightTooth(fdi) === (side === 'right'));
   return (
-    <View className="gap-0.5">
+    <View className="gap-1.5">
       <AppText
         role="heading"
         variant="micro"
         color="textMuted"
-        className={clsx('px-1', side === 'left' && 'text-right')}
+        className={clsx('-mb-1 px-1', side === 'left' && 'text-right')}
       >
         {t(`analyses:chart.${side}`)}
       </AppText>

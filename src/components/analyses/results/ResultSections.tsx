@@ -14,19 +14,15 @@ import { ResultTableView } from './ResultTableView';
 import { ResultTiles } from './ResultTiles';
 import { VerdictBadge } from './VerdictBadge';
 
-function SectionCard({
-  section,
-  hasTwoColumns,
-}: {
-  section: ResultSection;
-  hasTwoColumns: boolean;
-}): ReactNode {
+function SectionCard({ section }: { section: ResultSection }): ReactNode {
+  const { isWide, isShort } = useWindowLayout();
+  const hasTwoColumns = isWide && !isShort;
   const { title, verdict, figure, gauge, tiles, rows, tables, note } = section;
   return (
     <Card
       role="group"
       aria-label={title}
-      className={clsx('gap-1.5', hasTwoColumns && !tables ? 'w-2/5 grow' : 'w-full')}
+      className={clsx('gap-1.5', isWide && !tables ? 'w-2/5 min-w-72 grow' : 'w-full')}
     >
       <View className="min-h-6 flex-row flex-wrap items-center justify-between gap-x-2">
         <AppText role="heading" weight="semibold" color="textMuted" className="shrink">
@@ -70,12 +66,11 @@ function SectionCard({
 }
 
 export function ResultSections({ sections }: { sections: ResultSection[] }): ReactNode {
-  const { isWide, isShort } = useWindowLayout();
   if (sections.length === 0) return null;
   return (
     <View className="flex-row flex-wrap gap-3">
       {sections.map((section) => (
-        <SectionCard key={section.title} section={section} hasTwoColumns={isWide && !isShort} />
+        <SectionCard key={section.title} section={section} />
       ))}
     </View>
   );
