@@ -34,7 +34,7 @@ function getActionColor({ isActive, isDestructive }: BarAction): ColorName {
 /** A row or column of labeled icons: a record's actions, or a viewer's tools. */
 export function ActionBar({ actions, isVertical = false, className }: ActionBarProps): ReactNode {
   return (
-    <Card className={mergeClassNames('p-1', !isVertical && 'flex-row', className)}>
+    <Card className={mergeClassNames('gap-0.5 p-1', !isVertical && 'flex-row', className)}>
       {actions.map((action) => (
         <Pressable
           key={action.label}

@@ -30,6 +30,9 @@ export function AppSlider({ step = 1, color = 'primary', ...props }: AppSliderPr
       tapToSeek
       accessibilityLabel={props.label}
       accessibilityValue={{ text: props.valueText }}
+      aria-valuemin={props.minimum}
+      aria-valuemax={props.maximum}
+      aria-valuenow={props.value}
       value={slidingStartValue ?? props.value}
       minimumValue={props.minimum}
       maximumValue={props.maximum}
