@@ -74,7 +74,7 @@ export function SegmentedControl<Value extends string | number>({
             aria-selected={isTabList ? isSelected : undefined}
             aria-checked={isTabList ? undefined : isSelected}
             onPress={() => onChange(segment.value)}
-            className="min-h-touch flex-1 flex-row items-center justify-center gap-2 px-2 py-1 active:opacity-70"
+            className="min-h-touch flex-1 flex-row items-center justify-center gap-2 p-1 active:opacity-70"
           >
             {segment.icon && <Icon icon={segment.icon} color={color} size={17} />}
             <AppText weight="semibold" color={color} className="shrink text-center">
