@@ -1,0 +1,96 @@
+import { injectDatabaseFault } from './faults';
+import type { Scene } from './scene';
+import { createPatient, openForm, openSamplePatient } from './steps';
+import { typeLengths } from '../support/analyses';
+import { getButton, getVisibleText } from '../support/app';
+import { getPatientRow } from '../support/patients';
+
+/** 100 characters, the maximum. */
+const LONG_NAME =
+  'Maria Aparecida da Conceição Albuquerque de Vasconcelos Figueiredo Cavalcanti Bittencourt dos Santos';
+
+export const PATIENT_SCENES: Scene[] = [
+  {
+    name: 'patient',
+    initialState: 'samples',
+    async run(context) {
+      const { page, t, tapButton, captureState, capturePendingState } = context;
+      await page.getByRole('searchbox').fill('Oliveira');
+      await page.getByText(t('patients:list.noMatchTitle')).waitFor();
+      await captureState('no-match');
+      await page.getByRole('searchbox').fill('ad');
+      await getPatientRow(page, 'Sample Adult').waitFor();
+      await captureState('search');
+      await openSamplePatient(context);
+      await tapButton('common:actions.more');
+      await captureState('menu');
+      await tapButton('patients:delete.action');
+      await getButton(page, t('common:actions.delete')).waitFor();
+      await captureState('delete');
+      await tapButton('common:actions.cancel');
+      await tapButton('common:actions.edit');
+      await page.getByRole('textbox', { name: t('patients:form.chartNumber') }).fill('2042');
+      await tapButton('common:actions.close');
+      await captureState('discard');
+      await tapButton('common:discard.cancel');
+      await page.evaluate(injectDatabaseFault, 'fail');
+      await tapButton('common:actions.save');
+      await captureState('save-error');
+      await page.evaluate(injectDatabaseFault, 'stall');
+      await tapButton('common:actions.save');
+      await capturePendingState('saving');
+    },
+  },
+  {
+    name: 'long-name',
+    initialState: 'empty',
+    async run(context) {
+      const { page, t, tapButton, captureState } = context;
+      await createPatient(context, LONG_NAME);
+      await captureState('no-analyses');
+      await tapButton('comparison:action');
+      await captureState('no-comparison');
+      await tapButton('common:actions.back');
+      await tapButton('analyses:new');
+      await captureState('method-menu');
+      await openForm(context, 'moyers');
+      await typeLengths(page, [6, 5.5, 5.5, 6]);
+      await tapButton('common:actions.save');
+      await getButton(page, t('common:actions.delete')).waitFor();
+      await captureState('saved');
+      await page.goto('/');
+      await getPatientRow(page, LONG_NAME).waitFor();
+      await captureState('list');
+    },
+  },
+  {
+    name: 'unavailable',
+    initialState: 'samples',
+    async run({ page, t, captureState, capturePendingState }) {
+      const row = getPatientRow(page, 'Sample Crowding');
+      await row.waitFor();
+      await page.evaluate(injectDatabaseFault, 'stall');
+      await row.tap();
+      await capturePendingState('loading');
+      await page.goto('/');
+      await row.waitFor();
+      await page.evaluate(injectDatabaseFault, 'fail');
+      await row.tap();
+      await captureState('load-error');
+      await page.goto('/analyses/deleted');
+      await getVisibleText(page, t('common:notFound.title')).waitFor();
+      await captureState('not-found');
+    },
+  },
+  {
+    name: 'database',
+    initialState: 'empty',
+    async run({ page, t, captureState }) {
+      await page.getByText(t('patients:list.emptyTitle')).waitFor();
+      await page.addInitScript(injectDatabaseFault, 'fail');
+      await page.reload();
+      await page.getByText(t('common:database.title')).waitFor();
+      await captureState('open-error');
+    },
+  },
+];
