@@ -9,38 +9,15 @@ import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { PressableCard } from '@/components/ui/PressableCard';
 import { useWindowLayout } from '@/components/ui/useWindowLayout';
-import { ARCHES } from '@/domain/dentition/arch';
-import { ARCH_TEETH } from '@/domain/dentition/tooth';
 import { ANALYSIS_TYPES, type AnalysisType, getMethod } from '@/helpers/analyses/analysisMethods';
 import { getToothFields } from '@/helpers/analyses/chartLayout';
 import { useLocalizer } from '@/i18n/useLocalizer';
 
-import { ToothSilhouette } from './chart/ToothSilhouette';
+import { DentitionPreview } from './chart/DentitionPreview';
 import { MethodHeading } from './MethodHeading';
 
-/** The dentition, with the teeth that the method measures highlighted. */
-function MeasuredTeethPreview({ type }: { type: AnalysisType }): ReactNode {
-  const measuredTeeth = getToothFields(getMethod(type).fields).map(({ fdi }) => fdi);
-  return (
-    <View className="items-center gap-1 rounded-control bg-background px-2 py-7">
-      {ARCHES.map((arch) => (
-        <View key={arch} className="w-full max-w-[440px] flex-row">
-          {ARCH_TEETH[arch].map((fdi) => (
-            <View
-              key={fdi}
-              className={clsx('flex-1', !measuredTeeth.includes(fdi) && 'opacity-40')}
-            >
-              <ToothSilhouette
-                fdi={fdi}
-                highlight={measuredTeeth.includes(fdi) ? 'active' : 'none'}
-                height={72}
-              />
-            </View>
-          ))}
-        </View>
-      ))}
-    </View>
-  );
+function listMeasuredTeeth(type: AnalysisType): number[] {
+  return getToothFields(getMethod(type).fields).map(({ fdi }) => fdi);
 }
 
 export function QuickAnalysisScreen(): ReactNode {
@@ -60,7 +37,9 @@ export function QuickAnalysisScreen(): ReactNode {
               onPress={() => router.navigate({ pathname: '/analyses/new', params: { type } })}
               className={clsx('flex-col items-stretch gap-4 p-4', isWide ? 'w-2/5 grow' : 'w-full')}
             >
-              {isWide && !isShort && <MeasuredTeethPreview type={type} />}
+              {isWide && !isShort && (
+                <DentitionPreview highlightedTeeth={listMeasuredTeeth(type)} />
+              )}
               <MethodHeading type={type}>
                 <Icon icon={ChevronRight} color="textMuted" size={18} />
               </MethodHeading>

@@ -35,6 +35,7 @@ function ModelViewer({ scan }: { scan: Scan }): ReactNode {
   return (
     <Screen>
       <ScreenHeader
+        maxTitleLineCount={1}
         title={scan.displayName}
         subtitle={joinDetails([patient?.name, formatDate(scan.importedAt)])}
         onBackPress={navigateBack}

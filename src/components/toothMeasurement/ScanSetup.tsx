@@ -3,6 +3,7 @@ import Box from 'lucide-react-native/icons/box';
 import { type ReactNode, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 
+import { DentitionPreview } from '@/components/analyses/chart/DentitionPreview';
 import { FailedFileRow } from '@/components/files/FailedFileRow';
 import { ImportFileButton } from '@/components/files/ImportFileButton';
 import { ImportingFileRow } from '@/components/files/ImportingFileRow';
@@ -10,11 +11,13 @@ import { ScanPicker } from '@/components/modelViewer/ScanPicker';
 import { AppText } from '@/components/ui/AppText';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
 import { FormField } from '@/components/ui/FormField';
 import { StatusMessage } from '@/components/ui/StatusMessage';
 import { useSubmission } from '@/components/ui/useSubmission';
 import { useWindowLayout } from '@/components/ui/useWindowLayout';
 import { type Arch, ARCHES } from '@/domain/dentition/arch';
+import { ARCH_TEETH } from '@/domain/dentition/tooth';
 import type { MediaFile } from '@/domain/media/mediaFile';
 import { type ArchScans, readScans, type Scan, suggestArchScans } from '@/domain/scan/scan';
 import { useLocalizer } from '@/i18n/useLocalizer';
@@ -34,7 +37,7 @@ export function ScanSetup({
   onStart,
 }: ScanSetupProps): ReactNode {
   const { t } = useLocalizer();
-  const { isWide } = useWindowLayout();
+  const { isWide, isShort } = useWindowLayout();
   const { submit, isSubmitting, hasFailed } = useSubmission(onStart);
   const [initialFileIds] = useState(() => mediaFiles.map(({ id }) => id));
   const [choice, setChoice] = useState<ArchScans>();
@@ -57,7 +60,7 @@ export function ScanSetup({
   }
 
   return (
-    <View className="w-full max-w-4xl flex-1 self-center">
+    <View className="w-full max-w-4xl flex-1 justify-center self-center">
       <ScrollView
         className={clsx(isWide && 'grow-0')}
         contentContainerClassName="grow gap-4 px-4 py-2"
@@ -78,7 +81,8 @@ export function ScanSetup({
             </View>
             <View className={clsx('gap-4', isWide && 'flex-row')}>
               {ARCHES.map((arch) => (
-                <View key={arch} className={clsx(isWide && 'flex-1')}>
+                <Card key={arch} className={clsx('gap-3 p-3', isWide && 'flex-1')}>
+                  {isWide && !isShort && <DentitionPreview highlightedTeeth={ARCH_TEETH[arch]} />}
                   <FormField label={t(`toothMeasurement:setup.${arch}`)}>
                     <ScanPicker
                       label={t(`toothMeasurement:setup.${arch}`)}
@@ -87,7 +91,7 @@ export function ScanSetup({
                       onSelect={(scan) => toggleScan(arch, scan)}
                     />
                   </FormField>
-                </View>
+                </Card>
               ))}
             </View>
           </>

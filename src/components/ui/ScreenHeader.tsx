@@ -9,6 +9,8 @@ import { Button } from './Button';
 
 interface ScreenHeaderProps {
   title?: string;
+  /** Set it to 1 for a file name, which would wrap in the middle of a word. */
+  maxTitleLineCount?: number;
   subtitle?: string;
   onBackPress: () => void;
   /** The screen's actions, shown at the end of the row. */
@@ -17,6 +19,7 @@ interface ScreenHeaderProps {
 
 export function ScreenHeader({
   title,
+  maxTitleLineCount = 2,
   subtitle,
   onBackPress,
   children,
@@ -33,7 +36,7 @@ export function ScreenHeader({
       />
       <View className="ml-1 flex-1">
         {title !== undefined && (
-          <AppText role="heading" variant="heading" numberOfLines={2}>
+          <AppText role="heading" variant="heading" numberOfLines={maxTitleLineCount}>
             {title}
           </AppText>
         )}
