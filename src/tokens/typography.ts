@@ -13,3 +13,6 @@ export const TYPE_SCALE = {
   caption: { fontSize: 13, lineHeight: 18 },
   micro: { fontSize: 12, lineHeight: 16 },
 };
+
+/** The largest font scale for text in narrow columns, which would otherwise touch at 360 points. */
+export const MAX_DENSE_FONT_SCALE = 1.15;

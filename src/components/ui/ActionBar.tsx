@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { Pressable } from 'react-native';
 
 import type { ColorName } from '@/tokens/colors';
+import { MAX_DENSE_FONT_SCALE } from '@/tokens/typography';
 
 import { AppText } from './AppText';
 import { Card } from './Card';
@@ -50,6 +51,7 @@ export function ActionBar({ actions, isVertical = false, className }: ActionBarP
         >
           <Icon icon={action.icon} color={getActionColor(action)} />
           <AppText
+            maxFontSizeMultiplier={MAX_DENSE_FONT_SCALE}
             variant="micro"
             weight="semibold"
             color={getActionColor(action)}

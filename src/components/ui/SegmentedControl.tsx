@@ -4,6 +4,7 @@ import { Pressable, StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useDerivedValue, withTiming } from 'react-native-reanimated';
 
 import { MOTION_DURATION_MS } from '@/tokens/layout';
+import { MAX_DENSE_FONT_SCALE } from '@/tokens/typography';
 
 import { AppText } from './AppText';
 import { Icon } from './Icon';
@@ -77,7 +78,12 @@ export function SegmentedControl<Value extends string | number>({
             className="min-h-touch flex-1 flex-row items-center justify-center gap-2 p-1 active:opacity-70"
           >
             {segment.icon && <Icon icon={segment.icon} color={color} size={17} />}
-            <AppText weight="semibold" color={color} className="shrink text-center">
+            <AppText
+              maxFontSizeMultiplier={MAX_DENSE_FONT_SCALE}
+              weight="semibold"
+              color={color}
+              className="shrink text-center"
+            >
               {segment.label}
             </AppText>
           </Pressable>

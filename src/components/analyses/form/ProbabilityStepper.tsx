@@ -9,6 +9,7 @@ import { DashedDivider } from '@/components/ui/DashedDivider';
 import { MOYERS_PROBABILITIES } from '@/domain/analysis/moyersTable';
 import { useLocalizer } from '@/i18n/useLocalizer';
 import { useAnalysisForm, useAnalysisFormActions } from '@/providers/analysisFormContext';
+import { MAX_DENSE_FONT_SCALE } from '@/tokens/typography';
 
 /** Renders nothing in a form that has no probability. */
 export function ProbabilityStepper(): ReactNode {
@@ -21,7 +22,7 @@ export function ProbabilityStepper(): ReactNode {
   return (
     <View className="gap-2 px-1">
       <DashedDivider />
-      <View className="flex-row items-center gap-3">
+      <View className="flex-row items-center gap-1.5">
         <AppText weight="semibold" color="textMuted" className="flex-1">
           {t('analyses:probability.label')}
         </AppText>
@@ -33,7 +34,13 @@ export function ProbabilityStepper(): ReactNode {
           isDisabled={levelIndex === 0}
           onPress={() => setProbability(MOYERS_PROBABILITIES[levelIndex - 1])}
         />
-        <AppText isNumeric aria-live="polite" variant="heading">
+        <AppText
+          maxFontSizeMultiplier={MAX_DENSE_FONT_SCALE}
+          isNumeric
+          aria-live="polite"
+          variant="heading"
+          className="px-0.5"
+        >
           {formatPercent(probability, 0)}
         </AppText>
         <Button

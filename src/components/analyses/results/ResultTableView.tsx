@@ -8,6 +8,7 @@ import type { ResultTable } from '@/helpers/analyses/resultSection';
 import { joinDetails } from '@/helpers/joinDetails';
 import { useLocalizer } from '@/i18n/useLocalizer';
 import { TONE_COLORS } from '@/tokens/colors';
+import { MAX_DENSE_FONT_SCALE } from '@/tokens/typography';
 
 import { FlagDot } from './FlagDot';
 
@@ -45,6 +46,7 @@ export function ResultTableView({
         </View>
         {values.map((value, index) => (
           <AppText
+            maxFontSizeMultiplier={MAX_DENSE_FONT_SCALE}
             key={index}
             isNumeric
             variant="caption"

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import type { ResultTile } from '@/helpers/analyses/resultSection';
+import { MAX_DENSE_FONT_SCALE } from '@/tokens/typography';
 
 import { FlagDot } from './FlagDot';
 
@@ -28,6 +29,7 @@ export function ResultTiles({ tiles }: { tiles: ResultTile[] }): ReactNode {
             <View className="flex-row items-center gap-1">
               {isFlagged && <FlagDot />}
               <AppText
+                maxFontSizeMultiplier={MAX_DENSE_FONT_SCALE}
                 isNumeric
                 weight="semibold"
                 color={isFlagged ? 'warning' : 'text'}
