@@ -4,7 +4,8 @@ import path from 'node:path';
 
 import { AndroidConfig } from 'expo/config-plugins';
 
-const { getMainApplicationOrThrow, readAndroidManifestAsync } = AndroidConfig.Manifest;
+const { getMainActivityOrThrow, getMainApplicationOrThrow, readAndroidManifestAsync } =
+  AndroidConfig.Manifest;
 
 /** Both are used by the app lock. */
 const RELEASE_PERMISSIONS = [
@@ -12,6 +13,7 @@ const RELEASE_PERMISSIONS = [
   'android.permission.USE_FINGERPRINT',
 ];
 const BACKUP_DOMAINS = ['root', 'file', 'database', 'sharedpref', 'external'];
+const KEYBOARD_CONFIG_CHANGES = ['keyboard', 'keyboardHidden', 'navigation'];
 
 function listLibraryManifestPaths(): string[] {
   const { packages } = JSON.parse(readFileSync('package-lock.json', 'utf8'));
@@ -51,8 +53,17 @@ async function checkBackupExclusion(mainDirectory: string): Promise<void> {
   }
 }
 
+async function checkConfigChanges(mainDirectory: string): Promise<void> {
+  const manifest = await readAndroidManifestAsync(path.join(mainDirectory, 'AndroidManifest.xml'));
+  const configChanges = getMainActivityOrThrow(manifest).$['android:configChanges']?.split('|');
+  for (const name of KEYBOARD_CONFIG_CHANGES) {
+    assert.ok(configChanges?.includes(name), `android:configChanges lacks ${name}`);
+  }
+}
+
 export async function checkAndroidProject(sourceDirectory: string): Promise<void> {
   await checkBackupExclusion(path.join(sourceDirectory, 'main'));
+  await checkConfigChanges(path.join(sourceDirectory, 'main'));
   assert.deepEqual(await mergePermissions(sourceDirectory, 'release'), RELEASE_PERMISSIONS);
   assert.ok(
     (await mergePermissions(sourceDirectory, 'debug')).includes('android.permission.INTERNET'),
