@@ -11,17 +11,36 @@ import type {
 /** The codes of PickerCancelledException (Android) and FilePickingCancelledException (iOS). */
 const CANCELLATION_CODES: unknown[] = ['ERR_PICKER_CANCELLED', 'ERR_FILE_PICKING_CANCELLED'];
 
+/** On Android, reading one file's size blocks JavaScript for two content provider queries. */
+const ENTRIES_PER_YIELD = 16;
+
+/** A content URI ends in a document id, which for a top-level entry is "<volume>:<name>". */
+function getEntryName({ uri, name }: Directory | File): string {
+  return uri.startsWith('content:') ? name.slice(name.indexOf(':') + 1) : name;
+}
+
+async function listEntries(directory: Directory): Promise<PickedEntry[]> {
+  const entries: PickedEntry[] = [];
+  for (const entry of directory.list()) {
+    entries.push(toPickedEntry(entry));
+    if (entries.length % ENTRIES_PER_YIELD === 0) {
+      await new Promise((resolve) => setTimeout(resolve, 0));
+    }
+  }
+  return entries;
+}
+
 function toPickedDirectory(directory: Directory): PickedDirectory {
   return {
     kind: 'directory',
-    name: directory.name,
-    listEntries: async () => directory.list().map(toPickedEntry),
+    name: getEntryName(directory),
+    listEntries: () => listEntries(directory),
   };
 }
 
 function toPickedEntry(entry: Directory | File): PickedEntry {
   if (entry instanceof Directory) return toPickedDirectory(entry);
-  return { kind: 'file', name: entry.name, sizeBytes: entry.size ?? 0, uri: entry.uri };
+  return { kind: 'file', name: getEntryName(entry), sizeBytes: entry.size ?? 0, uri: entry.uri };
 }
 
 function toWritableDirectory(directory: Directory): WritableDirectory {
