@@ -5,6 +5,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { MOTION_DURATION_MS } from '@/tokens/layout';
 
+import { useFocusReveal } from './useFocusReveal';
+
 const ANIMATION_CONFIG = { duration: MOTION_DURATION_MS };
 
 // The library's own handle and background have English accessibility labels.
@@ -28,6 +30,7 @@ interface BottomPanelProps {
 
 export function BottomPanel({ canSwipeToClose, onClose, children }: BottomPanelProps): ReactNode {
   const insets = useSafeAreaInsets();
+  const { scrollProps, contentProps } = useFocusReveal();
   return (
     <BottomSheet
       accessible={false}
@@ -42,8 +45,12 @@ export function BottomPanel({ canSwipeToClose, onClose, children }: BottomPanelP
       handleComponent={PanelHandle}
       backgroundComponent={PanelBackground}
     >
-      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-        <View className="gap-4 px-4" style={{ paddingBottom: insets.bottom + 16 }}>
+      <BottomSheetScrollView {...scrollProps} keyboardShouldPersistTaps="handled">
+        <View
+          {...contentProps}
+          className="gap-4 px-4"
+          style={{ paddingBottom: insets.bottom + 16 }}
+        >
           {children}
         </View>
       </BottomSheetScrollView>

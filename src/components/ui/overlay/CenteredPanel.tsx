@@ -2,6 +2,8 @@ import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useFocusReveal } from './useFocusReveal';
+
 interface CenteredPanelProps {
   maxWidth: number;
   children: ReactNode;
@@ -9,6 +11,7 @@ interface CenteredPanelProps {
 
 export function CenteredPanel({ maxWidth, children }: CenteredPanelProps): ReactNode {
   const insets = useSafeAreaInsets();
+  const { scrollProps, contentProps } = useFocusReveal();
   return (
     <View
       pointerEvents="box-none"
@@ -20,11 +23,14 @@ export function CenteredPanel({ maxWidth, children }: CenteredPanelProps): React
         style={{ maxWidth }}
       >
         <ScrollView
+          {...scrollProps}
+          scrollEventThrottle={32}
           keyboardShouldPersistTaps="handled"
           alwaysBounceVertical={false}
-          contentContainerClassName="gap-4 p-5"
         >
-          {children}
+          <View {...contentProps} className="gap-4 p-5">
+            {children}
+          </View>
         </ScrollView>
       </View>
     </View>
