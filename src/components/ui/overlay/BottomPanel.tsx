@@ -1,5 +1,5 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -8,6 +8,7 @@ import { MOTION_DURATION_MS } from '@/tokens/layout';
 import { useFocusReveal } from './useFocusReveal';
 
 const ANIMATION_CONFIG = { duration: MOTION_DURATION_MS };
+const MIN_TOP_GAP = 12;
 
 // The library's own handle and background have English accessibility labels.
 function PanelHandle(): ReactNode {
@@ -31,29 +32,40 @@ interface BottomPanelProps {
 export function BottomPanel({ canSwipeToClose, onClose, children }: BottomPanelProps): ReactNode {
   const insets = useSafeAreaInsets();
   const { scrollProps, contentProps } = useFocusReveal();
+  const [maxHeight, setMaxHeight] = useState<number>();
   return (
-    <BottomSheet
-      accessible={false}
-      accessibilityRole={null}
-      accessibilityLabel={null}
-      animationConfigs={ANIMATION_CONFIG}
-      topInset={insets.top + 12}
-      enablePanDownToClose={canSwipeToClose}
-      enableContentPanningGesture={false}
-      enableOverDrag={false}
-      onClose={onClose}
-      handleComponent={PanelHandle}
-      backgroundComponent={PanelBackground}
+    <View
+      pointerEvents="box-none"
+      onLayout={({ nativeEvent }) =>
+        setMaxHeight(nativeEvent.layout.height - insets.top - MIN_TOP_GAP)
+      }
+      className="flex-1"
     >
-      <BottomSheetScrollView {...scrollProps} keyboardShouldPersistTaps="handled">
-        <View
-          {...contentProps}
-          className="gap-4 px-4"
-          style={{ paddingBottom: insets.bottom + 16 }}
-        >
-          {children}
-        </View>
-      </BottomSheetScrollView>
-    </BottomSheet>
+      <BottomSheet
+        accessible={false}
+        accessibilityRole={null}
+        accessibilityLabel={null}
+        animationConfigs={ANIMATION_CONFIG}
+        // With topInset a full-height sheet has position 0, to which the library does not move it
+        // when the keyboard shrinks the container.
+        maxDynamicContentSize={maxHeight}
+        enablePanDownToClose={canSwipeToClose}
+        enableContentPanningGesture={false}
+        enableOverDrag={false}
+        onClose={onClose}
+        handleComponent={PanelHandle}
+        backgroundComponent={PanelBackground}
+      >
+        <BottomSheetScrollView {...scrollProps} keyboardShouldPersistTaps="handled">
+          <View
+            {...contentProps}
+            className="gap-4 px-4"
+            style={{ paddingBottom: insets.bottom + 16 }}
+          >
+            {children}
+          </View>
+        </BottomSheetScrollView>
+      </BottomSheet>
+    </View>
   );
 }
