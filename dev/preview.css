@@ -18,3 +18,8 @@ textarea:focus {
 #root ::selection {
   background: var(--color-selection);
 }
+
+/* Chromium would treat a long drag to the right on a slider as a swipe to the previous page. */
+[role='slider'] {
+  touch-action: none;
+}
