@@ -1,4 +1,6 @@
-import { screen, waitFor, within } from '@testing-library/react-native';
+import { act, screen, waitFor, within } from '@testing-library/react-native';
+
+import { i18n } from '@/i18n/i18n';
 
 import { PATIENT } from './support/analyses';
 import { enterText, pressButton, pressControl, renderApp } from './support/renderApp';
@@ -54,6 +56,35 @@ describe('model viewer', () => {
     await pressButton('Save');
     await screen.findByText('Overjet');
     expect(await repository.listMeasurements(fileId)).toMatchObject([{ label: 'Overjet' }]);
+  });
+
+  it('labels a tooth measurement in the current language', async () => {
+    await renderWithScan({ measurements: INCISOR_MEASUREMENTS });
+    await pressButton('Saved');
+    await act(() => i18n.changeLanguage('pt'));
+    expect(await screen.findByText('Dente 42')).toBeOnTheScreen();
+  });
+
+  it('offers no rename for a tooth measurement', async () => {
+    await renderWithScan({ measurements: [INCISOR_MEASUREMENTS[0]] });
+    await pressButton('Saved');
+    await screen.findByLabelText(/^Delete /);
+    expect(screen.queryByLabelText(/^Rename /)).not.toBeOnTheScreen();
+  });
+
+  it('uses the measurements of the opposing scan while only it is shown', async () => {
+    const dependencies = createFakeDependencies();
+    const mediaFiles = [];
+    for (const name of ['lower.stl', 'upper.stl']) {
+      const file = { name, bytes: TRIANGLE_STL };
+      mediaFiles.push((await buildStoredScan(dependencies.fileStore, PATIENT.id, file)).scan);
+    }
+    const measurements = [buildMeasurement(mediaFiles[1].id, { label: 'Upper intermolar' })];
+    const records = { patients: [PATIENT], mediaFiles, measurements };
+    await renderApp({ dependencies, records, href: `/models/${mediaFiles[0].id}` });
+    await pressControl('switch', 'Lower');
+    await pressButton('Saved');
+    expect(await screen.findByText('Upper intermolar')).toBeOnTheScreen();
   });
 
   it('deletes a saved measurement after confirmation', async () => {

@@ -36,7 +36,7 @@ export function ModelWorkspace(props: ModelWorkspaceProps): ReactNode {
   const { scan, mesh, opposingScan, isOrienting } = props;
   const { t } = useLocalizer();
   const display = useModelDisplay(scan, mesh, opposingScan);
-  const tool = useMeasurementTool(scan.id);
+  const tool = useMeasurementTool(display.fileId);
   const orientationEditor = useOrientationEditor(scan, mesh, display.store);
   const [isMeasuring, setIsMeasuring] = useState(false);
   const [isWireframe, setIsWireframe] = useState(false);
@@ -91,7 +91,7 @@ export function ModelWorkspace(props: ModelWorkspaceProps): ReactNode {
         meshes={display.meshes}
         pose={display.pose}
         isWireframe={isWireframe}
-        lines={tool.lines.filter((line) => line.isActive || display.shownScans !== 'opposing')}
+        lines={tool.lines}
         labelOrigin={getMidpoint(mesh.bounds.min, mesh.bounds.max)}
         onLineChange={tool.changeLine}
         onPointPlace={isMeasuring ? (position) => tool.placePoint('model', position) : undefined}

@@ -7,8 +7,10 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { TextPromptSheet } from '@/components/ui/TextPromptSheet';
 import { calculateDistanceMm } from '@/domain/measurement/measurement';
+import { formatMeasurementLabel } from '@/helpers/formatMeasurementLabel';
 import type { MeasurementTool } from '@/hooks/measurements/useMeasurementTool';
 import { useLocalizer } from '@/i18n/useLocalizer';
+import { useDialogs } from '@/providers/DialogProvider';
 
 interface MeasurementBarProps {
   tool: MeasurementTool;
@@ -18,13 +20,25 @@ interface MeasurementBarProps {
 
 /** The next step of the measure tool, or the draft's distance with Save. */
 export function MeasurementBar({ tool, warning }: MeasurementBarProps): ReactNode {
-  const { t, formatMm } = useLocalizer();
+  const localizer = useLocalizer();
+  const { t, formatMm } = localizer;
+  const { showErrorToast } = useDialogs();
   const [isLabelSheetOpen, setIsLabelSheetOpen] = useState(false);
   const { draft, savedQuery } = tool;
   const [pointA, pointB] = draft?.points ?? [];
+  const original = draft?.original;
+  const savedLabel = original && formatMeasurementLabel(localizer, original);
   const defaultLabel = t('viewer:measure.defaultLabel', {
     number: (savedQuery.data?.length ?? 0) + 1,
   });
+
+  function handleSavePress(): void {
+    if (original?.fieldId) {
+      tool.saveDraft(original.label).catch(() => showErrorToast(t('common:changeError')));
+    } else {
+      setIsLabelSheetOpen(true);
+    }
+  }
 
   return (
     <Card className="min-h-14 w-full max-w-md flex-row items-center gap-1 py-1 pr-1.5">
@@ -35,7 +49,7 @@ export function MeasurementBar({ tool, warning }: MeasurementBarProps): ReactNod
               {formatMm(calculateDistanceMm(pointA, pointB))}
             </AppText>
             <AppText variant="micro" color={warning ? 'warning' : 'textMuted'} numberOfLines={2}>
-              {warning ?? draft?.original?.label ?? t('viewer:measure.adjustHint')}
+              {warning ?? savedLabel ?? t('viewer:measure.adjustHint')}
             </AppText>
           </>
         ) : (
@@ -45,7 +59,7 @@ export function MeasurementBar({ tool, warning }: MeasurementBarProps): ReactNod
         )}
       </View>
       {pointB && draft?.isChanged && (
-        <Button label={t('common:actions.save')} onPress={() => setIsLabelSheetOpen(true)} />
+        <Button label={t('common:actions.save')} onPress={handleSavePress} />
       )}
       {draft && (
         <Button
@@ -60,7 +74,7 @@ export function MeasurementBar({ tool, warning }: MeasurementBarProps): ReactNod
         <TextPromptSheet
           title={t('viewer:measure.saveTitle')}
           label={t('viewer:measure.label')}
-          initialText={draft?.original?.label ?? defaultLabel}
+          initialText={savedLabel ?? defaultLabel}
           onSave={tool.saveDraft}
           onClose={() => setIsLabelSheetOpen(false)}
         />

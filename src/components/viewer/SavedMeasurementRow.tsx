@@ -8,6 +8,7 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { TextPromptSheet } from '@/components/ui/TextPromptSheet';
 import type { Measurement } from '@/domain/measurement/measurement';
+import { formatMeasurementLabel } from '@/helpers/formatMeasurementLabel';
 import { joinDetails } from '@/helpers/joinDetails';
 import {
   useDeleteMeasurementMutation,
@@ -27,12 +28,14 @@ export function SavedMeasurementRow({
   detail,
   onShowPress,
 }: SavedMeasurementRowProps): ReactNode {
-  const { t, formatMm, formatDate } = useLocalizer();
+  const localizer = useLocalizer();
+  const { t, formatMm, formatDate } = localizer;
   const { requestConfirmation, showErrorToast } = useDialogs();
   const saveMutation = useSaveMeasurementMutation();
   const deleteMutation = useDeleteMeasurementMutation();
   const [isRenaming, setIsRenaming] = useState(false);
-  const { id, label, distanceMm, createdAt } = measurement;
+  const { id, fieldId, distanceMm, createdAt } = measurement;
+  const label = formatMeasurementLabel(localizer, measurement);
 
   async function handleDeletePress(): Promise<void> {
     const isConfirmed = await requestConfirmation({
@@ -66,13 +69,14 @@ export function SavedMeasurementRow({
           {joinDetails([detail, formatDate(createdAt)])}
         </AppText>
       </Pressable>
+{fieldId === null && (
       <Button
         isIconOnly
         variant="plain"
         icon={Pencil}
         label={t('viewer:saved.rename', { label })}
         onPress={() => setIsRenaming(true)}
-      />
+      />)}
       <Button
         isIconOnly
         variant="plain"

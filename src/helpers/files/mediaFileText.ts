@@ -5,6 +5,7 @@ import type { MediaFile } from '@/domain/media/mediaFile';
 import { modelDetailsSchema } from '@/domain/mesh/modelDetails';
 import type { Localizer } from '@/i18n/localizer';
 
+import { formatMeasurementLabel } from '../formatMeasurementLabel';
 import { joinDetails } from '../joinDetails';
 
 const MAX_LISTED_MEASUREMENT_COUNT = 5;
@@ -49,10 +50,11 @@ export function formatStudyWarning({ t }: Localizer, mediaFile: MediaFile): stri
   ]);
 }
 
-export function formatDeletionMessage({ t }: Localizer, measurements: Measurement[]): string {
+export function formatDeletionMessage(localizer: Localizer, measurements: Measurement[]): string {
+  const { t } = localizer;
   const count = measurements.length;
   if (count === 0) return t('files:delete.message');
-  const labels = measurements.slice(0, MAX_LISTED_MEASUREMENT_COUNT).map(({ label }) => label);
+  const labels = measurements.slice(0, MAX_LISTED_MEASUREMENT_COUNT).map((measurement) => formatMeasurementLabel(localizer, measurement));
   if (count > labels.length) labels.push('…');
   return t('files:delete.measurementMessage', { count, labels: labels.join(', ') });
 }

@@ -11,6 +11,7 @@ const DRAFT_LINE_ID = 'draft';
 
 /** The one measurement whose points can be placed and dragged. */
 interface MeasurementDraft {
+  fileId: string;
   plane: MeasurementPlane;
   points: Vector3[];
   /** The saved measurement that the draft shows, and replaces when it is saved. */
@@ -50,7 +51,7 @@ export function useMeasurementTool(fileId: string): MeasurementTool {
   const saveMutation = useSaveMeasurementMutation();
   const [storedDraft, setDraft] = useState<MeasurementDraft | null>(null);
   const measurements = savedQuery.data ?? [];
-  const draft = refreshOriginal(storedDraft, measurements);
+  const draft = storedDraft?.fileId === fileId ? refreshOriginal(storedDraft, measurements) : null;
 
   const lines = measurements
     .filter(({ id, fieldId }) => fieldId === null && id !== draft?.original?.id)
@@ -63,15 +64,15 @@ export function useMeasurementTool(fileId: string): MeasurementTool {
     lines,
     placePoint: (plane, position) =>
       setDraft((previous) => {
-        const isSecondPoint = previous?.plane === plane && previous.points.length === 1;
+        const isSecondPoint = previous?.fileId === fileId && previous.plane === plane && previous.points.length === 1;
         const points = isSecondPoint ? [...previous.points, position] : [position];
-        return { plane, points, isChanged: true };
+        return { fileId, plane, points, isChanged: true };
       }),
     changeLine: (_lineId, points) =>
       setDraft((previous) => previous && { ...previous, points, isChanged: true }),
     selectMeasurement(original) {
       const { plane, pointA, pointB } = original;
-      setDraft({ plane, points: [pointA, pointB], original, isChanged: false });
+      setDraft({ fileId, plane, points: [pointA, pointB], original, isChanged: false });
     },
     discardDraft: () => setDraft(null),
     async saveDraft(label) {

@@ -16,12 +16,14 @@ import { useCameraAnimation } from '../viewer/useCameraAnimation';
 import type { ProgressQuery } from '../viewer/useProgressQuery';
 
 /** At least one scan is always shown. */
-export type ShownScans = 'own' | 'opposing' | 'both';
+type ShownScans = 'own' | 'opposing' | 'both';
 
 export interface ModelDisplay {
   store: ViewportStore;
   meshes: Mesh[];
   pose: ModelPose;
+  /** The scan that measurements belong to: the opposing one while only it is shown. */
+  fileId: string;
   shownScans: ShownScans;
   opposingLoad: ProgressQuery<Mesh>;
   showScans: (shownScans: ShownScans) => void;
@@ -42,14 +44,14 @@ export function useModelDisplay(scan: Scan, mesh: Mesh, opposingScan?: Scan): Mo
   const opposingMesh = opposingLoad.query.data;
   const shownScans = (opposingScan && choice) ?? 'own';
 
-  const own = { mesh, pose: scan.details };
+  const own = { mesh, pose: scan.details, fileId: scan.id };
   const opposing = opposingScan &&
-    opposingMesh && { mesh: opposingMesh, pose: opposingScan.details };
+    opposingMesh && { mesh: opposingMesh, pose: opposingScan.details, fileId: opposingScan.id };
   const models = opposing
     ? { own: [own], opposing: [opposing], both: [own, opposing] }[shownScans]
     : [own];
   const meshes = models.map((model) => model.mesh);
-  const [{ pose }] = models;
+  const [{ pose, fileId }] = models;
 
   const [firstMesh, secondMesh] = meshes;
 
@@ -74,6 +76,7 @@ export function useModelDisplay(scan: Scan, mesh: Mesh, opposingScan?: Scan): Mo
     store,
     meshes,
     pose,
+    fileId,
     shownScans,
     opposingLoad,
     showScans: setChoice,

@@ -4,7 +4,6 @@ import { useEffect } from 'react';
 import type { AnalysisField } from '@/domain/analysis/analysisField';
 import { getFieldArch, sortFieldsAlongArches } from '@/domain/scan/fieldGeometry';
 import type { ArchScans, Scan } from '@/domain/scan/scan';
-import { useLocalizer } from '@/i18n/useLocalizer';
 import { useServiceContext } from '@/providers/servicesContext';
 import { loadFieldPoints, saveFieldPoints } from '@/services/measurements/fieldMeasurements';
 import { markScanArches } from '@/services/measurements/markScanArches';
@@ -39,9 +38,8 @@ export function useRunAutosave({ scans, runStore }: StartedRun): {
   retrySave: () => void;
 } {
   const context = useServiceContext();
-  const localizer = useLocalizer();
   const { mutate, isError } = useMutation({
-    mutationFn: () => saveFieldPoints(context, localizer, scans, runStore.getState()),
+    mutationFn: () => saveFieldPoints(context, scans, runStore.getState()),
     // Mutations of one scope run in sequence, so no field is inserted twice.
     scope: { id: 'fieldPoints' },
   });

@@ -1,5 +1,4 @@
 import { createToothField } from '@/domain/analysis/analysisField';
-import { LOCALIZERS } from '@/i18n/localizer';
 
 import { loadFieldPoints, saveFieldPoints } from './fieldMeasurements';
 import { buildPatient } from '../../../test/builders/records';
@@ -19,7 +18,7 @@ beforeEach(() => {
 
 function saveLowerMolar(widthMm) {
   const fieldPoints = { 'tooth.46': widthMm && [ORIGIN, [widthMm, 0, 0]] };
-  return saveFieldPoints(context, LOCALIZERS.en, SCANS, { fields: FIELDS, fieldPoints });
+  return saveFieldPoints(context, SCANS, { fields: FIELDS, fieldPoints });
 }
 
 const listLowerMeasurements = () => context.repository.listMeasurements(SCANS[1].id);
@@ -29,7 +28,7 @@ describe('field measurements', () => {
     await saveLowerMolar(10);
     await saveLowerMolar(11);
     expect(await listLowerMeasurements()).toMatchObject([
-      { fieldId: 'tooth.46', label: 'Tooth 46', distanceMm: 11 },
+      { fieldId: 'tooth.46', distanceMm: 11 },
     ]);
   });
 

@@ -4,8 +4,6 @@ import { getDistance } from '@/domain/math/vector3';
 import type { Measurement } from '@/domain/measurement/measurement';
 import { type FieldPoints, getFieldArch, type MeasuredFields } from '@/domain/scan/fieldGeometry';
 import type { Scan } from '@/domain/scan/scan';
-import { formatFieldTitle } from '@/helpers/analyses/fieldText';
-import type { Localizer } from '@/i18n/localizer';
 
 import { saveMeasurement } from './saveMeasurement';
 import type { ServiceContext } from '../ServiceContext';
@@ -53,7 +51,6 @@ export async function loadFieldPoints(
 /** Writes each field that differs from its saved measurement, so it also repairs a failed save. */
 export async function saveFieldPoints(
   context: ServiceContext,
-  localizer: Localizer,
   scans: Scan[],
   { fields, fieldPoints }: MeasuredFields,
 ): Promise<void> {
@@ -64,11 +61,10 @@ export async function saveFieldPoints(
     const [pointA, pointB] = points;
     if (saved && getDistance(saved.pointA, pointA) + getDistance(saved.pointB, pointB) === 0)
       continue;
-    const label = formatFieldTitle(localizer, field);
     await saveMeasurement(context, {
       fileId,
       fieldId: field.id,
-      label,
+      label: field.id,
       plane: 'model',
       ...saved,
       pointA,
