@@ -35,7 +35,9 @@ export function useArchiveTask<Input = void>(
   const { runWithScreenAwake } = useDependencies();
   const { showErrorToast } = useDialogs();
   const [controller, setController] = useState<AbortController | null>(null);
-  const [fraction, setFraction] = useState(0);
+  // Whole percents limit a task to 100 renders; progress is reported about 40 times a second.
+  const [percent, setPercent] = useState(0);
+  const setFraction = (fraction: number): void => setPercent(Math.floor(fraction * 100));
 
   const trackProgress: TrackProgress = (work) => {
     const workController = new AbortController();
@@ -61,7 +63,7 @@ export function useArchiveTask<Input = void>(
   useEffect(() => () => controller?.abort(), [controller]);
 
   return {
-    fraction: controller ? fraction : null,
+    fraction: controller ? percent / 100 : null,
     results: mutation.data ?? null,
     start: submit,
     cancel: () => controller?.abort(),
