@@ -11,15 +11,17 @@ interface InputsLayoutProps {
   toothChart: ReactNode;
   /** Rendered only when `fields` has a space. */
   spaceGrid: ReactNode;
+  /** In a column, puts the spaces above the tooth chart. */
+  isSpaceGridFirst?: boolean;
 }
 
 /** Puts the spaces below the tooth chart, or on a tablet beside a chart of one row. */
-export function InputsLayout({ fields, toothChart, spaceGrid }: InputsLayoutProps): ReactNode {
+export function InputsLayout({ fields, toothChart, spaceGrid, isSpaceGridFirst }: InputsLayoutProps): ReactNode {
   const { isWide, isExpanded, isShort } = useWindowLayout();
   const isSideBySide = isWide && !isShort && getChartRows(fields).length === 1;
   const columnClassName = isSideBySide ? 'flex-1' : 'grow';
   return (
-    <View className={clsx('gap-3', isSideBySide && 'flex-row', isExpanded && 'grow')}>
+    <View className={clsx('gap-3', isSideBySide ? 'flex-row' : isSpaceGridFirst && 'flex-col-reverse', isExpanded && 'grow')}>
       <View className={columnClassName}>{toothChart}</View>
       {getSpaceFields(fields).length > 0 && <View className={columnClassName}>{spaceGrid}</View>}
     </View>

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import { AppText } from '@/components/ui/AppText';
 import { type Analysis, getResultCardContent } from '@/helpers/analyses/analysis';
-import { formatRowCaption } from '@/helpers/analyses/chartLayout';
+import { formatRowCaption, getSpaceFields } from '@/helpers/analyses/chartLayout';
 import { formatLength } from '@/helpers/analyses/quantity';
 import { useLocalizer } from '@/i18n/useLocalizer';
 
@@ -16,12 +16,14 @@ export function ResultCard({ analysis }: { analysis: Analysis }): ReactNode {
   const localizer = useLocalizer();
   const { method, results, values } = analysis;
   const { mainSections, detailSections, footnote } = getResultCardContent(localizer, analysis);
+  const hasSpaceResults = method.getQuadrantResult !== undefined && getSpaceFields(method.fields).some(({ id }) => values.lengthsMm[id]);
 
   return (
     <>
       <ResultSections sections={mainSections} />
       <InputsLayout
         fields={method.fields}
+        isSpaceGridFirst={hasSpaceResults}
         toothChart={
           <ValueChart
             fields={method.fields}
