@@ -1,5 +1,5 @@
 /** "unavailable" means that the device has no passcode or biometrics to check. */
-export type AuthenticationResult = 'authenticated' | 'rejected' | 'unavailable';
+type AuthenticationResult = 'authenticated' | 'rejected' | 'unavailable';
 
 export interface OwnerAuthenticator {
   /** Shows the system's biometric prompt, which falls back to the device's passcode. */

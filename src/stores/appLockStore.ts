@@ -4,7 +4,7 @@ import { createStore, type StoreApi } from 'zustand';
 /** How long the app may stay behind its own picker, share sheet or prompt without locking. */
 export const SYSTEM_DIALOG_TIMEOUT_MS = 5 * 60_000;
 
-export interface AppLockState {
+export interface LockState {
   isLocked: boolean;
   /** Whether to show the unlock prompt without a tap: once per launch or return to the app. */
   isPromptPending: boolean;
@@ -15,12 +15,12 @@ export interface AppLockState {
   requestUnlock(verifyOwner: () => Promise<boolean>): Promise<void>;
 }
 
-export function createAppLockStore(isLockedAtLaunch: boolean): StoreApi<AppLockState> {
+export function createAppLockStore(isLockedAtLaunch: boolean): StoreApi<LockState> {
   let openDialogCount = 0;
   /** While the app is in the background, the time from which a return needs authentication. */
   let lockTimeMs = Infinity;
 
-  return createStore<AppLockState>((set, get) => ({
+  return createStore<LockState>((set, get) => ({
     isLocked: isLockedAtLaunch,
     isPromptPending: isLockedAtLaunch,
 

@@ -8,7 +8,7 @@ export interface DraggedPoint extends MagnifiedPoint {
   pointIndex: number;
 }
 
-export interface ViewportState extends Viewport {
+interface ViewportState extends Viewport {
   /** A drag, a pinch or a camera animation is in progress. */
   isMoving: boolean;
   draggedPoint: DraggedPoint | null;

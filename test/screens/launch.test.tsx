@@ -6,7 +6,7 @@ import { createFakeDependencies } from '../fakes/createFakeDependencies';
 import { pressButton, renderApp } from './support/renderApp';
 
 describe('launch', () => {
-  it('acceptance 1: shows an empty patient list after the disclaimer', async () => {
+  it('1. shows an empty patient list after the disclaimer', async () => {
     await renderApp({ settings: { disclaimerAccepted: false } });
     await pressButton('I understand');
 

@@ -11,7 +11,7 @@ async function openNewPatientForm(records = {}) {
 }
 
 describe('patient form', () => {
-  it('acceptance 2: creates a patient once a future birth date is corrected', async () => {
+  it('2. creates a patient once a future birth date is corrected', async () => {
     await openNewPatientForm();
     await pressButton(/^Birth date:/);
     await enterText('Birth date', '2999-01-01');

@@ -21,7 +21,7 @@ async function deleteAllData() {
 }
 
 describe('settings', () => {
-  it('acceptance 12: changes labels and the decimal separator on a switch to Spanish', async () => {
+  it('12. changes labels and the decimal separator on a switch to Spanish', async () => {
     await renderSettings();
     await screen.findByLabelText('Storage used: 1.5 MB');
     await pressControl('radio', 'Español');

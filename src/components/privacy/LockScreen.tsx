@@ -11,12 +11,12 @@ import { Screen } from '@/components/ui/Screen';
 import { useSubmission } from '@/components/ui/useSubmission';
 import { useLocalizer } from '@/i18n/useLocalizer';
 import { useDependencies } from '@/providers/dependenciesContext';
-import type { AppLockState } from '@/stores/appLockStore';
+import type { LockState } from '@/stores/appLockStore';
 
 export function LockScreen({
   isPromptPending,
   requestUnlock,
-}: Pick<AppLockState, 'isPromptPending' | 'requestUnlock'>): ReactNode {
+}: Pick<LockState, 'isPromptPending' | 'requestUnlock'>): ReactNode {
   const { t } = useLocalizer();
   const { ownerAuthenticator } = useDependencies();
 

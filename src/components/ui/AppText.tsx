@@ -7,7 +7,7 @@ import type { ColorName } from '@/tokens/colors';
 import { mergeClassNames } from './mergeClassNames';
 import { useTheme } from './ThemeScope';
 
-export const TABULAR_FIGURES: TextStyle = { fontVariant: ['tabular-nums'] };
+const TABULAR_FIGURES: TextStyle = { fontVariant: ['tabular-nums'] };
 
 const getTextClassName = cva('', {
   variants: {
@@ -29,7 +29,7 @@ const getTextClassName = cva('', {
   defaultVariants: { variant: 'body' },
 });
 
-export interface AppTextProps extends TextProps, VariantProps<typeof getTextClassName> {
+interface AppTextProps extends TextProps, VariantProps<typeof getTextClassName> {
   color?: ColorName;
   /** Gives all digits the same width, so that numbers align and do not shift as they change. */
   isNumeric?: boolean;

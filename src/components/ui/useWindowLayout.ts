@@ -2,7 +2,7 @@ import { useWindowDimensions } from 'react-native';
 
 import { BREAKPOINTS } from '@/tokens/layout';
 
-export interface WindowLayout {
+interface WindowLayout {
   /** Two columns fit: a tablet in either orientation, or a phone in landscape. */
   isWide: boolean;
   /** Two columns fit beside the side tabs: a tablet in landscape. */

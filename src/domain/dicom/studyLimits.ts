@@ -1,8 +1,8 @@
 import { StudyError, type StudyErrorCode } from './studyError';
 
-export const MAX_STUDY_SIZE_BYTES = 4 * 1024 ** 3;
+const MAX_STUDY_SIZE_BYTES = 4 * 1024 ** 3;
 export const MAX_STUDY_ENTRY_COUNT = 20_000;
-export const MAX_DIRECTORY_DEPTH = 16;
+const MAX_DIRECTORY_DEPTH = 16;
 export const MAX_FRAME_SIDE = 8192;
 /** A zip inside a zip. */
 const MAX_ARCHIVE_DEPTH = 2;

@@ -2,7 +2,7 @@ import { STUDY_ERROR_CODES } from '../dicom/studyError';
 import { MODEL_ERROR_CODES } from '../mesh/modelError';
 
 /** The values of `MediaFile.error`. */
-export const IMPORT_ERROR_CODES = [
+const IMPORT_ERROR_CODES = [
   ...MODEL_ERROR_CODES,
   ...STUDY_ERROR_CODES,
   'disk_full',

@@ -1,4 +1,4 @@
-export type MediaKind = 'stl' | 'dicom_series';
+type MediaKind = 'stl' | 'dicom_series';
 export type MediaStatus = 'importing' | 'ready' | 'failed';
 
 export interface MediaFile {

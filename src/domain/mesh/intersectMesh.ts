@@ -10,7 +10,7 @@ const BOX_MARGIN_MM = 1e-6;
 /** Below this, the triangle is degenerate or parallel to the ray. */
 const MIN_DETERMINANT = 1e-12;
 
-export interface MeshHit {
+interface MeshHit {
   point: Vector3;
   /** From the ray's origin to `point`. */
   distanceMm: number;

@@ -9,6 +9,6 @@ export const MODEL_ERROR_CODES = [
   'model_invalid_coordinate',
 ] as const;
 
-export type ModelErrorCode = (typeof MODEL_ERROR_CODES)[number];
+type ModelErrorCode = (typeof MODEL_ERROR_CODES)[number];
 
 export class ModelError extends MediaError<ModelErrorCode> {}

@@ -1,7 +1,7 @@
 import { ModelError } from './modelError';
 
 /** 200 MiB, so that a file that any operating system lists as 200 MB is accepted. */
-export const MAX_STL_SIZE_BYTES = 200 * 2 ** 20;
+const MAX_STL_SIZE_BYTES = 200 * 2 ** 20;
 
 /** Beyond this distance from the origin, float32 cannot resolve 0.1 mm. */
 export const MAX_VERTEX_DISTANCE_MM = 1_000_000;

@@ -1,7 +1,7 @@
 import type { CalendarDate } from './calendarDate';
 
 export const SEXES = ['F', 'M', 'other', 'unspecified'] as const;
-export type Sex = (typeof SEXES)[number];
+type Sex = (typeof SEXES)[number];
 
 /** The fields that the user edits. */
 export interface PatientFields {

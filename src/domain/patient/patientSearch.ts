@@ -1,6 +1,6 @@
 import type { PatientFields } from './patient';
 
-export interface TextSegment {
+interface TextSegment {
   text: string;
   isMatch: boolean;
 }

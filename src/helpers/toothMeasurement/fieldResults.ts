@@ -9,7 +9,7 @@ import { getFieldArch, isSteepLine, type MeasuredFields } from '@/domain/scan/fi
 import type { Scan } from '@/domain/scan/scan';
 import type { Localizer } from '@/i18n/localizer';
 
-export function getMeasuredLengths({
+function getMeasuredLengths({
   fields,
   fieldPoints,
 }: MeasuredFields): Record<string, number> {

@@ -1,10 +1,10 @@
 import type { AppDependencies } from '@/interfaces/AppDependencies';
-import type { AppLockState } from '@/stores/appLockStore';
+import type { LockState } from '@/stores/appLockStore';
 
 /** Returns `dependencies` with each method that shows a system dialog reported to the app lock. */
 export function trackDialogDependencies(
   dependencies: AppDependencies,
-  trackSystemDialog: AppLockState['trackSystemDialog'],
+  trackSystemDialog: LockState['trackSystemDialog'],
 ): AppDependencies {
   const { filePicker, documentSharer, ownerAuthenticator } = dependencies;
   return {

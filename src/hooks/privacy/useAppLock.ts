@@ -3,10 +3,10 @@ import { AppState } from 'react-native';
 import { useStore } from 'zustand';
 
 import { useSettings } from '@/providers/SettingsProvider';
-import { type AppLockState, createAppLockStore } from '@/stores/appLockStore';
+import { type LockState, createAppLockStore } from '@/stores/appLockStore';
 
 /** Connects the lock to the app's state. `isInForeground` is false in the app switcher. */
-export function useAppLock(): AppLockState & { isInForeground: boolean } {
+export function useAppLock(): LockState & { isInForeground: boolean } {
   const { isAppLockEnabled } = useSettings().settings;
   const [store] = useState(() => createAppLockStore(isAppLockEnabled));
   const [isInForeground, setIsInForeground] = useState(true);

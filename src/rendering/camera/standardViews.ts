@@ -18,7 +18,7 @@ const PATIENT_DIRECTIONS = [
   'inferior',
 ] as const;
 
-export type PatientDirection = (typeof PATIENT_DIRECTIONS)[number];
+type PatientDirection = (typeof PATIENT_DIRECTIONS)[number];
 
 /** Named after the side of the patient that faces the viewer. */
 export type StandardView = 'front' | 'right' | 'left' | 'top' | 'bottom';

@@ -3,7 +3,7 @@ import { getStoredValue } from './storedFormat';
 import { clampValue } from '../../math/clampValue';
 
 /** Writes the pixels from `startIndex` up to `endIndex` in the stored format. */
-export type ConvertPixels = (startIndex: number, endIndex: number) => void;
+type ConvertPixels = (startIndex: number, endIndex: number) => void;
 
 /** Palettes that declare 8 bits per entry use either byte of a word, so the values decide. */
 function reducePaletteTo8Bits(

@@ -14,7 +14,7 @@ export interface SeriesPlan extends SliceStack {
   damagedFrameCount: number;
 }
 
-export interface StudyPlan {
+interface StudyPlan {
   /** Largest first. */
   series: SeriesPlan[];
   /** Frames that are unsupported, overlap a slice, or are damaged and of no readable series. */
