@@ -1,6 +1,6 @@
 import { clsx } from 'clsx';
 
-import { toCalendarDate } from '@/domain/patient/calendarDate';
+import { toLocalDate } from '@/domain/patient/calendarDate';
 import type { Patient } from '@/domain/patient/patient';
 import { type Analysis, getResultCardContent } from '@/helpers/analyses/analysis';
 import { createFileName } from '@/helpers/createFileName';
@@ -58,7 +58,7 @@ export function createAnalysisReport(
 ): PdfDocument {
   const { t, localeTag } = localizer;
   const { type } = analysis;
-  const analysisDate = toCalendarDate(analysis.createdAt);
+  const analysisDate = toLocalDate(analysis.createdAt);
   const { mainSections, detailSections, footnote } = getResultCardContent(localizer, analysis);
   const hasTables = detailSections.some((section) => section.tables);
 

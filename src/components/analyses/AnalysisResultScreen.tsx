@@ -10,7 +10,7 @@ import { QueryScreen } from '@/components/shell/QueryScreen';
 import { ActionBar, type BarAction } from '@/components/ui/ActionBar';
 import { Banner } from '@/components/ui/Banner';
 import { Screen } from '@/components/ui/Screen';
-import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { TitleBar } from '@/components/ui/TitleBar';
 import { useSubmission } from '@/components/ui/useSubmission';
 import { useWindowLayout } from '@/components/ui/useWindowLayout';
 import { joinDetails } from '@/helpers/joinDetails';
@@ -58,7 +58,7 @@ function AnalysisResult({ analysis, patient }: PatientAnalysis): ReactNode {
 
   return (
     <Screen>
-      <ScreenHeader
+      <TitleBar
         title={t(`analyses:${analysis.type}.title`)}
         subtitle={joinDetails([formatDate(analysis.createdAt), patient.name])}
         onBackPress={showPatient}

@@ -5,9 +5,9 @@ import { View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Banner } from '@/components/ui/Banner';
 import { Card } from '@/components/ui/Card';
-import { DashedDivider } from '@/components/ui/DashedDivider';
+import { DashedRule } from '@/components/ui/DashedRule';
 import { Screen } from '@/components/ui/Screen';
-import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { TitleBar } from '@/components/ui/TitleBar';
 import { useWindowLayout } from '@/components/ui/useWindowLayout';
 import { ANALYSIS_TYPES, type AnalysisType } from '@/helpers/analyses/analysisMethods';
 import { navigateBack } from '@/hooks/navigation/navigateBack';
@@ -26,7 +26,7 @@ function MethodCard({ type }: { type: AnalysisType }): ReactNode {
       <MethodHeading type={type} />
       {TOPICS.map((topic) => (
         <Fragment key={topic}>
-          <DashedDivider />
+          <DashedRule />
           <View className={clsx('gap-1', isWide && 'flex-row')}>
             <AppText weight="semibold" color="primary" className="w-32">
               {t(`methods:headings.${topic}`)}
@@ -51,7 +51,7 @@ export function MethodsScreen(): ReactNode {
   const { t } = useLocalizer();
   return (
     <Screen>
-      <ScreenHeader title={t('methods:title')} onBackPress={navigateBack} />
+      <TitleBar title={t('methods:title')} onBackPress={navigateBack} />
       <PageScrollView>
         {ANALYSIS_TYPES.map((type) => (
           <MethodCard key={type} type={type} />

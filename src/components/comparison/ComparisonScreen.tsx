@@ -7,8 +7,8 @@ import { QueryContent } from '@/components/shell/QueryContent';
 import { QueryScreen } from '@/components/shell/QueryScreen';
 import { ChipGroup } from '@/components/ui/ChipGroup';
 import { Screen } from '@/components/ui/Screen';
-import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { StatusMessage } from '@/components/ui/StatusMessage';
+import { TitleBar } from '@/components/ui/TitleBar';
 import type { AnalysisRecord } from '@/domain/analysis/analysisRecord';
 import { readAnalysesOfType } from '@/helpers/analyses/analysis';
 import { ANALYSIS_TYPES, type AnalysisType } from '@/helpers/analyses/analysisMethods';
@@ -69,7 +69,7 @@ export function ComparisonScreen({ patientId }: { patientId: string }): ReactNod
     <QueryScreen query={patientQuery}>
       {(patient) => (
         <Screen>
-          <ScreenHeader
+          <TitleBar
             title={t('comparison:title')}
             subtitle={patient.name}
             onBackPress={navigateBack}

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
-import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { TitleBar } from '@/components/ui/TitleBar';
 import { formatPersonName } from '@/domain/dicom/patientIdentity';
 import { joinDetails } from '@/helpers/joinDetails';
 import { formatReconstructionError } from '@/helpers/studies/studyText';
@@ -22,7 +22,7 @@ export function StudyHeader({ study, children }: { study: Study; children: React
   const disabledReason = formatReconstructionError(localizer, series);
 
   return (
-    <ScreenHeader
+    <TitleBar
       title={mediaFile.displayName}
       subtitle={joinDetails([
         patientName && formatPersonName(patientName),
@@ -45,6 +45,6 @@ export function StudyHeader({ study, children }: { study: Study; children: React
         onPress={() => router.navigate(`/studies/${mediaFile.id}/reconstruction`)}
         className="px-3"
       />
-    </ScreenHeader>
+    </TitleBar>
   );
 }

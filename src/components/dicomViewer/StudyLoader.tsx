@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { QueryScreen } from '@/components/shell/QueryScreen';
 import { Screen } from '@/components/ui/Screen';
-import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { TitleBar } from '@/components/ui/TitleBar';
 import { ViewerFrame } from '@/components/viewer/ViewerFrame';
 import { ViewerProgress } from '@/components/viewer/ViewerProgress';
 import type { MediaFile } from '@/domain/media/mediaFile';
@@ -28,7 +28,7 @@ function SeriesLoader({
   if (series) return children({ mediaFile, series });
   return (
     <Screen>
-      <ScreenHeader title={mediaFile.displayName} onBackPress={navigateBack} />
+      <TitleBar title={mediaFile.displayName} onBackPress={navigateBack} />
       <View className="flex-1">
         {isError ? (
           <StudyErrorState onRetry={refetch} />

@@ -6,7 +6,7 @@ import { MeasureTeethButton } from '@/components/toothMeasurement/MeasureTeethBu
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
-import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { TitleBar } from '@/components/ui/TitleBar';
 import { useWindowLayout } from '@/components/ui/useWindowLayout';
 import { ViewerFrame } from '@/components/viewer/ViewerFrame';
 import { listOpposingScans, readScan, readScans, type Scan } from '@/domain/scan/scan';
@@ -34,7 +34,7 @@ function ModelViewer({ scan }: { scan: Scan }): ReactNode {
 
   return (
     <Screen>
-      <ScreenHeader
+      <TitleBar
         maxTitleLineCount={1}
         title={scan.displayName}
         subtitle={joinDetails([patient?.name, formatDate(scan.importedAt)])}
@@ -48,7 +48,7 @@ function ModelViewer({ scan }: { scan: Scan }): ReactNode {
           onPress={() => setMode('settings')}
         />
         {isWide && measureTeethButton}
-      </ScreenHeader>
+      </TitleBar>
       {!(arch && orientation) && mode !== 'orienting' && (
         <Banner
           message={t(orientation ? 'modelViewer:arch.missing' : 'modelViewer:orientation.missing')}

@@ -5,7 +5,7 @@ import { ScrollView, View } from 'react-native';
 import { CompareButton } from '@/components/comparison/CompareButton';
 import { QueryScreen } from '@/components/shell/QueryScreen';
 import { Screen } from '@/components/ui/Screen';
-import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { TitleBar } from '@/components/ui/TitleBar';
 import { useWindowLayout } from '@/components/ui/useWindowLayout';
 import { navigateBack } from '@/hooks/navigation/navigateBack';
 import { usePatientQuery } from '@/hooks/patients/patientQueries';
@@ -27,10 +27,10 @@ export function PatientRecordScreen({ patientId }: { patientId: string }): React
       {(patient) => (
         <Screen className={clsx(hasTwoColumns && 'flex-row')}>
           <View className={hasTwoColumns ? 'w-[46%]' : 'max-h-[60%]'}>
-            <ScreenHeader onBackPress={navigateBack}>
+            <TitleBar onBackPress={navigateBack}>
               <CompareButton patientId={patientId} />
               <PatientEditControls patient={patient} onDeleted={navigateBack} />
-            </ScreenHeader>
+            </TitleBar>
             <ScrollView
               alwaysBounceVertical={false}
               contentContainerClassName="gap-4 px-4 pb-3 pt-1"

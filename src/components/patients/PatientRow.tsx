@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Avatar } from '@/components/ui/Avatar';
 import { PressableCard } from '@/components/ui/PressableCard';
-import { toCalendarDate } from '@/domain/patient/calendarDate';
+import { toLocalDate } from '@/domain/patient/calendarDate';
 import type { PatientListItem } from '@/domain/patient/patient';
 import { formatActivityDate, formatShortPatientAge } from '@/helpers/patients/patientText';
 import { useLocalizer } from '@/i18n/useLocalizer';
@@ -25,7 +25,7 @@ export function PatientRow({
   onPress,
 }: PatientRowProps): ReactNode {
   const localizer = useLocalizer();
-  const today = toCalendarDate(new Date());
+  const today = toLocalDate(new Date());
   const age = formatShortPatientAge(localizer, patient, today);
   const hasChartNumber = patient.chartNumber !== null;
 

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Avatar } from '@/components/ui/Avatar';
 import { useWindowLayout } from '@/components/ui/useWindowLayout';
-import { toCalendarDate } from '@/domain/patient/calendarDate';
+import { toLocalDate } from '@/domain/patient/calendarDate';
 import type { Patient } from '@/domain/patient/patient';
 import { formatPatientSummary } from '@/helpers/patients/patientText';
 import { useLocalizer } from '@/i18n/useLocalizer';
@@ -22,7 +22,7 @@ export function PatientSummary({ patient }: { patient: Patient }): ReactNode {
   const { isExpanded } = useWindowLayout();
   const sizes = isExpanded ? SIZES.expanded : SIZES.compact;
   const isLongName = patient.name.length > MAX_SHORT_NAME_LENGTH;
-  const summary = formatPatientSummary(localizer, patient, toCalendarDate(new Date()));
+  const summary = formatPatientSummary(localizer, patient, toLocalDate(new Date()));
 
   return (
     <View className="flex-row items-center gap-3">

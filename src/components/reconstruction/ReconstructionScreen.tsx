@@ -9,8 +9,8 @@ import { StudyNotices } from '@/components/dicomViewer/StudyNotices';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Screen } from '@/components/ui/Screen';
-import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { StatusMessage } from '@/components/ui/StatusMessage';
+import { TitleBar } from '@/components/ui/TitleBar';
 import { useWindowLayout } from '@/components/ui/useWindowLayout';
 import { formatReconstructionError } from '@/helpers/studies/studyText';
 import type { Study } from '@/hooks/dicomViewer/seriesQueries';
@@ -31,7 +31,7 @@ function ReconstructionViewer(study: Study): ReactNode {
 
   return (
     <Screen>
-      <ScreenHeader
+      <TitleBar
         title={t('reconstruction:title')}
         subtitle={study.mediaFile.displayName}
         onBackPress={navigateBack}
@@ -43,7 +43,7 @@ function ReconstructionViewer(study: Study): ReactNode {
           label={t('viewer:tools.reset')}
           onPress={() => reconstruction.resetView()}
         />
-      </ScreenHeader>
+      </TitleBar>
       <StudyNotices study={study} loadStore={reconstruction.loadStore} />
       <View className={clsx('flex-1', hasSidePanel && 'flex-row')}>
         <ReconstructionPane reconstruction={reconstruction} />
@@ -72,7 +72,7 @@ export function ReconstructionScreen({ fileId }: { fileId: string }): ReactNode 
     if (errorMessage === null) return <ReconstructionViewer {...study} />;
     return (
       <Screen>
-        <ScreenHeader title={t('reconstruction:title')} onBackPress={navigateBack} />
+        <TitleBar title={t('reconstruction:title')} onBackPress={navigateBack} />
         <StatusMessage
           icon={Box}
           title={t('reconstruction:unavailable.title')}

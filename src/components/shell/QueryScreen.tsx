@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Screen } from '@/components/ui/Screen';
-import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { TitleBar } from '@/components/ui/TitleBar';
 import { navigateBack } from '@/hooks/navigation/navigateBack';
 
 import { QueryContent, type QueryContentProps } from './QueryContent';
@@ -15,7 +15,7 @@ export function QueryScreen<Data>({ query, children }: QueryContentProps<Data>):
   if (query.data) return children(query.data);
   return (
     <Screen>
-      <ScreenHeader onBackPress={navigateBack} />
+      <TitleBar onBackPress={navigateBack} />
       <View className="flex-1 px-4">
         <QueryContent query={query}>{children}</QueryContent>
       </View>

@@ -9,9 +9,9 @@ import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Screen } from '@/components/ui/Screen';
-import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { Sheet } from '@/components/ui/Sheet';
+import { TitleBar } from '@/components/ui/TitleBar';
 import { useWindowLayout } from '@/components/ui/useWindowLayout';
 import type { AnalysisField } from '@/domain/analysis/analysisField';
 import type { ScanSource } from '@/domain/analysis/scanSource';
@@ -91,7 +91,7 @@ export function MeasuringRunView(props: MeasuringRunViewProps): ReactNode {
 
   return (
     <Screen>
-      <ScreenHeader
+      <TitleBar
         title={t('toothMeasurement:title')}
         subtitle={joinDetails([props.methodName, scan.displayName])}
         onBackPress={navigateBack}
@@ -104,7 +104,7 @@ export function MeasuringRunView(props: MeasuringRunViewProps): ReactNode {
           onPress={() => props.onUseWidths(createScanSources(scans, run))}
           className="px-3"
         />
-      </ScreenHeader>
+      </TitleBar>
       <View className="flex-1 flex-row">
         <MeshLoader key={scan.id} scan={scan}>
           {(mesh) => (

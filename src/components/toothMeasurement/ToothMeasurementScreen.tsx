@@ -3,7 +3,7 @@ import { type ReactNode, useMemo } from 'react';
 
 import { QueryScreen } from '@/components/shell/QueryScreen';
 import { Screen } from '@/components/ui/Screen';
-import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { TitleBar } from '@/components/ui/TitleBar';
 import { ViewerFrame } from '@/components/viewer/ViewerFrame';
 import type { ScanSource } from '@/domain/analysis/scanSource';
 import type { MediaFile } from '@/domain/media/mediaFile';
@@ -63,7 +63,7 @@ function ToothMeasurement({ type, patient, mediaFiles, fileId }: ToothMeasuremen
 
   return (
     <Screen>
-      <ScreenHeader
+      <TitleBar
         title={t('toothMeasurement:title')}
         subtitle={joinDetails([t(`analyses:${type}.name`), patient.name])}
         onBackPress={navigateBack}

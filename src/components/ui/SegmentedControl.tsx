@@ -28,7 +28,7 @@ interface SegmentedControlProps<Value> {
   className?: string;
 }
 
-function SelectionIndicator({
+function SegmentHighlight({
   index,
   segmentCount,
 }: {
@@ -63,7 +63,7 @@ export function SegmentedControl<Value extends string | number>({
       className={mergeClassNames('flex-row rounded-xl border border-border bg-card', className)}
     >
       {selectedIndex >= 0 && (
-        <SelectionIndicator index={selectedIndex} segmentCount={segments.length} />
+        <SegmentHighlight index={selectedIndex} segmentCount={segments.length} />
       )}
       {segments.map((segment, index) => {
         const isSelected = index === selectedIndex;

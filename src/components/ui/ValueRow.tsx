@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import type { ColorName } from '@/tokens/colors';
 
 import { AppText } from './AppText';
-import { DashedDivider } from './DashedDivider';
+import { DashedRule } from './DashedRule';
 
 interface ValueRowProps {
   label: string;
@@ -16,7 +16,7 @@ interface ValueRowProps {
 export function ValueRow({ label, value, valueColor }: ValueRowProps): ReactNode {
   return (
     <View accessible>
-      <DashedDivider />
+      <DashedRule />
       <View className="flex-row items-center justify-between gap-3 py-2.5">
         <AppText color="textMuted" className="flex-1">
           {label}

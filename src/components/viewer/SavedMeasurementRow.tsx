@@ -69,14 +69,15 @@ export function SavedMeasurementRow({
           {joinDetails([detail, formatDate(createdAt)])}
         </AppText>
       </Pressable>
-{fieldId === null && (
-      <Button
-        isIconOnly
-        variant="plain"
-        icon={Pencil}
-        label={t('viewer:saved.rename', { label })}
-        onPress={() => setIsRenaming(true)}
-      />)}
+      {fieldId === null && (
+        <Button
+          isIconOnly
+          variant="plain"
+          icon={Pencil}
+          label={t('viewer:saved.rename', { label })}
+          onPress={() => setIsRenaming(true)}
+        />
+      )}
       <Button
         isIconOnly
         variant="plain"

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { toCalendarDate } from './calendarDate';
+import { toLocalDate } from './calendarDate';
 import { SEXES } from './patient';
 
 export const PATIENT_LIMITS = {
@@ -42,7 +42,7 @@ export const patientFormSchema = z.object({
   birthDate: z.iso
     .date('birthDateInvalid')
     .refine((date) => date >= `${PATIENT_LIMITS.minBirthYear}-01-01`, 'birthDateInvalid')
-    .refine((date) => date <= toCalendarDate(new Date()), 'birthDateInFuture')
+    .refine((date) => date <= toLocalDate(new Date()), 'birthDateInFuture')
     .nullable(),
   sex: z.enum(SEXES),
   notes: createTextSchema(PATIENT_LIMITS.maxNotesLength, 'notesTooLong').transform(

@@ -54,7 +54,9 @@ export function formatDeletionMessage(localizer: Localizer, measurements: Measur
   const { t } = localizer;
   const count = measurements.length;
   if (count === 0) return t('files:delete.message');
-  const labels = measurements.slice(0, MAX_LISTED_MEASUREMENT_COUNT).map((measurement) => formatMeasurementLabel(localizer, measurement));
+  const labels = measurements
+    .slice(0, MAX_LISTED_MEASUREMENT_COUNT)
+    .map((measurement) => formatMeasurementLabel(localizer, measurement));
   if (count > labels.length) labels.push('…');
   return t('files:delete.measurementMessage', { count, labels: labels.join(', ') });
 }

@@ -9,10 +9,7 @@ import { getFieldArch, isSteepLine, type MeasuredFields } from '@/domain/scan/fi
 import type { Scan } from '@/domain/scan/scan';
 import type { Localizer } from '@/i18n/localizer';
 
-function getMeasuredLengths({
-  fields,
-  fieldPoints,
-}: MeasuredFields): Record<string, number> {
+function getMeasuredLengths({ fields, fieldPoints }: MeasuredFields): Record<string, number> {
   return Object.fromEntries(
     fields.flatMap(({ id }) => {
       const points = fieldPoints[id];

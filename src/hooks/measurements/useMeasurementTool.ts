@@ -64,7 +64,8 @@ export function useMeasurementTool(fileId: string): MeasurementTool {
     lines,
     placePoint: (plane, position) =>
       setDraft((previous) => {
-        const isSecondPoint = previous?.fileId === fileId && previous.plane === plane && previous.points.length === 1;
+        const isSecondPoint =
+          previous?.fileId === fileId && previous.plane === plane && previous.points.length === 1;
         const points = isSecondPoint ? [...previous.points, position] : [position];
         return { fileId, plane, points, isChanged: true };
       }),

@@ -27,9 +27,7 @@ describe('field measurements', () => {
   it('keeps one measurement per field, on the scan of its arch', async () => {
     await saveLowerMolar(10);
     await saveLowerMolar(11);
-    expect(await listLowerMeasurements()).toMatchObject([
-      { fieldId: 'tooth.46', distanceMm: 11 },
-    ]);
+    expect(await listLowerMeasurements()).toMatchObject([{ fieldId: 'tooth.46', distanceMm: 11 }]);
   });
 
   it('deletes the measurement of a field that was undone', async () => {

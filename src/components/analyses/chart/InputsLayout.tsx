@@ -16,12 +16,23 @@ interface InputsLayoutProps {
 }
 
 /** Puts the spaces below the tooth chart, or on a tablet beside a chart of one row. */
-export function InputsLayout({ fields, toothChart, spaceGrid, isSpaceGridFirst }: InputsLayoutProps): ReactNode {
+export function InputsLayout({
+  fields,
+  toothChart,
+  spaceGrid,
+  isSpaceGridFirst,
+}: InputsLayoutProps): ReactNode {
   const { isWide, isExpanded, isShort } = useWindowLayout();
   const isSideBySide = isWide && !isShort && getChartRows(fields).length === 1;
   const columnClassName = isSideBySide ? 'flex-1' : 'grow';
   return (
-    <View className={clsx('gap-3', isSideBySide ? 'flex-row' : isSpaceGridFirst && 'flex-col-reverse', isExpanded && 'grow')}>
+    <View
+      className={clsx(
+        'gap-3',
+        isSideBySide ? 'flex-row' : isSpaceGridFirst && 'flex-col-reverse',
+        isExpanded && 'grow',
+      )}
+    >
       <View className={columnClassName}>{toothChart}</View>
       {getSpaceFields(fields).length > 0 && <View className={columnClassName}>{spaceGrid}</View>}
     </View>

@@ -2,7 +2,7 @@ import { type ReactNode, useState } from 'react';
 
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
-import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { TitleBar } from '@/components/ui/TitleBar';
 import type { Patient } from '@/domain/patient/patient';
 import type { AnalysisType } from '@/helpers/analyses/analysisMethods';
 import { joinDetails } from '@/helpers/joinDetails';
@@ -41,11 +41,7 @@ export function FormHeader({ type, patient, analysisId, children }: FormHeaderPr
 
   return (
     <>
-      <ScreenHeader
-        title={t(`analyses:${type}.title`)}
-        subtitle={subtitle}
-        onBackPress={navigateBack}
-      >
+      <TitleBar title={t(`analyses:${type}.title`)} subtitle={subtitle} onBackPress={navigateBack}>
         {children}
         <Button
           label={t('common:actions.save')}
@@ -55,7 +51,7 @@ export function FormHeader({ type, patient, analysisId, children }: FormHeaderPr
           onPress={() => (patient ? saveToPatient(patient.id) : setIsPickerOpen(true))}
           className="min-w-20"
         />
-      </ScreenHeader>
+      </TitleBar>
       {hasFailed && <Banner tone="danger" message={t('common:saveError')} className="mx-4 mb-3" />}
       {isPickerOpen && (
         <PatientPickerSheet onPick={handlePatientPick} onCancel={() => setIsPickerOpen(false)} />

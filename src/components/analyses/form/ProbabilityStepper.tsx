@@ -5,7 +5,7 @@ import { View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
-import { DashedDivider } from '@/components/ui/DashedDivider';
+import { DashedRule } from '@/components/ui/DashedRule';
 import { MOYERS_PROBABILITIES } from '@/domain/analysis/moyersTable';
 import { useLocalizer } from '@/i18n/useLocalizer';
 import { useAnalysisForm, useAnalysisFormActions } from '@/providers/analysisFormContext';
@@ -21,7 +21,7 @@ export function ProbabilityStepper(): ReactNode {
 
   return (
     <View className="gap-2 px-1">
-      <DashedDivider />
+      <DashedRule />
       <View className="flex-row items-center gap-1.5">
         <AppText weight="semibold" color="textMuted" className="flex-1">
           {t('analyses:probability.label')}

@@ -16,7 +16,9 @@ export function ResultCard({ analysis }: { analysis: Analysis }): ReactNode {
   const localizer = useLocalizer();
   const { method, results, values } = analysis;
   const { mainSections, detailSections, footnote } = getResultCardContent(localizer, analysis);
-  const hasSpaceResults = method.getQuadrantResult !== undefined && getSpaceFields(method.fields).some(({ id }) => values.lengthsMm[id]);
+  const hasSpaceResults =
+    method.getQuadrantResult !== undefined &&
+    getSpaceFields(method.fields).some(({ id }) => values.lengthsMm[id]);
 
   return (
     <>

@@ -7,7 +7,7 @@ import { useLocalizer } from '@/i18n/useLocalizer';
 import { AppText } from './AppText';
 import { Button } from './Button';
 
-interface ScreenHeaderProps {
+interface TitleBarProps {
   title?: string;
   /** Set it to 1 for a file name, which would wrap in the middle of a word. */
   maxTitleLineCount?: number;
@@ -17,13 +17,13 @@ interface ScreenHeaderProps {
   children?: ReactNode;
 }
 
-export function ScreenHeader({
+export function TitleBar({
   title,
   maxTitleLineCount = 2,
   subtitle,
   onBackPress,
   children,
-}: ScreenHeaderProps): ReactNode {
+}: TitleBarProps): ReactNode {
   const { t } = useLocalizer();
   return (
     <View className="flex-row items-center gap-2 px-4 py-3">
