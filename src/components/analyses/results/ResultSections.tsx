@@ -42,8 +42,8 @@ function SectionCard({ section }: { section: ResultSection }): ReactNode {
       {tiles && <ResultTiles tiles={tiles} />}
       {rows && (
         <View className="-mb-2.5">
-          {rows.map((row) => (
-            <ValueRow key={row.label} {...row} />
+          {rows.map((row, index) => (
+            <ValueRow key={index} {...row} />
           ))}
         </View>
       )}
