@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { buildPatient } from '../builders/records';
-import { enterText, pressButton, renderApp } from './support/renderApp';
+import { enterText, pressButton, renderApp, TABLET_SIZE } from './support/renderApp';
 
 async function openNewPatientForm(records = {}) {
   const dependencies = await renderApp({ records });
@@ -50,6 +50,21 @@ describe('patient form', () => {
 
     expect(await screen.findByRole('alert')).toHaveTextContent(/Could not save/);
     expect(screen.getByLabelText('Name')).toHaveDisplayValue('Test A');
+  });
+
+  it('keeps an edit on a tablet when both the write and the next read fail', async () => {
+    const { repository } = await renderApp({
+      records: { patients: [buildPatient()] },
+      windowSize: TABLET_SIZE,
+    });
+    await pressButton('Edit');
+    await enterText('Name', 'Test B');
+    jest.spyOn(repository, 'saveRecords').mockRejectedValue(new Error('SQLITE_IOERR'));
+    jest.spyOn(repository, 'getPatient').mockRejectedValue(new Error('SQLITE_IOERR'));
+    await pressButton('Save');
+
+    expect(await screen.findByRole('alert')).toHaveTextContent(/Could not save/);
+    expect(screen.getByLabelText('Name')).toHaveDisplayValue('Test B');
   });
 
   it('saves once on a double tap', async () => {

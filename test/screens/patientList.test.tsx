@@ -42,6 +42,16 @@ describe('patient list', () => {
     expect(await repository.getPatient(patient.id)).toEqual(patient);
   });
 
+  it('opens the first patient on a tablet when the requested one is deleted', async () => {
+    await renderApp({
+      records: { patients: [buildPatient({ name: 'Rui Lima' })] },
+      href: '/?patientId=deleted',
+      windowSize: TABLET_SIZE,
+    });
+
+    expect(await screen.findByRole('heading', { name: 'Rui Lima' })).toBeOnTheScreen();
+  });
+
   it('shows the detail beside the list on a tablet', async () => {
     await renderApp({ records, windowSize: TABLET_SIZE });
     await pressButton(/^João Conceição/);

@@ -40,9 +40,10 @@ function RecordHeader({ patient }: { patient: Patient }): ReactNode {
 }
 
 function PatientRecord({ patientId }: { patientId: string }): ReactNode {
-  const query = usePatientQuery(patientId);
+  // A failed refetch must not replace the record, whose open form may hold unsaved input.
+  const { data, isLoadingError, refetch } = usePatientQuery(patientId);
   return (
-    <QueryContent query={query}>
+    <QueryContent query={{ data, isError: isLoadingError, refetch }}>
       {(patient) => (
         <>
           <RecordHeader patient={patient} />
