@@ -22,16 +22,12 @@ export function InputsLayout({
   spaceGrid,
   isSpaceGridFirst,
 }: InputsLayoutProps): ReactNode {
-  const { isWide, isExpanded, isShort } = useWindowLayout();
+  const { isWide, isShort } = useWindowLayout();
   const isSideBySide = isWide && !isShort && getChartRows(fields).length === 1;
-  const columnClassName = isSideBySide ? 'flex-1' : 'grow';
+  const columnClassName = clsx(isSideBySide && 'flex-1');
   return (
     <View
-      className={clsx(
-        'gap-3',
-        isSideBySide ? 'flex-row' : isSpaceGridFirst && 'flex-col-reverse',
-        isExpanded && 'grow',
-      )}
+      className={clsx('gap-3', isSideBySide ? 'flex-row' : isSpaceGridFirst && 'flex-col-reverse')}
     >
       <View className={columnClassName}>{toothChart}</View>
       {getSpaceFields(fields).length > 0 && <View className={columnClassName}>{spaceGrid}</View>}
