@@ -125,6 +125,17 @@ describe('a multi-frame file', () => {
     expect(await readFirstValues(series)).toEqual([100, 13]);
   });
 
+  it('ignores the PixelSpacing of a private sequence in the shared item', async () => {
+    const sharedItem = {
+      PlanePositionSequence: [{ PixelSpacing: [7, 7] }],
+      PixelMeasuresSequence: [{ PixelSpacing: [0.2, 0.2] }],
+    };
+    const image = buildMultiFrameImage(2, { SharedFunctionalGroupsSequence: [sharedItem] });
+    // Changes the tag (0020,9113) to the private (0021,9113).
+    image[Buffer.from(image).indexOf('20001391', 'hex')] = 0x21;
+    expect(await importStudy([image])).toMatchObject([{ rowSpacingMm: 0.2 }]);
+  });
+
   it('reads attributes that are outside any functional group', async () => {
     const image = buildMultiFrameImage(2, {
       SharedFunctionalGroupsSequence: [{ PixelSpacing: [0.2, 0.2] }],

@@ -11,12 +11,14 @@ const DICTIONARY_VRS = new Map<string, string>(
 
 /**
  * Collects the DICTIONARY attributes of a data set, one buffer at a time, up to PixelData. Other
- * elements are skipped by length, so their size and content do not matter. The per-frame sequence
- * can take megabytes, so its items are scanned like top-level elements.
+ * elements are skipped by length, so their size and content do not matter. The two functional
+ * group sequences can take megabytes, so their items are scanned like top-level elements.
  */
 export class DataSetScanner {
   /** The top-level attributes: one data set per scanned buffer. */
   readonly dataSets: DataSet[] = [];
+  /** For the one item of the shared sequence, the item of each of its functional groups. */
+  readonly sharedGroups: DataSet[][] = [];
   /** For each frame, the item of each of its functional groups. */
   readonly frameGroups: DataSet[][] = [];
   /** Its dataOffset is relative to the file. */
@@ -27,7 +29,8 @@ export class DataSetScanner {
   /** Exporters mislabel the VR encoding, so the first element decides it. */
   private isExplicit: boolean | null = null;
   private skippedSequenceDepth = 0;
-  private frameSequenceEndOffset = 0;
+  /** The functional group sequence that was entered last. */
+  private groupSequence = { items: this.frameGroups, endOffset: 0 };
 
   constructor(dataSetOffset: number) {
     this.offset = dataSetOffset;
@@ -43,7 +46,8 @@ export class DataSetScanner {
         const element = this.scanElement(stream, bufferOffset);
         if (element) {
           if (stream.position > stream.byteArray.length) break;
-          if (this.offset < this.frameSequenceEndOffset) this.collectFrameElement(stream, element);
+          const isInGroupSequence = this.offset < this.groupSequence.endOffset;
+          if (isInGroupSequence) this.collectGroupElement(stream, element);
           else elements[element.tag] = element;
         }
         this.offset = bufferOffset + stream.position;
@@ -63,17 +67,20 @@ export class DataSetScanner {
     const header = readElementHeader(stream, isExplicit);
     const { tag, length, hadUndefinedLength } = header;
     const valueOffset = bufferOffset + header.dataOffset;
+    const endOffset = hadUndefinedLength ? Infinity : valueOffset + length;
 
     if (this.skippedSequenceDepth > 0) {
       this.skipElement(stream, header);
     } else if (tag === DICTIONARY.PixelData.tag) {
       this.pixelData = { ...header, dataOffset: valueOffset };
+    } else if (tag === DICTIONARY.SharedFunctionalGroupsSequence.tag) {
+      this.groupSequence = { items: this.sharedGroups, endOffset };
     } else if (tag === DICTIONARY.PerFrameFunctionalGroupsSequence.tag) {
-      this.frameSequenceEndOffset = hadUndefinedLength ? Infinity : valueOffset + length;
+      this.groupSequence = { items: this.frameGroups, endOffset };
     } else if (tag === ITEM_TAG) {
-      this.frameGroups.push([]);
+      this.groupSequence.items.push([]);
     } else if (tag === SEQUENCE_DELIMITER_TAG) {
-      this.frameSequenceEndOffset = 0;
+      this.groupSequence.endOffset = 0;
     } else if (DICTIONARY_VRS.get(tag) === 'SQ') {
       readSequenceItems(stream, header);
       return header;
@@ -90,11 +97,12 @@ export class DataSetScanner {
     else if (tag !== ITEM_TAG) this.skippedSequenceDepth++;
   }
 
-  /** Some exporters put an attribute directly in a frame's item, outside any functional group. */
-  private collectFrameElement({ byteArrayParser, byteArray }: ByteStream, element: Element): void {
+  /** Some exporters put an attribute directly in the sequence's item, outside any functional group. */
+  private collectGroupElement({ byteArrayParser, byteArray }: ByteStream, element: Element): void {
     const group =
       element.items?.[0]?.dataSet ??
       new DataSet(byteArrayParser, byteArray, { [element.tag]: element });
-    this.frameGroups[this.frameGroups.length - 1]?.push(group);
+    const { items } = this.groupSequence;
+    items[items.length - 1]?.push(group);
   }
 }

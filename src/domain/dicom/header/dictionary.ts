@@ -49,6 +49,7 @@ export const DICTIONARY = {
   PixelMeasuresSequence: { tag: 'x00289110', vr: 'SQ' },
   FrameVOILUTSequence: { tag: 'x00289132', vr: 'SQ' },
   PixelValueTransformationSequence: { tag: 'x00289145', vr: 'SQ' },
+  FramePixelDataPropertiesSequence: { tag: 'x00289443', vr: 'SQ' },
   SharedFunctionalGroupsSequence: { tag: 'x52009229', vr: 'SQ' },
   PerFrameFunctionalGroupsSequence: { tag: 'x52009230', vr: 'SQ' },
   PixelData: { tag: 'x7fe00010', vr: 'OW' },

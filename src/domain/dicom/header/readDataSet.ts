@@ -52,14 +52,9 @@ export async function readDataSet(
   }
 
   const { dataSets, frameGroups, pixelData } = scanner;
-  const attributes = new Attributes(dataSets);
-  const sharedItem = attributes.getFirstItem('SharedFunctionalGroupsSequence');
-  const sharedGroups = Object.values(sharedItem?.elements ?? {}).flatMap(
-    (group) => group.items?.[0]?.dataSet ?? [],
-  );
-  if (sharedItem) sharedGroups.push(sharedItem);
+  const sharedGroups = scanner.sharedGroups.flat();
   return {
-    attributes,
+    attributes: new Attributes(dataSets),
     getFrameAttributes(frameIndex) {
       // A single item describes the whole volume: otherwise frame 0 would form its own series.
       const groups = frameGroups[frameGroups.length === 1 ? 0 : frameIndex] ?? [];
