@@ -57,6 +57,24 @@ test('keeps true distances in a volume that is downsampled to fit the GPU', asyn
   await expect(page.getByRole('status')).toHaveText('40.0 mm');
 });
 
+test('redraws at true scale after expo-gl has replaced its framebuffer', async ({ page }) => {
+  const pane = getPane(page, 'Coronal');
+  await openStudy(page, encodePhantom(STACKS.axial, getMarkerValue));
+  await tapAtMm(getPane(page, 'Axial'), { x: -16, y: 10 });
+  await getButton(page, 'Coronal: enlarge').tap();
+  await expectRegion(pane, isWhite, { x: -16, y: 12 });
+
+  await page.locator('canvas').evaluate((canvas: HTMLCanvasElement) => {
+    const gl = canvas.getContext('webgl2');
+    gl.clear(gl.COLOR_BUFFER_BIT);
+    gl.bindFramebuffer(gl.FRAMEBUFFER, gl.createFramebuffer());
+    gl.viewport(0, 0, canvas.width, canvas.height);
+  });
+  await tapAtMm(pane, { x: 5, y: 5 });
+
+  await expectRegion(pane, isWhite, { x: -16, y: 12 });
+});
+
 test('hatches a gap instead of interpolating across it', async ({ page }) => {
   await openStudy(page, encodePhantom(STACK_WITH_GAP, getMarkerValue));
   const isHatched = (red, _green, blue) => red - blue > 10;

@@ -1,7 +1,7 @@
 import { useFrame, useThree } from '@react-three/fiber/native';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
-import type { WebGLRenderer } from 'three';
+import { Vector4, type WebGLRenderer } from 'three';
 
 import { getExpoContext } from '@/rendering/getExpoContext';
 
@@ -11,6 +11,17 @@ interface Subscribable {
 
 /** A positive priority turns off fiber's own render call. */
 const RENDER_PRIORITY = 1;
+
+/**
+ * After a resize, expo-gl on iOS binds the framebuffer that it has just deleted and sets a full-size
+ * viewport. three caches both states, so it would not set them again.
+ */
+function restoreGlState(renderer: WebGLRenderer): void {
+  const gl = getExpoContext(renderer);
+  const { x, y, width, height } = renderer.getCurrentViewport(new Vector4());
+  gl.bindFramebuffer(gl.FRAMEBUFFER, null);
+  gl.viewport(x, y, width, height);
+}
 
 /**
  * Clears the canvas, calls `drawFrame` and presents the result: after each render of the caller
@@ -35,6 +46,7 @@ export function useDrawFrame(
   useFrame(({ gl: renderer }) => {
     // On iOS, a blocking GL call stalls JavaScript until the app is active again.
     if (AppState.currentState !== 'active') return;
+    restoreGlState(renderer);
     renderer.setClearAlpha(0);
     renderer.clear();
     drawFrame(renderer);
