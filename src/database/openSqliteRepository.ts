@@ -16,12 +16,13 @@ const MEDIA_FILES_OF_PATIENT =
 const MEDIA_FILES_BY_STATUS = 'WHERE status = coalesce(?, status)';
 const MEASUREMENTS_OF_FILE = 'WHERE fileId = ? ORDER BY createdAt, id';
 
+/** The paths come as one JSON value, because passing a row to JavaScript has a fixed cost. */
 async function selectReadyMediaPaths(connection: SqlConnection): Promise<string[]> {
-  const rows = await connection.getAllAsync<{ path: string }>(
-    "SELECT path FROM mediaFiles WHERE status = 'ready'",
+  const [{ paths }] = await connection.getAllAsync<{ paths: string }>(
+    "SELECT json_group_array(path) AS paths FROM mediaFiles WHERE status = 'ready'",
     [],
   );
-  return rows.map(({ path }) => path);
+  return JSON.parse(paths);
 }
 
 function createRepository(connection: SqlConnection): Repository {
