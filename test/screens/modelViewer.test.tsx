@@ -1,5 +1,7 @@
 import { act, screen, waitFor, within } from '@testing-library/react-native';
 
+import * as modelDisplayModule from '@/hooks/modelViewer/useModelDisplay';
+import { startOrbitDrag } from '@/hooks/viewer/drags';
 import { i18n } from '@/i18n/i18n';
 
 import { PATIENT } from './support/analyses';
@@ -46,6 +48,19 @@ describe('model viewer', () => {
     await pressControl('radio', 'Lower');
     await pressButton('Close');
     expect(await pane.findByText('R')).toBeOnTheScreen();
+  });
+
+  it('does not render the screen again when a drag moves the camera', async () => {
+    const screenHook = jest.spyOn(modelDisplayModule, 'useModelDisplay');
+    await renderWithScan({});
+    await screen.findByLabelText('3D model');
+    const { store } = screenHook.mock.results.at(-1).value;
+    const initialCamera = store.getState().camera;
+    screenHook.mockClear();
+
+    act(() => startOrbitDrag(store).onMove({ x: 0, y: 0 }, { x: 20, y: 0 }));
+    expect(store.getState().camera).not.toEqual(initialCamera);
+    expect(screenHook).not.toHaveBeenCalled();
   });
 
   it('renames a saved measurement', async () => {
