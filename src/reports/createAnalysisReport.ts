@@ -5,7 +5,11 @@ import type { Patient } from '@/domain/patient/patient';
 import { type Analysis, getResultCardContent } from '@/helpers/analyses/analysis';
 import { createFileName } from '@/helpers/createFileName';
 import { joinDetails } from '@/helpers/joinDetails';
-import { formatPatientAge, formatPatientSummary } from '@/helpers/patients/patientText';
+import {
+  formatBirthDate,
+  formatPatientAge,
+  formatPatientSummary,
+} from '@/helpers/patients/patientText';
 import type { Localizer } from '@/i18n/localizer';
 import type { PdfDocument } from '@/interfaces/DocumentSharer';
 import { BRAND_MARK } from '@/tokens/brandMark';
@@ -41,8 +45,7 @@ function renderPatient(localizer: Localizer, patient: Patient, analysisDate: str
     { ...patient, birthDate: null },
     analysisDate,
   );
-  const birthDate =
-    patient.birthDate && t('files:identity.birthDate', { date: formatDate(patient.birthDate) });
+  const birthDate = formatBirthDate(localizer, patient.birthDate);
   return html`<dl>
     ${renderFact(t('reports:patient'), patient.name, joinDetails([summaryWithoutAge, birthDate]))}
     ${renderFact(t('reports:date'), formatDate(analysisDate))}

@@ -10,6 +10,7 @@ import { IconTile } from '@/components/ui/IconTile';
 import { formatPersonName } from '@/domain/dicom/patientIdentity';
 import type { SeriesDetails } from '@/domain/dicom/seriesDetails';
 import type { Patient } from '@/domain/patient/patient';
+import { formatBirthDate } from '@/helpers/patients/patientText';
 import { useLocalizer } from '@/i18n/useLocalizer';
 import type { Tone } from '@/tokens/colors';
 
@@ -22,7 +23,8 @@ interface IdentityCardProps {
 }
 
 function IdentityCard({ label, icon, tone, name, birthDate }: IdentityCardProps): ReactNode {
-  const { t, formatDate } = useLocalizer();
+  const localizer = useLocalizer();
+  const { t } = localizer;
   return (
     <Card accessible className="flex-row items-center gap-3 p-3">
       <IconTile icon={icon} tone={tone} />
@@ -32,9 +34,7 @@ function IdentityCard({ label, icon, tone, name, birthDate }: IdentityCardProps)
         </AppText>
         <AppText weight="semibold">{name || t('files:identity.noName')}</AppText>
         <AppText variant="caption" color="textMuted">
-          {birthDate
-            ? t('files:identity.birthDate', { date: formatDate(birthDate) })
-            : t('files:identity.noBirthDate')}
+          {formatBirthDate(localizer, birthDate) ?? t('files:identity.noBirthDate')}
         </AppText>
       </View>
     </Card>

@@ -6,7 +6,7 @@ import { Avatar } from '@/components/ui/Avatar';
 import { useWindowLayout } from '@/components/ui/useWindowLayout';
 import { toLocalDate } from '@/domain/patient/calendarDate';
 import type { Patient } from '@/domain/patient/patient';
-import { formatPatientSummary } from '@/helpers/patients/patientText';
+import { formatBirthDate, formatPatientSummary } from '@/helpers/patients/patientText';
 import { useLocalizer } from '@/i18n/useLocalizer';
 
 /** A longer name is set one size smaller, so that all of it is shown. */
@@ -38,6 +38,11 @@ export function PatientSummary({ patient }: { patient: Patient }): ReactNode {
         {summary !== '' && (
           <AppText variant={sizes.summary} color="textMuted">
             {summary}
+          </AppText>
+        )}
+        {patient.birthDate !== null && (
+          <AppText variant="caption" color="textMuted">
+            {formatBirthDate(localizer, patient.birthDate)}
           </AppText>
         )}
       </View>

@@ -19,6 +19,14 @@ export function formatPatientAge(
   return t('patients:age.long', { years, months });
 }
 
+/** Returns "Born Oct 9, 2012", or null when `birthDate` is unknown. */
+export function formatBirthDate(
+  { t, formatDate }: Localizer,
+  birthDate: CalendarDate | null,
+): string | null {
+  return birthDate === null ? null : t('patients:born', { date: formatDate(birthDate) });
+}
+
 /** Returns "Chart 2041 · 14 years 3 months · Female", without the parts that are unknown. */
 export function formatPatientSummary(
   localizer: Localizer,
