@@ -24,6 +24,7 @@ export function StudyHeader({ study, children }: { study: Study; children: React
   return (
     <TitleBar
       title={mediaFile.displayName}
+      maxTitleLineCount={1}
       subtitle={joinDetails([
         patientName && formatPersonName(patientName),
         studyDate && formatDate(studyDate),
