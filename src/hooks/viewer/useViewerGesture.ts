@@ -63,7 +63,10 @@ export function useViewerGesture(
     .runOnJS(true)
     .numberOfTaps(2)
     .maxDistance(MAX_DOUBLE_TAP_DISTANCE)
-    .onStart(() => onDoubleTap?.());
+    .onStart(() => {
+      // iOS counts the contact of a second finger as the second tap.
+      if (!touches.isMultiTouch) onDoubleTap?.();
+    });
 
   return Gesture.Race(Gesture.Simultaneous(pan, pinch), Gesture.Simultaneous(tap, doubleTap));
 }
