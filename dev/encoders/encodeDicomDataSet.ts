@@ -8,7 +8,7 @@ type DicomValue = string | number | readonly number[] | Uint8Array | DicomAttrib
 
 export type DicomAttributes = { [Key in Keyword]?: DicomValue };
 
-export interface DataSetEncoding {
+interface DataSetEncoding {
   isImplicit: boolean;
   isBigEndian: boolean;
 }

@@ -3,7 +3,7 @@ import { roundDecimal } from '@/domain/math/rounding';
 import type { DicomAttributes } from './encodeDicomDataSet';
 import { encodeDicomImage, type Pixels } from './encodeDicomImage';
 
-export interface DicomSeriesOptions {
+interface DicomSeriesOptions {
   columnCount: number;
   rowCount: number;
   sliceCount: number;

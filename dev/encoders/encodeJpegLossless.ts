@@ -1,4 +1,4 @@
-export interface JpegLosslessOptions {
+interface JpegLosslessOptions {
   columnCount: number;
   rowCount: number;
   /** The predictor, from 1 to 7. */

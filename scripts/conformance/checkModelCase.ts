@@ -3,6 +3,7 @@ import assert from 'node:assert/strict';
 import { z } from 'zod';
 
 import { getDotProduct, normalizeVector } from '@/domain/math/vector3';
+import { vector3Schema } from '@/domain/math/vector3Schema';
 import type { MediaFile } from '@/domain/media/mediaFile';
 import { intersectMesh } from '@/domain/mesh/intersectMesh';
 import { modelDetailsSchema } from '@/domain/mesh/modelDetails';
@@ -15,16 +16,16 @@ const BOUNDS_TOLERANCE_MM = 0.001;
 const HIT_TOLERANCE_MM = 0.01;
 const DIRECTION_TOLERANCE_DEGREES = 25;
 
-const vectorSchema = z.tuple([z.number(), z.number(), z.number()]);
-
 const modelCaseSchema = z
   .object({
     triangleCount: z.number(),
-    boundsMinMm: vectorSchema,
-    boundsMaxMm: vectorSchema,
-    rays: z.array(z.object({ origin: vectorSchema, direction: vectorSchema, hitMm: vectorSchema })),
-    occlusalDirection: vectorSchema,
-    anteriorDirection: vectorSchema,
+    boundsMinMm: vector3Schema,
+    boundsMaxMm: vector3Schema,
+    rays: z.array(
+      z.object({ origin: vector3Schema, direction: vector3Schema, hitMm: vector3Schema }),
+    ),
+    occlusalDirection: vector3Schema,
+    anteriorDirection: vector3Schema,
   })
   .partial();
 

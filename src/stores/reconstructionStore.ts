@@ -5,7 +5,7 @@ import type { VolumeSummary } from '@/domain/volume/brickGrid';
 import { DEFAULT_THRESHOLD } from '@/domain/volume/threshold';
 import type { ReconstructionSettings } from '@/rendering/volume/reconstructionView';
 
-export interface ReconstructionState extends ReconstructionSettings {
+interface ReconstructionState extends ReconstructionSettings {
   /** A finger is on a slider. */
   isSliding: boolean;
   /** Null until the volume is loaded. */

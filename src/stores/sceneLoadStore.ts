@@ -1,6 +1,6 @@
 import { createStore, type StoreApi } from 'zustand';
 
-export interface SceneLoadState {
+interface SceneLoadState {
   status: 'loading' | 'ready' | 'failed';
   /** From 0 to 1. */
   fraction: number;

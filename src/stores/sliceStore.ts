@@ -11,7 +11,7 @@ import {
 
 export type SliceIndices = Record<PlaneName, number>;
 
-export interface SliceState {
+interface SliceState {
   sliceIndices: SliceIndices;
   valueWindow: ValueWindow;
 }

@@ -1,6 +1,6 @@
 import { encodeDicomSeries } from '../../dev/encoders/encodeDicomSeries';
 
-export interface StackGeometry {
+interface StackGeometry {
   rowDirection: number[];
   columnDirection: number[];
   columnCount: number;

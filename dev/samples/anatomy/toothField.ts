@@ -2,7 +2,7 @@ import { getCrownDistance } from './crownField';
 import { getDistalOffset, type Tooth } from './dentition';
 import { getNorm, getSmoothMax, getSmoothMin, getSmoothStep, interpolateLinear } from './fieldMath';
 
-export interface ToothDistances {
+interface ToothDistances {
   surface: number;
   dentin: number;
   pulp: number;

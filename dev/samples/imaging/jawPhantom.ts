@@ -1,6 +1,6 @@
 import { ARCHES } from '@/domain/dentition/arch';
 
-import { applyTissue, getGrain } from './shading';
+import { applyTissue, getWhiteNoise } from './shading';
 import { type ArchSection, getArchSection, projectOntoCatenary } from '../anatomy/archForm';
 import { findTooth, type Tooth } from '../anatomy/dentition';
 import { getNoise } from '../anatomy/fieldMath';
@@ -134,8 +134,8 @@ export function createJawPhantom(): (sliceIndex: number) => Int16Array {
       }
     }
     for (let index = 0; index < pixels.length; index++) {
-      const grain = 18 * getGrain(sliceIndex * pixels.length + index);
-      pixels[index] = applyTeeth(pixels[index], columns[index], z) + grain;
+      const noise = 18 * getWhiteNoise(sliceIndex * pixels.length + index);
+      pixels[index] = applyTeeth(pixels[index], columns[index], z) + noise;
     }
     return pixels;
   };

@@ -1,7 +1,7 @@
 import type { Arch } from '@/domain/dentition/arch';
 import { clampValue } from '@/domain/math/clampValue';
 
-import { getGrain } from './shading';
+import { getWhiteNoise } from './shading';
 import { getArchSection, getPosteriorFraction } from '../anatomy/archForm';
 import { findTooth } from '../anatomy/dentition';
 import { getFalloff, getNoise, getNorm, getSmoothMax, getSmoothStep } from '../anatomy/fieldMath';
@@ -114,7 +114,7 @@ export function generatePanoramicRadiograph(): Uint16Array {
   return new Uint16Array(columnCount * rowCount).map((_, index) => {
     const arc = ((index % columnCount) - (columnCount - 1) / 2) * spacingMm;
     const imageZ = TOP_Z_MM - Math.floor(index / columnCount) * spacingMm;
-    const attenuation = getAttenuation(arc, imageZ) + 0.016 * getGrain(index);
+    const attenuation = getAttenuation(arc, imageZ) + 0.016 * getWhiteNoise(index);
     return RADIOGRAPH_MAX_VALUE * clampValue(attenuation, 0, 1);
   });
 }

@@ -12,7 +12,7 @@ export function applyTissue(
 }
 
 /** Deterministic white noise from -1 to 1. */
-export function getGrain(sampleIndex: number): number {
+export function getWhiteNoise(sampleIndex: number): number {
   const hash = Math.imul(sampleIndex, 0x9e3779b1);
   return Math.imul(hash ^ (hash >>> 15), 0x85ebca6b) / 2 ** 31;
 }

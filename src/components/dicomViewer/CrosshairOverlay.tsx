@@ -43,7 +43,7 @@ export function CrosshairOverlay({ view, pane, isDimmed }: CrosshairOverlayProps
     <View className="absolute inset-0">
       <Svg width={width} height={height}>
         {view.panes
-          .filter((other) => other !== pane)
+          .filter((otherPane) => otherPane !== pane)
           .map(({ name, normal }) => {
             const isVertical = Math.abs(getDotProduct(normal, viewport.camera.right)) > 0.5;
             return (

@@ -9,7 +9,7 @@ interface OverlayLabelProps {
   color?: ColorName;
 }
 
-/** Text above an image. Its backing keeps it legible on white bone. */
+/** Text above an image. Its background keeps it legible on white bone. */
 export function OverlayLabel({ text, color = 'textMuted' }: OverlayLabelProps): ReactNode {
   return (
     <View className="rounded-md bg-background px-1.5 py-0.5">

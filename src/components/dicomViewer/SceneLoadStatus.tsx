@@ -2,22 +2,11 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { ErrorState } from '@/components/ui/ErrorState';
 import { ViewerProgress } from '@/components/viewer/ViewerProgress';
 import { navigateBack } from '@/hooks/navigation/navigateBack';
-import { useLocalizer } from '@/i18n/useLocalizer';
 import type { SceneLoadStore } from '@/stores/sceneLoadStore';
 
-export function StudyErrorState({ onRetry }: { onRetry: () => void }): ReactNode {
-  const { t } = useLocalizer();
-  return (
-    <ErrorState
-      title={t('dicomViewer:loadError.title')}
-      message={t('dicomViewer:loadError.message')}
-      onRetry={onRetry}
-    />
-  );
-}
+import { StudyErrorState } from './StudyErrorState';
 
 /** Covers its siblings with the progress or the failure of an upload. Cancel leaves the screen. */
 export function SceneLoadStatus({

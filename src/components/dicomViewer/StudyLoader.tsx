@@ -12,7 +12,7 @@ import { useMediaFileQuery } from '@/hooks/files/mediaFileQueries';
 import { navigateBack } from '@/hooks/navigation/navigateBack';
 import { useLocalizer } from '@/i18n/useLocalizer';
 
-import { StudyErrorState } from './SceneLoadStatus';
+import { StudyErrorState } from './StudyErrorState';
 
 type RenderStudy = (study: Study) => ReactNode;
 

@@ -12,7 +12,8 @@ import type { Reconstruction } from '@/hooks/reconstruction/useReconstruction';
 import { startOrbitDrag } from '@/hooks/viewer/drags';
 import { useLocalizer } from '@/i18n/useLocalizer';
 
-import { NoSurfaceMessage, RefinementProgress } from './ReconstructionStatus';
+import { NoSurfaceMessage } from './NoSurfaceMessage';
+import { RefinementProgress } from './RefinementProgress';
 
 const ReconstructionCanvas = lazy(() => import('./ReconstructionCanvas'));
 

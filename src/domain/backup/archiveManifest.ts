@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { ArchiveError } from './archiveError';
 import { assertArchiveLimit } from './archiveLimits';
+import { vector3Schema } from '../math/vector3Schema';
 import { sumSizeBytes } from '../media/sumSizeBytes';
 import { SEXES } from '../patient/patient';
 
@@ -14,7 +15,6 @@ const STORED_FILE_NAME_PATTERN = /^[a-z][A-Za-z0-9]{0,63}\.[a-z]{1,8}$/;
 /** A fixed precision lets timestamps compare as text. */
 const timestampSchema = z.iso.datetime({ precision: 3 });
 const jsonSchema = z.unknown().default(null);
-const pointSchema = z.tuple([z.number(), z.number(), z.number()]);
 const recordFields = { id: z.uuid(), updatedAt: timestampSchema };
 
 const patientSchema = z.object({
@@ -39,8 +39,8 @@ const analysisSchema = z.object({
 const measurementSchema = z.object({
   ...recordFields,
   label: z.string(),
-  pointA: pointSchema,
-  pointB: pointSchema,
+  pointA: vector3Schema,
+  pointB: vector3Schema,
   distanceMm: z.number().nonnegative(),
   plane: z.enum(['model', 'axial', 'coronal', 'sagittal']),
   fieldId: z.string().nullable(),

@@ -1,15 +1,16 @@
 import { z } from 'zod';
 
 import { MAX_FRAME_SIDE } from './studyLimits';
+import { vector3Schema } from '../math/vector3Schema';
 
-const vectorSchema = z.tuple([z.number(), z.number(), z.number()]).readonly();
+const readonlyVectorSchema = vector3Schema.readonly();
 const indexSchema = z.int().nonnegative();
 const frameSideSchema = z.int().min(1).max(MAX_FRAME_SIDE);
 const lengthSchema = z.number().positive();
 
 const storedSliceSchema = z.object({
   /** The LPS position of the center of the voxel in row 0, column 0. */
-  positionMm: vectorSchema,
+  positionMm: readonlyVectorSchema,
   /** value = stored value * rescaleSlope + rescaleIntercept */
   rescaleSlope: z.number(),
   rescaleIntercept: z.number(),
@@ -37,8 +38,8 @@ export const seriesManifestSchema = z.object({
   /** Where the in-plane spacing applies. With "missing" it is 1 mm. */
   calibration: z.enum(['patient', 'detector', 'missing']),
   /** The LPS unit vector along a row, in which the column index increases. */
-  rowDirection: vectorSchema,
-  columnDirection: vectorSchema,
+  rowDirection: readonlyVectorSchema,
+  columnDirection: readonlyVectorSchema,
   /** If false, the directions are assumed to be axial. */
   hasOrientation: z.boolean(),
   /** The median step along the normal. Distances come from each slice's positionMm. */

@@ -2,11 +2,11 @@ import { z } from 'zod';
 
 import { ARCHES } from '../dentition/arch';
 import { getDotProduct, getVectorLength } from '../math/vector3';
+import { vector3Schema } from '../math/vector3Schema';
 
 const DIRECTION_TOLERANCE = 0.001;
 
-const unitVectorSchema = z
-  .tuple([z.number(), z.number(), z.number()])
+const unitVectorSchema = vector3Schema
   .readonly()
   .refine((vector) => Math.abs(getVectorLength(vector) - 1) < DIRECTION_TOLERANCE);
 

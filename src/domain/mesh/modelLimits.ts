@@ -6,7 +6,7 @@ const MAX_STL_SIZE_BYTES = 200 * 2 ** 20;
 /** Beyond this distance from the origin, float32 cannot resolve 0.1 mm. */
 export const MAX_VERTEX_DISTANCE_MM = 1_000_000;
 
-export function validateStlSize(sizeBytes: number): void {
+export function assertStlSize(sizeBytes: number): void {
   if (sizeBytes > MAX_STL_SIZE_BYTES) {
     throw new ModelError(
       'model_too_large',

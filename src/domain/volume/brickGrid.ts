@@ -5,12 +5,12 @@ import type { Vector3 } from '../math/vector3';
 /** In voxels of the finest axis. */
 const BRICK_SIDE = 4;
 const MAX_BRICKS_PER_AXIS = 96;
-/** Ignored at each end of an axis, so that a stray speck does not move the anatomy off center. */
+/** Ignored at each end of an axis, so that isolated noise does not move the anatomy off center. */
 const OUTLIER_FRACTION = 0.005;
 const CORNER_INDICES = [0, 1, 2, 3, 4, 5, 6, 7];
 
 /** Divides a VolumeGrid's bounds into nearly cubic bricks. All lengths are in grid units. */
-export interface BrickGrid {
+interface BrickGrid {
   origin: Vector3;
   brickSize: Vector3;
   counts: Vector3;

@@ -29,7 +29,7 @@ export function hasHounsfieldScale({ valueRange }: Pick<SeriesManifest, 'valueRa
   return valueRange.minimum <= MAX_AIR_VALUE;
 }
 
-export type ReconstructionError = 'tooFewSlices' | 'notGrayVolume';
+type ReconstructionError = 'tooFewSlices' | 'notGrayVolume';
 
 /** Returns why `series` has no 3D reconstruction, or null if it has one. */
 export function findReconstructionError(series: DescribedSeries): ReconstructionError | null {

@@ -21,7 +21,7 @@ interface GridFrame {
   spacingMm: Vector3;
 }
 
-export interface VolumeLayer {
+interface VolumeLayer {
   sliceIndex: number;
   /** The grid position of the slice's first voxel. */
   offset: Vector3;
@@ -97,11 +97,11 @@ function findNearestLayer(
   { layers, halfThickness }: VolumeGrid,
   depth: number,
 ): VolumeLayer | null {
-  const getDistance = (layer: VolumeLayer): number => Math.abs(layer.offset[2] - depth);
-  const nearest = layers.reduce((a, b) => (getDistance(b) < getDistance(a) ? b : a));
+  const getDepthDistance = (layer: VolumeLayer): number => Math.abs(layer.offset[2] - depth);
+  const nearest = layers.reduce((a, b) => (getDepthDistance(b) < getDepthDistance(a) ? b : a));
   const upperIndex = layers.findIndex(({ offset }) => offset[2] > depth);
   const isBetweenAdjacentLayers = upperIndex > 0 && !layers[upperIndex - 1].isBeforeGap;
-  return isBetweenAdjacentLayers || getDistance(nearest) <= halfThickness ? nearest : null;
+  return isBetweenAdjacentLayers || getDepthDistance(nearest) <= halfThickness ? nearest : null;
 }
 
 /** Returns the series' voxel nearest to `positionMm`, or null outside the volume and in a gap. */

@@ -2,7 +2,8 @@ import { useLocalizer } from '@/i18n/useLocalizer';
 import { useDependencies } from '@/providers/dependenciesContext';
 import { useDialogs } from '@/providers/DialogProvider';
 import { useServiceContext } from '@/providers/servicesContext';
-import { backUpAllPatients, isArchiveSaved } from '@/services/backup/backUpAllPatients';
+import { isArchiveSaved } from '@/services/backup/archiveResult';
+import { backUpAllPatients } from '@/services/backup/backUpAllPatients';
 
 import { type ArchiveTask, useArchiveTask } from './useArchiveTask';
 import { useSettingsUpdate } from '../settings/useSettingsUpdate';

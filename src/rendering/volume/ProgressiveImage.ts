@@ -20,7 +20,7 @@ const COMPOSITE_SHADER = /* glsl */ `
   }
 `;
 
-export interface ImageRequest {
+interface ImageRequest {
   /** Requests with equal keys give the same image. */
   key: string;
   pass: ShaderPass;

@@ -4,7 +4,7 @@ export type Rectangle = ScreenPoint & Size;
 
 const PANE_GAP = 8;
 const MAIN_PANE_FRACTION = 0.57;
-/** From this aspect ratio, two stacked panes would be too low, so all three are side by side. */
+/** From this aspect ratio, two stacked panes would lack height, so all three are side by side. */
 const MIN_ROW_ASPECT_RATIO = 1.9;
 const ROW_MAIN_PANE_FRACTION = 0.4;
 

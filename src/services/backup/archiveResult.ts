@@ -20,6 +20,10 @@ export interface ArchiveResult {
   outcome: ArchiveOutcome;
 }
 
+export function isArchiveSaved({ outcome }: ArchiveResult): boolean {
+  return outcome === 'saved' || outcome === 'saved_with_missing_files';
+}
+
 const ZIP_ERROR_OUTCOMES: Record<ZipErrorCode, FailureOutcome> = {
   damaged_archive: 'damaged',
   encrypted_archive: 'not_archive',

@@ -7,10 +7,6 @@ import type { ArchiveResult } from './archiveResult';
 import { exportPatient } from './exportPatient';
 import type { ServiceContext } from '../ServiceContext';
 
-export function isArchiveSaved({ outcome }: ArchiveResult): boolean {
-  return outcome === 'saved' || outcome === 'saved_with_missing_files';
-}
-
 /**
  * Writes one archive per patient to a new subdirectory of `parentDirectory`, so that an earlier
  * backup is never changed. Returns null, and removes the subdirectory, when it is cancelled.

@@ -9,7 +9,7 @@ import { withStagingDirectory } from './withStagingDirectory';
 import { writeArchive } from './writeArchive';
 import type { ServiceContext } from '../ServiceContext';
 
-/** Short enough that createFileName does not truncate the id, which tells namesakes apart. */
+/** Short enough that createFileName does not truncate the id, which makes the name unique. */
 const MAX_NAME_LENGTH = 40;
 
 interface ExportRequest extends ArchiveContent {

@@ -1,5 +1,5 @@
 import { MediaError } from '@/domain/media/MediaError';
-import { validateStlSize } from '@/domain/mesh/modelLimits';
+import { assertStlSize } from '@/domain/mesh/modelLimits';
 
 import type { ImportTask, StoredMedia } from './importTask';
 import { storeModel } from '../models/storeModel';
@@ -15,7 +15,7 @@ let pendingModels: Promise<unknown> = Promise.resolve();
 export async function importModel(task: ImportTask, file: StagedFile): Promise<StoredMedia[]> {
   const { context, callbacks, record, signal, reportStage } = task;
   if (file.errorCode) throw new MediaError(file.errorCode, `Unzipping to path ${file.path} failed`);
-  validateStlSize(file.sizeBytes);
+  assertStlSize(file.sizeBytes);
   await reportStage('waiting', 0);
   const isLarge = file.sizeBytes > LARGE_MODEL_SIZE_BYTES;
   if (isLarge && !(await waitUnlessCancelled(signal, callbacks.confirmLargeModel(file)))) return [];

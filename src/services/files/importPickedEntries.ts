@@ -1,7 +1,7 @@
 import { hasStlExtension } from '@/domain/media/classifyFile';
 import { MediaError } from '@/domain/media/MediaError';
 import { sumSizeBytes } from '@/domain/media/sumSizeBytes';
-import { validateStlSize } from '@/domain/mesh/modelLimits';
+import { assertStlSize } from '@/domain/mesh/modelLimits';
 import type { Patient } from '@/domain/patient/patient';
 import type { PickedEntry } from '@/interfaces/FilePicker';
 
@@ -32,7 +32,7 @@ async function stageEntries(
   entries: PickedEntry[],
 ): Promise<StagedFile[]> {
   const files = await listPickedFiles(entries, (fraction) => reportStage('listing', fraction));
-  if (record.kind === 'stl') validateStlSize(sumSizeBytes(files));
+  if (record.kind === 'stl') assertStlSize(sumSizeBytes(files));
   const copies = await copyPickedFiles(staging, files, (fraction) =>
     reportStage('copying', fraction),
   );

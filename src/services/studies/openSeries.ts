@@ -9,7 +9,8 @@ import { StudyError } from '@/domain/dicom/studyError';
 import type { MediaFile } from '@/domain/media/mediaFile';
 import type { FileStore } from '@/interfaces/FileStore';
 
-import { MANIFEST_FILE_NAME, readStoredRows } from './seriesFiles';
+import { readStoredRows } from './readStoredRows';
+import { MANIFEST_FILE_NAME } from './seriesFiles';
 import { withFileReader } from '../storage/fileAccess';
 
 /** A stored series, with the user's flip applied. It holds no pixels and no open file. */

@@ -38,7 +38,7 @@ function compareBySize(a: SeriesPlan, b: SeriesPlan): number {
 }
 
 /** A damaged file that names no series most likely belongs to the largest. */
-function findOwner(
+function findOwningSeries(
   series: SeriesPlan[],
   { seriesUid, error }: RejectedImage,
 ): SeriesPlan | undefined {
@@ -64,7 +64,7 @@ export async function planSeries(
 
   const skippedImages: RejectedImage[] = [];
   for (const image of rejectedImages) {
-    const owner = findOwner(series, image);
+    const owner = findOwningSeries(series, image);
     if (owner) owner.damagedFrameCount += image.frameCount;
     else skippedImages.push(image);
   }

@@ -6,7 +6,7 @@ import type { ByteSource } from '../../media/byteSource';
 import type { ReportProgress } from '../../task/progress';
 import type { IndexedTriangles } from '../mesh';
 import { ModelError } from '../modelError';
-import { validateStlSize } from '../modelLimits';
+import { assertStlSize } from '../modelLimits';
 import { VertexWelder } from '../VertexWelder';
 
 const PARSERS = { binary: parseBinaryStl, ascii: parseAsciiStl };
@@ -17,7 +17,7 @@ export async function parseStl(
   reportProgress: ReportProgress,
 ): Promise<IndexedTriangles> {
   const { sizeBytes } = source;
-  validateStlSize(sizeBytes);
+  assertStlSize(sizeBytes);
   if (sizeBytes === 0) throw new ModelError('model_empty', 'STL byteLength is 0');
   const format = detectStlFormat(await source.readBytes(0, STL_DETECTION_BYTES), sizeBytes);
   if (!format) {
