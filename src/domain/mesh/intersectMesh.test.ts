@@ -9,21 +9,23 @@ import {
 } from '../../../test/builders/meshes';
 import { getDistance, subtractVectors } from '../math/vector3';
 
-const approximate = (values) => values.map((value) => expect.closeTo(value, 6));
+const createCloseMatchers = (values) => values.map((value) => expect.closeTo(value, 6));
 
 describe('intersectMesh', () => {
   it('returns the nearest of two hits, for a direction of any length', async () => {
     const mesh = await buildMeshFromCorners(TETRAHEDRON_CORNERS);
     expect(intersectMesh(mesh, [1, 2, -7], [0, 0, 5])).toEqual({
-      point: approximate([1, 2, 0]),
+      point: createCloseMatchers([1, 2, 0]),
       distanceMm: 7,
-      normal: approximate([0, 0, -1]),
+      normal: createCloseMatchers([0, 0, -1]),
     });
   });
 
   it('hits a back face', async () => {
     const mesh = await buildMeshFromCorners(TETRAHEDRON_CORNERS);
-    expect(intersectMesh(mesh, [1, 2, 3], [-1, 0, 0]).point).toEqual(approximate([0, 2, 3]));
+    expect(intersectMesh(mesh, [1, 2, 3], [-1, 0, 0]).point).toEqual(
+      createCloseMatchers([0, 2, 3]),
+    );
   });
 
   it.each([

@@ -12,7 +12,7 @@ const GRID = {
   bounds: { min: [0, 0, 0], max: [40, 64, 32] },
 };
 
-/** A wall of 900 from x = 112 to x = 116. */
+/** The maximum is 900 from x = 112 to x = 116, and 0 elsewhere. */
 function buildMaxima() {
   return new Float32Array(10 * 16 * 16).map((_, index) => (index % 10 === 3 ? 900 : 0));
 }
@@ -35,9 +35,13 @@ describe('summarizeBricks', () => {
     expect(cornersMm[7]).toEqual([120, 64, 64]);
   });
 
-  it('counts an outlying brick in the maximum but not in the box', () => {
-    const { maximumValue, cornersMm } = summarizeBricks(GRID, buildMaxima().fill(3000, -1), 300);
+  it('counts an outlying brick in maximumValue', () => {
+    const { maximumValue } = summarizeBricks(GRID, buildMaxima().fill(3000, -1), 300);
     expect(maximumValue).toBe(3000);
+  });
+
+  it('excludes an outlying brick from cornersMm', () => {
+    const { cornersMm } = summarizeBricks(GRID, buildMaxima().fill(3000, -1), 300);
     expect(cornersMm[7]).toEqual([120, 64, 64]);
   });
 

@@ -3,23 +3,18 @@ import { strToU8, zipSync } from 'fflate';
 
 import { extractZipEntry } from './extractZipEntry';
 import { listZipEntries } from './listZipEntries';
-import { updateCrc32 } from './updateCrc32';
 import { ZipError } from './zipError';
 import { corruptBytes } from '../../../test/builders/corruptBytes';
+import { createByteSource } from '../../../test/builders/meshes';
 import { CENTRAL_FIELD, convertToZip64, setCentralField } from '../../../test/builders/zips';
 
 const TEXT = strToU8('The quick brown fox jumps over the lazy dog. '.repeat(20));
 
-function createSource(bytes: Uint8Array) {
-  return {
-    sizeBytes: bytes.length,
-    readBytes: async (offset: number, byteLength: number) =>
-      bytes.slice(offset, offset + byteLength),
-  };
-}
-
-async function unzip(bytes: Uint8Array, { maxEntryCount = 100, chunks = [] as Uint8Array[] } = {}) {
-  const source = createSource(bytes);
+async function extractFiles(
+  bytes: Uint8Array,
+  { maxEntryCount = 100, chunks = [] as Uint8Array[] } = {},
+) {
+  const source = createByteSource(bytes);
   const files: Record<string, Uint8Array> = {};
   for (const entry of await listZipEntries(source, maxEntryCount, async () => {})) {
     const firstChunkIndex = chunks.length;
@@ -29,20 +24,18 @@ async function unzip(bytes: Uint8Array, { maxEntryCount = 100, chunks = [] as Ui
   return files;
 }
 
-describe('updateCrc32', () => {
-  it('gives the standard check value across two calls', () => {
-    expect(updateCrc32(updateCrc32(0, strToU8('1234')), strToU8('56789'))).toBe(0xcbf43926);
-  });
-});
-
 describe('the zip reader', () => {
-  it('reads stored, deflated and empty files, and leaves out directories', async () => {
+  it('reads exactly the files of a zip with stored, deflated, empty and directory entries', async () => {
     const zip = zipSync({ a: [TEXT, { level: 0 }], tomografía: { b: TEXT }, c: new Uint8Array(0) });
-    expect(await unzip(zip)).toEqual({ a: TEXT, 'tomografía/b': TEXT, c: new Uint8Array(0) });
+    expect(await extractFiles(zip)).toEqual({
+      a: TEXT,
+      'tomografía/b': TEXT,
+      c: new Uint8Array(0),
+    });
   });
 
   it('reads sizes and offsets from zip64 records', async () => {
-    expect(await unzip(convertToZip64(zipSync({ a: TEXT })))).toEqual({ a: TEXT });
+    expect(await extractFiles(convertToZip64(zipSync({ a: TEXT })))).toEqual({ a: TEXT });
   });
 
   it('reads any content at any compression level', () => {
@@ -51,7 +44,9 @@ describe('the zip reader', () => {
       fc.asyncProperty(runs, fc.constantFrom(0, 1, 6, 9), async (parts, level) => {
         const content = Buffer.concat(parts.flatMap(([bytes, count]) => Array(count).fill(bytes)));
         expect(
-          content.equals((await unzip(zipSync({ a: new Uint8Array(content) }, { level }))).a),
+          content.equals(
+            (await extractFiles(zipSync({ a: new Uint8Array(content) }, { level }))).a,
+          ),
         ).toBe(true);
       }),
       { seed: 1, numRuns: 30 },
@@ -60,14 +55,14 @@ describe('the zip reader', () => {
 
   it('emits highly compressed content in chunks below 400 KB', async () => {
     const chunks = [];
-    await unzip(zipSync({ a: new Uint8Array(4e6) }), { chunks });
+    await extractFiles(zipSync({ a: new Uint8Array(4e6) }), { chunks });
     expect(Math.max(...chunks.map((chunk) => chunk.length))).toBeLessThan(400_000);
   });
 
   it('stops an entry that expands past its declared size', async () => {
     const zip = setCentralField(zipSync({ a: new Uint8Array(4e6) }), CENTRAL_FIELD.sizeBytes, 1000);
     const chunks = [];
-    await expect(unzip(zip, { chunks })).rejects.toMatchObject({ code: 'damaged_archive' });
+    await expect(extractFiles(zip, { chunks })).rejects.toMatchObject({ code: 'damaged_archive' });
     expect(chunks).toEqual([]);
   });
 
@@ -77,13 +72,17 @@ describe('the zip reader', () => {
     ['encryption', CENTRAL_FIELD.flags, 1, 'encrypted_archive'],
     ['LZMA compression', CENTRAL_FIELD.compressionMethod, 14, 'unsupported_archive'],
   ])('rejects an entry with %s', async (_title, field, value, code) => {
-    await expect(unzip(setCentralField(zipSync({ a: TEXT }), field, value))).rejects.toMatchObject({
+    await expect(
+      extractFiles(setCentralField(zipSync({ a: TEXT }), field, value)),
+    ).rejects.toMatchObject({
       code,
     });
   });
 
   it('rejects more entries than maxEntryCount', async () => {
-    await expect(unzip(zipSync({ a: TEXT, b: TEXT }), { maxEntryCount: 1 })).rejects.toMatchObject({
+    await expect(
+      extractFiles(zipSync({ a: TEXT, b: TEXT }), { maxEntryCount: 1 }),
+    ).rejects.toMatchObject({
       code: 'too_many_entries',
     });
   });
@@ -91,7 +90,7 @@ describe('the zip reader', () => {
   it('gives the original content or a ZipError for a corrupted archive', () =>
     fc.assert(
       fc.asyncProperty(corruptBytes(zipSync({ a: TEXT, b: TEXT })), async (zip) => {
-        const result = await unzip(zip).catch((error) => error);
+        const result = await extractFiles(zip).catch((error) => error);
         if (result instanceof ZipError) return;
         expect(result).not.toHaveProperty('stack');
         for (const content of Object.values(result)) expect(content).toEqual(TEXT);

@@ -109,9 +109,13 @@ describe('stored pixel values', () => {
     expect(await readFirstValues(series)).toEqual([7, 8]);
   });
 
-  it('marks MONOCHROME1 as inverted and keeps its samples', async () => {
+  it('marks MONOCHROME1 as inverted', async () => {
     const [series] = await importStudy([buildImage({ PhotometricInterpretation: 'MONOCHROME1' })]);
     expect(series.isInverted).toBe(true);
+  });
+
+  it('keeps the samples of MONOCHROME1 unchanged', async () => {
+    const [series] = await importStudy([buildImage({ PhotometricInterpretation: 'MONOCHROME1' })]);
     expect(await series.readFrame(0)).toEqual(Uint16Array.from(IMAGE_VALUES));
   });
 });

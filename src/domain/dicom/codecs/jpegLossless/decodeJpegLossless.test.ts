@@ -8,7 +8,7 @@ import { buildPixelEncoding } from '../../../../../test/builders/studies';
 const SIZE = { columnCount: 5, rowCount: 12 };
 const PIXELS = Uint16Array.from({ length: 60 }, (_, index) => (index * 1237) % 4096);
 
-function decode(bytes: Uint8Array, encoding = SIZE) {
+function decodeSamples(bytes: Uint8Array, encoding = SIZE) {
   return new Uint16Array(decodeJpegLossless(bytes, buildPixelEncoding(encoding)).bytes.buffer);
 }
 
@@ -16,13 +16,13 @@ function decode(bytes: Uint8Array, encoding = SIZE) {
 function decodeColorPixel(scansHex: string) {
   const headerHex = `ffd8 ffc3 0011 08 0001 0001 03 011100 021100 031100 ffc4 0016 00 0003${'00'.repeat(14)} 000102`;
   const bytes = Buffer.from(`${headerHex} ${scansHex} ffd9`.replaceAll(' ', ''), 'hex');
-  return [...decode(bytes, { columnCount: 1, rowCount: 1, colorModel: 'rgb' })];
+  return [...decodeSamples(bytes, { columnCount: 1, rowCount: 1, colorModel: 'rgb' })];
 }
 
 describe('decodeJpegLossless', () => {
   it('gives the samples that jpeg-lossless-decoder-js gives', () => {
     const bytes = encodeJpegLossless(PIXELS, SIZE);
-    expect(decode(bytes)).toEqual(new Decoder().decode(bytes.buffer, 0, bytes.length, 2));
+    expect(decodeSamples(bytes)).toEqual(new Decoder().decode(bytes.buffer, 0, bytes.length, 2));
   });
 
   it('restores any 16-bit samples for each predictor and restart interval', () =>
@@ -33,7 +33,7 @@ describe('decodeJpegLossless', () => {
         fc.constantFrom(undefined, 1, 5),
         (pixels, selectionValue, restartRowCount) => {
           expect(
-            decode(encodeJpegLossless(pixels, { ...SIZE, selectionValue, restartRowCount })),
+            decodeSamples(encodeJpegLossless(pixels, { ...SIZE, selectionValue, restartRowCount })),
           ).toEqual(pixels);
         },
       ),
@@ -42,7 +42,7 @@ describe('decodeJpegLossless', () => {
 
   it('decodes the difference 32768, which has no extra bits', () => {
     const pixels = PIXELS.map((_, index) => (index % 2) * 32768);
-    expect(decode(encodeJpegLossless(pixels, SIZE))).toEqual(pixels);
+    expect(decodeSamples(encodeJpegLossless(pixels, SIZE))).toEqual(pixels);
   });
 
   it('decodes interleaved components', () => {
@@ -62,12 +62,14 @@ describe('decodeJpegLossless', () => {
   });
 
   it('rejects a truncated scan', () => {
-    expect(() => decode(encodeJpegLossless(PIXELS, SIZE).subarray(0, -4))).toThrow('ends early');
+    expect(() => decodeSamples(encodeJpegLossless(PIXELS, SIZE).subarray(0, -4))).toThrow(
+      'ends early',
+    );
   });
 
   it('rejects a frame whose size differs from the DICOM header', () => {
     expect(() =>
-      decode(encodeJpegLossless(PIXELS, SIZE), { columnCount: 12, rowCount: 5 }),
+      decodeSamples(encodeJpegLossless(PIXELS, SIZE), { columnCount: 12, rowCount: 5 }),
     ).toThrow('5x12x1');
   });
 });
