@@ -47,8 +47,10 @@ export function useViewerGesture(
 
   const pinch = Gesture.Pinch()
     .runOnJS(true)
-    .onChange(({ scaleChange, focalX, focalY }) => {
-      const camera = zoomCamera(store.getState(), scaleChange, { x: focalX, y: focalY });
+    .onTouchesMove(({ allTouches }) => touches.updateCenter(allTouches))
+    .onChange(({ scaleChange }) => {
+      // The event's focalX and focalY are not relative to the pane on every platform.
+      const camera = zoomCamera(store.getState(), scaleChange, touches.center);
       store.setState({ camera, isMoving: true });
     });
 
