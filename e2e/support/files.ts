@@ -21,11 +21,6 @@ export async function importFiles(page: Page, files: { name: string; bytes: Uint
   );
 }
 
-export async function importDirectory(page: Page, path: string) {
-  const fileChooser = await openPicker(page, 'Choose a folder');
-  await fileChooser.setFiles(path);
-}
-
 /** Only the row of a ready file is a button. */
 export function getReadyFileRow(page: Page, name: string) {
   return page.getByRole('button').filter({ hasText: name });

@@ -20,12 +20,10 @@ const createLpsOrientation = (arch) => ({
 describe.each(['upper', 'lower'])('on the generated %s arch', (arch) => {
   const generatedArch = generateArch({ arch, resolutionMm: 1 });
   const guide = createArchGuide(generatedArch, createLpsOrientation(arch), arch);
-  const teeth = generatedArch.teeth
-    .slice(1, -1)
-    .map(({ fdi, mesialContact, distalContact }) => ({
-      fdi,
-      points: [mesialContact, distalContact],
-    }));
+  const teeth = generatedArch.teeth.slice(1, -1).map(({ fdi, mesialContact, distalContact }) => ({
+    fdi,
+    points: [mesialContact, distalContact],
+  }));
 
   it('estimates each tooth within 6 mm before any is measured', () => {
     for (const { fdi, points } of teeth) {

@@ -1,9 +1,9 @@
+import { isProjectionModality } from '../dicom/modality';
 import type { SeriesDetails } from '../dicom/seriesDetails';
 import type { SeriesManifest } from '../dicom/seriesManifest';
 
 export const MIN_RECONSTRUCTION_SLICE_COUNT = 10;
 
-const PROJECTION_MODALITIES = ['CR', 'DX', 'IO', 'MG', 'PX', 'RG', 'XC'];
 /** Air is -1000 HU. A series whose least value is above this is on another scale. */
 const MAX_AIR_VALUE = -500;
 
@@ -11,8 +11,7 @@ export type DescribedSeries = SeriesManifest & { details: SeriesDetails };
 
 /** One image, or several projections of one series, which do not form a volume. */
 export function isRadiograph({ slices, isSliceSpacingMissing, details }: DescribedSeries): boolean {
-  const isProjection = PROJECTION_MODALITIES.includes(details.modality ?? '');
-  return slices.length === 1 || (isProjection && isSliceSpacingMissing);
+  return slices.length === 1 || (isProjectionModality(details.modality) && isSliceSpacingMissing);
 }
 
 export function isSpacingMissing(series: DescribedSeries): boolean {

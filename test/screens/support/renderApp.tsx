@@ -7,7 +7,7 @@ import { SETTINGS_STORAGE_KEY } from '@/stores/settingsStore';
 
 import { createFakeDependencies } from '../../fakes/createFakeDependencies';
 
-export const PHONE_SIZE = { width: 390, height: 844 };
+const PHONE_SIZE = { width: 390, height: 844 };
 export const TABLET_SIZE = { width: 1180, height: 820 };
 
 /** Renders the whole app on fakes, by default on a phone with the disclaimer accepted. */

@@ -3,10 +3,9 @@ import { type SliceStack, sortSlices } from './sortSlices';
 import type { SourceImage } from './sourceSlice';
 import type { ReportProgress } from '../../task/progress';
 import type { RejectedImage } from '../header/readDicomFile';
+import { isProjectionModality } from '../modality';
 import { getStoredFormat, type StoredFormat } from '../pixels/storedFormat';
 import { StudyError } from '../studyError';
-
-const PROJECTION_MODALITIES = ['CR', 'DX', 'IO', 'PX', 'RG', 'XC'];
 
 export interface SeriesPlan extends SliceStack {
   format: StoredFormat;
@@ -27,7 +26,7 @@ function splitProjections(stack: SliceStack): SliceStack[] {
   const areProjections =
     stack.geometry.isSliceSpacingMissing &&
     frames.length === 1 &&
-    PROJECTION_MODALITIES.includes(labels.modality ?? '');
+    isProjectionModality(labels.modality);
   return areProjections ? stack.slices.map((slice) => sortSlices([slice])) : [stack];
 }
 
