@@ -1,7 +1,8 @@
 import { getButton, getVisibleText, launchApp } from './support/app';
 import { expectRegion, measureRegion, tapAtMm } from './support/panePixels';
-import { dragAcross, getPane, limitGlParameter, openStudy } from './support/studies';
+import { dragAcross, getPane, limitGlParameter, openStudy, waitForPane } from './support/studies';
 import { expect, test } from './support/test';
+import { doubleTap, dragFingers } from './support/touch';
 import { getOverlayPoints } from './support/viewer';
 import { encodeDicomImage } from '../dev/encoders/encodeDicomImage';
 import { encodePhantom, STACK_WITH_GAP, STACKS } from '../test/builders/phantoms';
@@ -110,6 +111,46 @@ test('discards a first point when its slice is left', async ({ page }) => {
   await tapAtMm(pane, { x: 10, y: 0 });
   await expect.poll(() => getOverlayPoints(pane)).toHaveLength(1);
   await expect(getVisibleText(page, 'Tap the second point')).toBeVisible();
+});
+
+test('returns to the slice of a saved measurement after a reload', async ({ page }) => {
+  await openStudy(page, encodePhantom(STACKS.axial, getMarkerValue));
+  await tapAtMm(getPane(page, 'Axial'), { x: -16, y: 10 });
+  await measureBetweenMarkers(page);
+  await getButton(page, 'Save').tap();
+  await page.getByRole('textbox', { name: 'Label' }).fill('Markers');
+  await getButton(page.getByRole('dialog'), 'Save').tap();
+  await expect(page.getByRole('dialog')).toBeHidden();
+
+  await page.reload();
+  const pane = await waitForPane(page, 'Coronal');
+  await getButton(page, 'Saved').tap();
+  await getButton(page, /^Markers/).tap();
+
+  await expect.poll(() => getOverlayPoints(pane)).toHaveLength(2);
+});
+
+test('resets the zoom of a pinch on a double tap', async ({ page }) => {
+  const pane = await openStudy(page, encodePhantom(STACKS.axial, getMarkerValue));
+  await tapAtMm(pane, { x: 5, y: 0 });
+  await page.getByRole('switch', { name: 'Window' }).tap();
+  const box = await pane.boundingBox();
+  const center = { x: box.x + box.width / 2, y: box.y + box.height / 2 };
+  const getCrosshairOffset = async () =>
+    (await pane.getByTestId('crosshair-sagittal').boundingBox()).x - center.x;
+  const initialOffset = await getCrosshairOffset();
+
+  await dragFingers(
+    page,
+    [-1, 1].map((side) => ({
+      from: { ...center, x: center.x + side * 30 },
+      to: { ...center, x: center.x + side * 100 },
+    })),
+  );
+  await expect.poll(getCrosshairOffset).toBeGreaterThan(1.5 * initialOffset);
+
+  await doubleTap(page, center);
+  await expect.poll(getCrosshairOffset).toBeCloseTo(initialOffset, 0);
 });
 
 test.describe('a radiograph of 101 x 75 pixels of 0.2 mm', () => {
