@@ -18,7 +18,7 @@ import { listStoredFiles } from './support/files';
 import { addPatient, getPatientRow, showPatientList } from './support/patients';
 import { deleteAllData, openSettings, restoreFixtureArchive } from './support/settings';
 import { expect, test } from './support/test';
-import { buildAnalysis, SPACES_MM } from '../test/builders/analyses';
+import { addScanSources, buildAnalysis, SPACES_MM } from '../test/builders/analyses';
 import { buildWidths } from '../test/builders/dentitions';
 import { buildPatient } from '../test/builders/records';
 
@@ -46,15 +46,19 @@ test('fits the longest report of each method and language on one page', async ({
     chartNumber: '8'.repeat(40),
     birthDate: '2012-10-01',
   });
+  const scanName = 'Escaneo 3D'.repeat(10);
   const asymmetricArch = [11, 7, 7, 8, 6, 6, 7, 7, 9, 8, 8, 12];
   const options = {
     widths: buildWidths(asymmetricArch, asymmetricArch),
     spacesMm: SPACES_MM,
     probability: 80,
+    updatedAt: '2026-04-05T14:30:00.000Z',
   };
 
   for (const type of ANALYSIS_TYPES) {
-    const analysis = readAnalysis(buildAnalysis(patient.id, type, options));
+    const analysis = readAnalysis(
+      addScanSources(buildAnalysis(patient.id, type, options), [scanName, scanName]),
+    );
     for (const language of LANGUAGES) {
       await page.setContent(createAnalysisReport(LOCALIZERS[language], analysis, patient).html);
       const pageCounts = [await countPdfPages(page, 'A4'), await countPdfPages(page, 'Letter')];

@@ -2,7 +2,7 @@ import { readAnalysis } from '@/helpers/analyses/analysis';
 import { LOCALIZERS } from '@/i18n/localizer';
 
 import { createAnalysisReport } from './createAnalysisReport';
-import { buildAnalysis } from '../../test/builders/analyses';
+import { addScanSources, buildAnalysis } from '../../test/builders/analyses';
 import { buildPatient } from '../../test/builders/records';
 
 const PATIENT = buildPatient({
@@ -75,6 +75,12 @@ describe('createAnalysisReport', () => {
     [80, 'Upper prediction Interpolated 22.4 mm'],
   ])('labels the origin of the Moyers cell at probability %d', (probability, expected) => {
     expect(getText(createReport('moyers', { probability }))).toContain(expected);
+  });
+
+  it('names the scans that the widths came from', () => {
+    const record = addScanSources(buildAnalysis(PATIENT.id, 'bolton'), ['a.stl', 'b.stl']);
+    const report = createAnalysisReport(LOCALIZERS.en, readAnalysis(record), PATIENT);
+    expect(getText(report)).toMatch(/a\.stl .* b\.stl/);
   });
 
   it('ends with the stored method version and the disclaimer', () => {

@@ -14,7 +14,7 @@ export const REPORT_STYLES: Markup = {
   source: `<style>
     @page { margin: 0; }
     * { box-sizing: border-box; margin: 0; -webkit-print-color-adjust: exact; print-color-adjust: exact; }
-    html { font-size: 12.5px; -webkit-text-size-adjust: none; }
+    html { font-size: 11.5px; -webkit-text-size-adjust: none; }
     html.dense { font-size: 9.5px; }
     body {
       padding: 36px 44px; color: ${PRINT_COLORS.text}; line-height: 1.3;
@@ -32,6 +32,8 @@ export const REPORT_STYLES: Markup = {
     section { flex: 1 1 40%; padding: 0.7rem 1rem; border: 1px solid ${PRINT_COLORS.border}; border-radius: 8px; }
     section > * + * { margin-top: 0.35rem; }
     section.wide { flex-basis: 100%; }
+    .dense main { gap: 0.5rem; }
+    .dense section { padding: 0.5rem 1rem; }
     .line { display: flex; align-items: center; justify-content: space-between; gap: 0.8rem; }
     .row { padding-top: 0.35rem; border-top: 1px dashed ${PRINT_COLORS.border}; }
     .figure { font-size: 2.2rem; line-height: 1.15; }
@@ -50,7 +52,7 @@ export const REPORT_STYLES: Markup = {
     .tooth.right + .tooth.left { border-left: 1px dashed ${PRINT_COLORS.inputBorder}; }
     .upper .tooth { flex-direction: column-reverse; }
     .tooth svg { width: 100%; height: 5.8rem; }
-    .dense .tooth svg { height: 4.6rem; }
+    .dense .tooth svg { height: 3.6rem; }
     .tooth b { font-size: 1.1rem; }
     .caption { text-align: center; }
     footer { margin-top: 0.8rem; font-size: 0.9rem; }

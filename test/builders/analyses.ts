@@ -1,5 +1,5 @@
 import { toFieldLengths } from '@/domain/analysis/analysisField';
-import { calculateAnalysis } from '@/helpers/analyses/analysis';
+import { calculateAnalysis, readAnalysis } from '@/helpers/analyses/analysis';
 import type { AnalysisType } from '@/helpers/analyses/analysisMethods';
 
 import { REAL_DENTITION } from './dentitions';
@@ -30,3 +30,14 @@ export const SPACES_MM = {
   'archSpace.ll.anterior': 11.7,
   'archSpace.ll.posterior': 22.9,
 };
+
+/** Credits one of the analysis's lengths to each of the scans in `displayNames`. */
+export function addScanSources(record, displayNames: string[]) {
+  const lengthEntries = Object.entries(readAnalysis(record).values.lengthsMm);
+  const scanSources = displayNames.map((displayName, index) => ({
+    displayName,
+    importedAt: record.createdAt,
+    lengthsMm: Object.fromEntries([lengthEntries[index]]),
+  }));
+  return { ...record, inputs: { ...record.inputs, scanSources } };
+}
