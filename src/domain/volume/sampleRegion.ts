@@ -24,7 +24,8 @@ export function extractSamples(rows: Samples, frame: FrameLayout, region: Sample
   const channelCount = getChannelCount(frame);
   const rowLength = columnCount * channelCount;
   const inputStep = stride * channelCount;
-  const output = rows.slice(0, rowCount * rowLength);
+  const SampleArray = frame.pixelFormat === 'gray16' ? Uint16Array : Uint8Array;
+  const output = new SampleArray(rowCount * rowLength);
   for (let row = 0; row < rowCount; row++) {
     const endIndex = (row + 1) * rowLength;
     for (let channel = 0; channel < channelCount; channel++) {

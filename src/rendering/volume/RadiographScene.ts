@@ -2,10 +2,11 @@ import type { WebGLRenderer } from 'three';
 
 import type { ValueWindow } from '@/domain/dicom/seriesManifest';
 import { type ReportProgress, scaleProgress } from '@/domain/task/progress';
+import type { SampleSource } from '@/domain/volume/readSampleChunks';
 import { listTiles } from '@/domain/volume/sampleRegion';
 import { createVolumeGrid, type VolumeGrid } from '@/domain/volume/volumeGrid';
 
-import { type SampleSource, SampleTexture } from './SampleTexture';
+import { SampleTexture } from './SampleTexture';
 import { ShaderPass } from './ShaderPass';
 import { STORED_VALUE_GLSL, VALUE_WINDOW_GLSL, VIEW_PLANE_GLSL } from './shaders/commonGlsl';
 import { getFormatDefines, getViewUniforms, getWindowUniforms } from './uniforms';
@@ -56,7 +57,7 @@ export class RadiographScene {
   ) {
     this.grid = createVolumeGrid(series);
     this.tiles = listTiles(series, maxTextureSide).map(
-      (region) => new SampleTexture(series, region, [sliceIndex]),
+      (region) => new SampleTexture(series, { region, sliceIndices: [sliceIndex] }),
     );
     this.pass = new ShaderPass(FRAGMENT_SHADER, getFormatDefines(series));
   }
@@ -74,7 +75,8 @@ export class RadiographScene {
   draw(renderer: WebGLRenderer, viewport: Viewport, valueWindow: ValueWindow): void {
     const { rescaleSlope, rescaleIntercept } = this.series.slices[this.sliceIndex];
     const { offset } = this.grid.layers[this.sliceIndex];
-    for (const { texture, region } of this.tiles) {
+    for (const { texture, selection } of this.tiles) {
+      const { region } = selection;
       this.pass.draw(renderer, {
         ...getViewUniforms(this.grid, viewport),
         ...getWindowUniforms(this.series, valueWindow),

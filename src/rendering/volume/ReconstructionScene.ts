@@ -2,12 +2,12 @@ import type { WebGLRenderer } from 'three';
 
 import { type ReportProgress, scaleProgress } from '@/domain/task/progress';
 import { summarizeBricks, type VolumeSummary } from '@/domain/volume/brickGrid';
+import type { SampleSource } from '@/domain/volume/readSampleChunks';
 import { DEFAULT_THRESHOLD } from '@/domain/volume/threshold';
 
 import { BrickMap } from './BrickMap';
 import { ProgressiveImage } from './ProgressiveImage';
 import { getRayUniforms, type ReconstructionSettings } from './reconstructionView';
-import type { SampleSource } from './SampleTexture';
 import { ShaderPass } from './ShaderPass';
 import { ISOSURFACE_SHADER } from './shaders/isosurfaceShader';
 import { MAXIMUM_INTENSITY_SHADER } from './shaders/maximumIntensityShader';

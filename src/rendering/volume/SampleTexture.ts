@@ -8,21 +8,15 @@ import {
   type WebGLRenderer,
 } from 'three';
 
-import type { Samples } from '@/domain/dicom/pixels/pixelEncoding';
-import { getRowSizeBytes } from '@/domain/dicom/pixels/storedFormat';
-import type { SeriesManifest } from '@/domain/dicom/seriesManifest';
 import type { ReportProgress } from '@/domain/task/progress';
-import { extractSamples, type SampleRegion } from '@/domain/volume/sampleRegion';
+import {
+  readSampleChunks,
+  type SampleChunk,
+  type SampleSelection,
+  type SampleSource,
+} from '@/domain/volume/readSampleChunks';
 
-import type { RowRange } from './ShaderPass';
 import { getExpoContext } from '../getExpoContext';
-
-export interface SampleSource extends SeriesManifest {
-  readRows(sliceIndex: number, firstRow: number, rowCount: number): Promise<Samples>;
-}
-
-/** expo-gl copies each upload, and holds the copy until it is flushed. */
-const MAX_CHUNK_SIZE_BYTES = 2 * 1024 * 1024;
 
 const TEXTURE_FORMATS = {
   gray16: { internalFormat: 'R16UI', format: RedIntegerFormat, type: UnsignedShortType },
@@ -30,15 +24,15 @@ const TEXTURE_FORMATS = {
   rgb8: { internalFormat: 'RGB8UI', format: RGBIntegerFormat, type: UnsignedByteType },
 } as const;
 
-/** An integer texture with the stored samples of `region`: 2D for one slice, 3D for several. */
+/** An integer texture with the stored samples of `selection`: 2D for one slice, 3D for several. */
 export class SampleTexture {
   readonly texture: DataTexture | Data3DTexture;
 
   constructor(
     private readonly series: SampleSource,
-    readonly region: SampleRegion,
-    private readonly sliceIndices: number[],
+    readonly selection: SampleSelection,
   ) {
+    const { region, sliceIndices } = selection;
     const { columnCount, rowCount } = region;
     this.texture =
       sliceIndices.length === 1
@@ -51,25 +45,14 @@ export class SampleTexture {
   }
 
   async upload(renderer: WebGLRenderer, reportProgress: ReportProgress): Promise<void> {
-    const { series, region, sliceIndices } = this;
-    const { stride } = region;
-    const chunkRowCount = Math.ceil(MAX_CHUNK_SIZE_BYTES / (getRowSizeBytes(series) * stride));
-
     await reportProgress(0);
     this.allocateStorage(renderer);
-    for (const [layerIndex, sliceIndex] of sliceIndices.entries()) {
-      for (let firstRow = 0; firstRow < region.rowCount; firstRow += chunkRowCount) {
-        const rowCount = Math.min(chunkRowCount, region.rowCount - firstRow);
-        const chunk = { ...region, firstRow: region.firstRow + firstRow * stride, rowCount };
-        const rows = await series.readRows(sliceIndex, chunk.firstRow, (rowCount - 1) * stride + 1);
-        // It follows the read, so that nothing is written after a cancellation.
-        await reportProgress((layerIndex + firstRow / region.rowCount) / sliceIndices.length);
-        this.writeRows(renderer, extractSamples(rows, series, chunk), layerIndex, {
-          firstRow,
-          rowCount,
-        });
-      }
-    }
+    await readSampleChunks(
+      this.series,
+      this.selection,
+      (chunk) => this.writeChunk(renderer, chunk),
+      reportProgress,
+    );
   }
 
   private allocateStorage(renderer: WebGLRenderer): void {
@@ -83,14 +66,12 @@ export class SampleTexture {
   }
 
   /** three's partial copies need pixelStorei parameters that expo-gl ignores. */
-  private writeRows(
+  private writeChunk(
     renderer: WebGLRenderer,
-    samples: Samples,
-    z: number,
-    { firstRow: y, rowCount: height }: RowRange,
+    { samples, layerIndex: z, firstRow: y, rowCount: height }: SampleChunk,
   ): void {
     const gl = getExpoContext(renderer);
-    const width = this.region.columnCount;
+    const width = this.selection.region.columnCount;
     const format = this.series.pixelFormat === 'rgb8' ? gl.RGB_INTEGER : gl.RED_INTEGER;
     const type = this.series.pixelFormat === 'gray16' ? gl.UNSIGNED_SHORT : gl.UNSIGNED_BYTE;
 

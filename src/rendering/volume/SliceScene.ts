@@ -2,8 +2,8 @@ import type { WebGLRenderer } from 'three';
 
 import type { ValueWindow } from '@/domain/dicom/seriesManifest';
 import type { ReportProgress } from '@/domain/task/progress';
+import type { SampleSource } from '@/domain/volume/readSampleChunks';
 
-import type { SampleSource } from './SampleTexture';
 import { ShaderPass } from './ShaderPass';
 import { VALUE_WINDOW_GLSL, VIEW_PLANE_GLSL } from './shaders/commonGlsl';
 import { VOLUME_GLSL } from './shaders/volumeGlsl';

@@ -1,9 +1,10 @@
 import { DataTexture, FloatType, RGBAFormat, type WebGLRenderer } from 'three';
 
 import type { ReportProgress } from '@/domain/task/progress';
+import { type SampleSource, selectGridSamples } from '@/domain/volume/readSampleChunks';
 import { createVolumeGrid, type VolumeGrid } from '@/domain/volume/volumeGrid';
 
-import { type SampleSource, SampleTexture } from './SampleTexture';
+import { SampleTexture } from './SampleTexture';
 import type { UniformValues } from './ShaderPass';
 
 /** The layerTable of VOLUME_GLSL, which describes its rows. */
@@ -43,12 +44,10 @@ export class VolumeTexture {
   ) {
     this.grid = createVolumeGrid(series, stride);
     const { columnCount, rowCount, layers, halfThickness } = this.grid;
-    const region = { firstColumn: 0, firstRow: 0, columnCount, rowCount, stride };
-    const sliceIndices = layers.map((layer) => layer.sliceIndex);
     const slabCount = layers.length - 1;
     const binDepth = layers[slabCount].offset[2] / slabCount;
 
-    this.samples = new SampleTexture(series, region, sliceIndices);
+    this.samples = new SampleTexture(series, selectGridSamples(this.grid));
     this.layerTable = createLayerTable(series, this.grid, binDepth);
     this.uniforms = {
       samples: this.samples.texture,

@@ -99,7 +99,9 @@ describe('openSeries', () => {
   it('rejects a frame whose file is truncated', async () => {
     fileStore.files.set('series/frames.bin', new Uint8Array(11));
     const series = await openSeries(fileStore, MEDIA_FILE);
-    await expect(series.readFrame(2)).rejects.toMatchObject({ code: 'damaged_images' });
+    await expect(series.readRows(2, 0, series.rowCount)).rejects.toMatchObject({
+      code: 'damaged_images',
+    });
   });
 
   it('rejects a series whose directory is missing', async () => {

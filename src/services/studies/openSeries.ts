@@ -1,12 +1,12 @@
 import { strFromU8 } from 'fflate';
 
-import type { Samples } from '@/domain/dicom/pixels/pixelEncoding';
 import { getRescaledValue } from '@/domain/dicom/pixels/storedFormat';
 import { type SeriesDetails, seriesDetailsSchema } from '@/domain/dicom/seriesDetails';
 import { flipSliceOrder, type VoxelIndex } from '@/domain/dicom/seriesGeometry';
 import { type SeriesManifest, seriesManifestSchema } from '@/domain/dicom/seriesManifest';
 import { StudyError } from '@/domain/dicom/studyError';
 import type { MediaFile } from '@/domain/media/mediaFile';
+import type { SampleSource } from '@/domain/volume/readSampleChunks';
 import type { FileStore } from '@/interfaces/FileStore';
 
 import { readStoredRows } from './readStoredRows';
@@ -14,11 +14,8 @@ import { MANIFEST_FILE_NAME } from './seriesFiles';
 import { withFileReader } from '../storage/fileAccess';
 
 /** A stored series, with the user's flip applied. It holds no pixels and no open file. */
-export interface Series extends SeriesManifest {
+export interface Series extends SampleSource {
   details: SeriesDetails;
-  /** Returns the stored samples: a Uint16Array for "gray16", else a Uint8Array. */
-  readFrame(sliceIndex: number): Promise<Samples>;
-  readRows(sliceIndex: number, firstRow: number, rowCount: number): Promise<Samples>;
   /** Returns the rescaled value, not inverted for MONOCHROME1, or red, green and blue. */
   readVoxel(voxel: VoxelIndex): Promise<number | number[]>;
 }
@@ -57,7 +54,6 @@ export async function openSeries(
   return {
     ...series,
     readRows,
-    readFrame: (sliceIndex) => readRows(sliceIndex, 0, series.rowCount),
     async readVoxel({ sliceIndex, row, column }) {
       const samples = await readRows(sliceIndex, row, 1);
       return series.pixelFormat === 'rgb8'

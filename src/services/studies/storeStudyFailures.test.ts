@@ -199,7 +199,9 @@ describe('a corrupted file', () => {
       fc.asyncProperty(corruptBytes(file), (bytes) =>
         importStudy([bytes]).then(
           async ([series]) =>
-            expect(await series.readFrame(0)).toHaveLength(series.columnCount * series.rowCount),
+            expect(await series.readRows(0, 0, series.rowCount)).toHaveLength(
+              series.columnCount * series.rowCount,
+            ),
           (error) => expect(STUDY_ERROR_CODES).toContain(error.code ?? error),
         ),
       ),

@@ -116,7 +116,7 @@ describe('stored pixel values', () => {
 
   it('keeps the samples of MONOCHROME1 unchanged', async () => {
     const [series] = await importStudy([buildImage({ PhotometricInterpretation: 'MONOCHROME1' })]);
-    expect(await series.readFrame(0)).toEqual(Uint16Array.from(IMAGE_VALUES));
+    expect(await series.readRows(0, 0, series.rowCount)).toEqual(Uint16Array.from(IMAGE_VALUES));
   });
 });
 
