@@ -61,7 +61,9 @@ export class SampleTexture {
     gl.getError();
     renderer.initTexture(this.texture);
     if (gl.getError() === gl.OUT_OF_MEMORY) {
-      throw new Error(`GL is out of memory for a texture with ${this.sliceIndices.length} layers`);
+      throw new Error(
+        `GL is out of memory for a texture with ${this.selection.sliceIndices.length} layers`,
+      );
     }
   }
 
