@@ -15,6 +15,7 @@ const OUTCOME_TONES: Record<ArchiveOutcome, Tone> = {
   saved: 'success',
   restored: 'success',
   unchanged: 'success',
+  saved_during_import: 'warning',
   saved_with_missing_files: 'warning',
   restored_without_files: 'warning',
   skipped: 'warning',

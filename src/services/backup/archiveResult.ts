@@ -7,6 +7,7 @@ type FailureOutcome = ArchiveErrorCode | 'disk_full' | 'cancelled' | 'unexpected
 
 export type ArchiveOutcome =
   | 'saved'
+  | 'saved_during_import'
   | 'saved_with_missing_files'
   | 'restored'
   | 'restored_without_files'
@@ -21,7 +22,7 @@ export interface ArchiveResult {
 }
 
 export function isArchiveSaved({ outcome }: ArchiveResult): boolean {
-  return outcome === 'saved' || outcome === 'saved_with_missing_files';
+  return outcome.startsWith('saved');
 }
 
 const ZIP_ERROR_OUTCOMES: Record<ZipErrorCode, FailureOutcome> = {

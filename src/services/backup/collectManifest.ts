@@ -4,6 +4,7 @@ import {
   parseArchiveManifest,
 } from '@/domain/backup/archiveManifest';
 import { NOT_IN_ARCHIVE_ERROR } from '@/domain/backup/mergeRecords';
+import type { MediaFile } from '@/domain/media/mediaFile';
 import type { Patient } from '@/domain/patient/patient';
 import type { ReportProgress } from '@/domain/task/progress';
 import type { FileStore } from '@/interfaces/FileStore';
@@ -28,17 +29,17 @@ async function readFileSizes(
   return sizesByName;
 }
 
-/** Describes the patient's records and files. Unfinished and failed imports are left out. */
+/** Describes the patient's records and `mediaFiles`, without unfinished and failed imports. */
 export async function collectManifest(
   { repository, fileStore }: ServiceContext,
-  { patient, includesFiles }: ArchiveContent,
+  { patient, includesFiles, mediaFiles }: ArchiveContent & { mediaFiles: MediaFile[] },
   reportProgress: ReportProgress,
 ): Promise<ArchiveManifest> {
-  const mediaFiles = [];
-  for (const mediaFile of await repository.listMediaFiles(patient.id)) {
+  const archivedFiles = [];
+  for (const mediaFile of mediaFiles) {
     const isReady = mediaFile.status === 'ready';
     if (!isReady && mediaFile.error !== NOT_IN_ARCHIVE_ERROR) continue;
-    mediaFiles.push({
+    archivedFiles.push({
       ...mediaFile,
       storedFiles:
         includesFiles && isReady
@@ -51,6 +52,6 @@ export async function collectManifest(
     formatVersion: ARCHIVE_FORMAT_VERSION,
     patient: await repository.getPatient(patient.id),
     analyses: await repository.listAnalyses(patient.id),
-    mediaFiles,
+    mediaFiles: archivedFiles,
   });
 }

@@ -15,6 +15,12 @@ async function runExport({ source, patient }, reportProgress = async () => {}) {
   return { deliverArchive, ...(await exportPatient(source, request, reportProgress)) };
 }
 
+async function addImportingFile({ source, patient }) {
+  const mediaFile = buildMediaFile(patient.id, { status: 'importing' });
+  await source.repository.saveRecords({ mediaFiles: [mediaFile] });
+  return mediaFile;
+}
+
 describe('exportPatient', () => {
   it('writes a zip that another reader unpacks to the stored bytes', async () => {
     const { archiveBytes, mediaFile } = await buildArchive();
@@ -51,6 +57,19 @@ describe('exportPatient', () => {
     const seeded = await buildArchive();
     await seeded.source.fileStore.deletePath(`${seeded.mediaFile.path}/original.stl`);
     expect((await runExport(seeded)).outcome).toBe('saved_with_missing_files');
+  });
+
+  it('reports a file that is still importing', async () => {
+    const seeded = await buildArchive();
+    await addImportingFile(seeded);
+    expect((await runExport(seeded)).outcome).toBe('saved_during_import');
+  });
+
+  it('reports a file whose import ends after the export has listed the files', async () => {
+    const seeded = await buildArchive();
+    const mediaFiles = [{ ...(await addImportingFile(seeded)), status: 'ready' }];
+    const finishImport = () => seeded.source.repository.saveRecords({ mediaFiles });
+    expect((await runExport(seeded, finishImport)).outcome).toBe('saved_during_import');
   });
 
   it('reports a full disk', async () => {

@@ -1,9 +1,12 @@
+import { type ArchiveManifest, getStoredSizeBytes } from '@/domain/backup/archiveManifest';
+import type { MediaFile } from '@/domain/media/mediaFile';
+import { sumSizeBytes } from '@/domain/media/sumSizeBytes';
 import type { Patient } from '@/domain/patient/patient';
 import type { ReportProgress } from '@/domain/task/progress';
 import { createFileName } from '@/helpers/createFileName';
 import type { OutgoingFile } from '@/interfaces/OutgoingFile';
 
-import { type ArchiveResult, getFailureOutcome } from './archiveResult';
+import { type ArchiveOutcome, type ArchiveResult, getFailureOutcome } from './archiveResult';
 import { type ArchiveContent, collectManifest } from './collectManifest';
 import { withStagingDirectory } from './withStagingDirectory';
 import { writeArchive } from './writeArchive';
@@ -21,14 +24,11 @@ function getArchiveFileName({ id, name }: Patient): string {
   return createFileName(['Arcada', name.slice(0, MAX_NAME_LENGTH), id.slice(-8)], 'zip');
 }
 
-async function hasMissingFiles(
-  { repository, fileStore }: ServiceContext,
-  patientId: string,
-): Promise<boolean> {
-  for (const { status, path, sizeBytes } of await repository.listMediaFiles(patientId)) {
-    if (status === 'ready' && (await fileStore.getSizeBytes(path)) < sizeBytes) return true;
-  }
-  return false;
+/** Returns the outcome of an archive that is meant to hold the content of all `mediaFiles`. */
+function getSavedOutcome(manifest: ArchiveManifest, mediaFiles: MediaFile[]): ArchiveOutcome {
+  if (mediaFiles.some(({ status }) => status === 'importing')) return 'saved_during_import';
+  const isComplete = getStoredSizeBytes(manifest.mediaFiles) >= sumSizeBytes(mediaFiles);
+  return isComplete ? 'saved' : 'saved_with_missing_files';
 }
 
 /** Writes and delivers one patient's archive. A failure is returned as its outcome. */
@@ -39,15 +39,16 @@ export async function exportPatient(
 ): Promise<ArchiveResult> {
   const { patient, includesFiles } = content;
   try {
-    const manifest = await collectManifest(context, content, reportProgress);
-    const isIncomplete = includesFiles && (await hasMissingFiles(context, patient.id));
+    const mediaFiles = await context.repository.listMediaFiles(patient.id);
+    const manifest = await collectManifest(context, { ...content, mediaFiles }, reportProgress);
     await withStagingDirectory(context, async (stagingDirectory) => {
       const path = `${stagingDirectory}/archive.zip`;
       await writeArchive(context.fileStore, manifest, path, reportProgress);
       await reportProgress(1);
       await deliverArchive({ path, fileName: getArchiveFileName(patient) });
     });
-    return { name: patient.name, outcome: isIncomplete ? 'saved_with_missing_files' : 'saved' };
+    const outcome = includesFiles ? getSavedOutcome(manifest, mediaFiles) : 'saved';
+    return { name: patient.name, outcome };
   } catch (error) {
     return { name: patient.name, outcome: getFailureOutcome(error) };
   }
