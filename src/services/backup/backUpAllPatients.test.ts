@@ -5,6 +5,7 @@ import { TaskCancelledError } from '@/domain/task/progress';
 import { backUpAllPatients } from './backUpAllPatients';
 import { restoreArchives } from './restoreArchives';
 import { readAllData, RESTORE_CALLBACKS, seedPatient } from '../../../test/builders/archives';
+import { buildPatient } from '../../../test/builders/records';
 import { createFakeServiceContext } from '../../../test/fakes/createFakeServiceContext';
 import { FakeWritableDirectory } from '../../../test/fakes/FakeWritableDirectory';
 
@@ -32,6 +33,21 @@ describe('backUpAllPatients', () => {
   it('writes one archive per patient to a dated subdirectory', async () => {
     const { directory } = await createBackup();
     expect(directory.directories.get('Arcada-2026-03-02-093005').files.size).toBe(2);
+  });
+
+  it('writes more than 100 archives to subdirectories of 100', async () => {
+    const source = createFakeServiceContext();
+    await source.repository.saveRecords({
+      patients: Array.from({ length: 201 }, () => buildPatient()),
+    });
+    const directory = new FakeWritableDirectory(source.fileStore);
+    await backUpAllPatients(source, directory, async () => {});
+    const { directories } = directory.directories.get('Arcada-2026-03-02-093005');
+    expect([...directories].map(([name, { files }]) => [name, files.size])).toEqual([
+      ['1-100', 100],
+      ['101-200', 100],
+      ['201-201', 1],
+    ]);
   });
 
   it('continues with the other patients after one fails', async () => {

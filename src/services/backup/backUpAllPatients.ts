@@ -7,6 +7,9 @@ import type { ArchiveResult } from './archiveResult';
 import { exportPatient } from './exportPatient';
 import type { ServiceContext } from '../ServiceContext';
 
+/** Before each copy to a content:// directory, expo-file-system queries the name of every child. */
+const MAX_ARCHIVES_PER_DIRECTORY = 100;
+
 /**
  * Writes one archive per patient to a new subdirectory of `parentDirectory`, so that an earlier
  * backup is never changed. Returns null, and removes the subdirectory, when it is cancelled.
@@ -23,10 +26,15 @@ export async function backUpAllPatients(
   );
 
   const results: ArchiveResult[] = [];
+  let outputDirectory = directory;
   for (const [index, patient] of patients.entries()) {
+    if (patients.length > MAX_ARCHIVES_PER_DIRECTORY && index % MAX_ARCHIVES_PER_DIRECTORY === 0) {
+      const endIndex = Math.min(index + MAX_ARCHIVES_PER_DIRECTORY, patients.length);
+      outputDirectory = await directory.createDirectory(`${index + 1}-${endIndex}`);
+    }
     const result = await exportPatient(
       context,
-      { patient, includesFiles: true, deliverArchive: (archive) => directory.addFile(archive) },
+      { patient, includesFiles: true, deliverArchive: (file) => outputDirectory.addFile(file) },
       scaleProgress(reportProgress, index / patients.length, (index + 1) / patients.length),
     );
     if (result.outcome === 'cancelled') {
