@@ -1,4 +1,5 @@
 import { type ArchivedMediaFile, getStoredSizeBytes } from './archiveManifest';
+import type { Measurement } from '../measurement/measurement';
 import type { ImportErrorCode } from '../media/importErrorCode';
 import { getMediaDirectory, type MediaFile } from '../media/mediaFile';
 
@@ -19,6 +20,20 @@ export function selectNewerRecords<Entity extends VersionedRecord>(
   return archivedRecords.filter(({ id, updatedAt }) => updatedAt > (updatedAtById.get(id) ?? ''));
 }
 
+/** A field has one measurement per scan, so two with the same fieldId are versions of one record. */
+export function selectNewerMeasurements(
+  { id: fileId, measurements }: ArchivedMediaFile,
+  existingMeasurements: Measurement[],
+): Measurement[] {
+  const archivedMeasurements = measurements.map((archived) => {
+    const match = existingMeasurements.find(
+      ({ fieldId }) => fieldId !== null && fieldId === archived.fieldId,
+    );
+    return { ...archived, fileId, id: match?.id ?? archived.id };
+  });
+  return selectNewerRecords(archivedMeasurements, existingMeasurements);
+}
+
 interface MediaFileMerge {
   patientId: string;
   archived: ArchivedMediaFile;
@@ -28,15 +43,15 @@ interface MediaFileMerge {
 }
 
 /**
- * Returns the record to save, or null when `existing` stays as it is. The newer version gives the
- * fields that users edit; the status and size describe the files on this device.
+ * Returns `existing` itself when it stays as it is. The newer version gives the fields
+ * that users edit; the status and size describe the files on this device.
  */
 export function mergeMediaFile({
   patientId,
   archived,
   existing,
   isExtracted,
-}: MediaFileMerge): MediaFile | null {
+}: MediaFileMerge): MediaFile {
   const { storedFiles, measurements, ...archivedFields } = archived;
   const isArchivedNewer = !existing || archived.updatedAt > existing.updatedAt;
   const record: MediaFile = isArchivedNewer
@@ -50,8 +65,6 @@ export function mergeMediaFile({
         ...archivedFields,
       }
     : existing;
-  if (isExtracted) {
-    return { ...record, status: 'ready', error: null, sizeBytes: getStoredSizeBytes([archived]) };
-  }
-  return isArchivedNewer ? record : null;
+  if (!isExtracted) return record;
+  return { ...record, status: 'ready', error: null, sizeBytes: getStoredSizeBytes([archived]) };
 }

@@ -21,9 +21,10 @@ export interface Archive {
   manifest: ArchiveManifest;
   /** Rejects after the last chunk if the file's checksum is wrong. */
   extractFile(file: StoredFile, onChunk: HandleChunk): Promise<void>;
+  readJsonFile(file: StoredFile): Promise<unknown>;
 }
 
-async function readManifest(
+async function readJsonEntry(
   source: ByteSource,
   entry: ZipEntry,
   reportProgress: ReportProgress,
@@ -37,7 +38,7 @@ async function readManifest(
   try {
     return JSON.parse(new TextDecoder().decode(concatenateBytes(chunks)));
   } catch {
-    throw new ArchiveError('damaged', `${MANIFEST_ENTRY_NAME} is not JSON`);
+    throw new ArchiveError('damaged', `Entry name ${entry.name} is not JSON`);
   }
 }
 
@@ -62,7 +63,7 @@ export async function openArchive(
     );
   }
   const manifest = parseArchiveManifest(
-    await readManifest(source, manifestEntries[0], reportProgress),
+    await readJsonEntry(source, manifestEntries[0], reportProgress),
   );
   // An archive that was unpacked and zipped again has its entries in a directory.
   const namePrefix = manifestEntries[0].name.slice(0, -MANIFEST_ENTRY_NAME.length);
@@ -81,5 +82,6 @@ export async function openArchive(
   return {
     manifest,
     extractFile: (file, onChunk) => extractZipEntry(source, getEntry(file), onChunk),
+    readJsonFile: (file) => readJsonEntry(source, getEntry(file), reportProgress),
   };
 }

@@ -18,6 +18,8 @@ export const seriesDetailsSchema = z.object({
   skippedImageCount: countSchema,
   /** Whether the user reversed a series whose slice direction is unknown. */
   isFlipped: z.boolean(),
+  /** Measurements made with the opposite flip. The restore that brings the files mirrors them. */
+  pendingFlipMeasurementIds: z.array(z.uuid()).optional(),
 });
 
 export type SeriesDetails = z.infer<typeof seriesDetailsSchema>;

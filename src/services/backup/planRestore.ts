@@ -1,10 +1,7 @@
 import { ArchiveError } from '@/domain/backup/archiveError';
-import {
-  type ArchivedMediaFile,
-  type ArchiveManifest,
-  getStoredSizeBytes,
-} from '@/domain/backup/archiveManifest';
+import { type ArchivedMediaFile, getStoredSizeBytes } from '@/domain/backup/archiveManifest';
 import { mergeMediaFile, selectNewerRecords } from '@/domain/backup/mergeRecords';
+import type { Archive } from '@/domain/backup/openArchive';
 import { getMediaDirectory } from '@/domain/media/mediaFile';
 import type { RecordBatch } from '@/interfaces/Repository';
 
@@ -31,11 +28,9 @@ function assertSamePatient(
   }
 }
 
-/** Compares `manifest` with this device's records and files. It writes nothing. */
-export async function planRestore(
-  context: ServiceContext,
-  manifest: ArchiveManifest,
-): Promise<RestorePlan> {
+/** Compares `archive` with this device's records and files. It writes nothing. */
+export async function planRestore(context: ServiceContext, archive: Archive): Promise<RestorePlan> {
+  const { manifest } = archive;
   const { repository, fileStore } = context;
   const patientId = manifest.patient.id;
   const existingPatient = await repository.getPatient(patientId);
@@ -60,10 +55,11 @@ export async function planRestore(
     if (isExtracted) plan.mediaFilesToExtract.push(archived);
     if (!isReady) plan.newDirectories.push(getMediaDirectory(fileId));
 
-    const mediaFile = mergeMediaFile({ patientId, archived, existing, isExtracted });
-    if (mediaFile) records.mediaFiles.push(mediaFile);
-    const completeFile = isReady && !isExtracted ? existing : null;
-    records.measurements.push(...(await mergeMeasurements(context, archived, completeFile)));
+    const merged = mergeMediaFile({ patientId, archived, existing, isExtracted });
+    const versions = { archived, existing, merged };
+    const { mediaFile, measurements } = await mergeMeasurements(context, archive, versions);
+    if (mediaFile !== existing) records.mediaFiles.push(mediaFile);
+    records.measurements.push(...measurements);
   }
   return plan;
 }

@@ -41,7 +41,7 @@ export async function restorePatient(
   archive: Archive,
   { reportProgress, resolveConflict }: RestoreCallbacks,
 ): Promise<ArchiveOutcome> {
-  const plan = await planRestore(context, archive.manifest);
+  const plan = await planRestore(context, archive);
   const { records } = plan;
   if (Object.values(records).every((list) => list.length === 0)) return 'unchanged';
   if (records.patients.length > 0) {

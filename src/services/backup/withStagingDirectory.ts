@@ -1,4 +1,5 @@
 import { deleteUnreferencedPaths } from '../files/deleteUnreferencedPaths';
+import { waitForStorageRecovery } from '../files/recoverStorage';
 import { getStagingDirectory } from '../files/staging';
 import type { ServiceContext } from '../ServiceContext';
 
@@ -7,6 +8,7 @@ export async function withStagingDirectory<Result>(
   { fileStore, createId }: ServiceContext,
   task: (stagingDirectory: string) => Promise<Result>,
 ): Promise<Result> {
+  await waitForStorageRecovery();
   const stagingDirectory = getStagingDirectory(createId());
   try {
     return await task(stagingDirectory);
