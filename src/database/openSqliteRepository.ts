@@ -16,13 +16,16 @@ const MEDIA_FILES_OF_PATIENT =
 const MEDIA_FILES_BY_STATUS = 'WHERE status = coalesce(?, status)';
 const MEASUREMENTS_OF_FILE = 'WHERE fileId = ? ORDER BY createdAt, id';
 
-/** The paths come as one JSON value, because passing a row to JavaScript has a fixed cost. */
-async function selectReadyMediaPaths(connection: SqlConnection): Promise<string[]> {
-  const [{ paths }] = await connection.getAllAsync<{ paths: string }>(
-    "SELECT json_group_array(path) AS paths FROM mediaFiles WHERE status = 'ready'",
-    [],
+async function excludeReadyFileIds(
+  connection: SqlConnection,
+  fileIds: string[],
+): Promise<string[]> {
+  const rows = await connection.getAllAsync<{ value: string }>(
+    `SELECT value FROM json_each(?)
+     WHERE NOT EXISTS (SELECT 1 FROM mediaFiles WHERE mediaFiles.id = value AND status = 'ready')`,
+    [JSON.stringify(fileIds)],
   );
-  return JSON.parse(paths);
+  return rows.map(({ value }) => value);
 }
 
 function createRepository(connection: SqlConnection): Repository {
@@ -49,7 +52,7 @@ function createRepository(connection: SqlConnection): Repository {
       enqueue(() =>
         selectRecords(connection, MEDIA_FILES, MEDIA_FILES_BY_STATUS, [status ?? null]),
       ),
-    listReadyMediaPaths: () => enqueue(() => selectReadyMediaPaths(connection)),
+    excludeReadyFileIds: (ids) => enqueue(() => excludeReadyFileIds(connection, ids)),
     getMediaFile: (id) => enqueue(() => selectRecordById(connection, MEDIA_FILES, id)),
     deleteMediaFile: (id) => enqueue(() => deleteRecordById(connection, MEDIA_FILES, id)),
     getStorageUsedBytes: () =>

@@ -39,8 +39,8 @@ export interface Repository {
   /** Newest `importedAt` first, then largest `sliceCount` and `sizeBytes` first. */
   listMediaFiles(patientId: string): Promise<MediaFile[]>;
   listAllMediaFiles(status?: MediaStatus): Promise<MediaFile[]>;
-  /** Each launch reads these, so they come without the rest of their records. */
-  listReadyMediaPaths(): Promise<string[]>;
+  /** Returns the `fileIds` that have no record with status "ready". */
+  excludeReadyFileIds(fileIds: string[]): Promise<string[]>;
   getMediaFile(fileId: string): Promise<MediaFile | null>;
   /** Cascades to the file's measurements. */
   deleteMediaFile(fileId: string): Promise<void>;

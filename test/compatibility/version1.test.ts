@@ -6,8 +6,8 @@ import { getVoxelPositionMm } from '@/domain/dicom/seriesGeometry';
 import { intersectMesh } from '@/domain/mesh/intersectMesh';
 import { modelDetailsSchema } from '@/domain/mesh/modelDetails';
 import { readAnalysis } from '@/helpers/analyses/analysis';
+import { recoverStorage } from '@/services/files/recoverStorage';
 import { loadModel } from '@/services/models/loadModel';
-import { openServiceContext } from '@/services/openServiceContext';
 import { openSeries } from '@/services/studies/openSeries';
 
 import { readAllData, restoreArchiveBytes } from '../builders/archives';
@@ -20,10 +20,11 @@ const readFixture = (relativePath) => new Uint8Array(readFileSync(resolveFixture
 const listFixtures = (directory) =>
   readdirSync(resolveFixture(directory)).map((name) => `${directory}/${name}`);
 
-function launchApp(fileStore, databaseBytes?) {
-  const openRepository = async () =>
-    openSqliteRepository(await createSqlJsConnection(databaseBytes));
-  return openServiceContext({ openRepository, fileStore, createId: createSequentialId });
+async function launchApp(fileStore, databaseBytes?) {
+  const repository = await openSqliteRepository(await createSqlJsConnection(databaseBytes));
+  const context = { repository, fileStore, createId: createSequentialId };
+  await recoverStorage(context);
+  return context;
 }
 
 function openInstallation() {

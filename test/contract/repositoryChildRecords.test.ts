@@ -78,12 +78,17 @@ describe.each(REPOSITORY_IMPLEMENTATIONS)(
       expect(await repository.listAllMediaFiles('importing')).toEqual([importingFile]);
     });
 
-    it('lists the paths of ready files only', async () => {
-      await repository.saveRecords({
-        mediaFiles: [buildMediaFile(patient.id, { status: 'failed' })],
-      });
+    it('excludes only the ids of ready files', async () => {
+      const failedFile = buildMediaFile(patient.id, { status: 'failed' });
+      await repository.saveRecords({ mediaFiles: [failedFile] });
 
-      expect(await repository.listReadyMediaPaths()).toEqual([mediaFile.path]);
+      const fileIds = await repository.excludeReadyFileIds([
+        mediaFile.id,
+        failedFile.id,
+        'unknown',
+      ]);
+
+      expect(fileIds).toEqual([failedFile.id, 'unknown']);
     });
 
     it('sums sizeBytes past 32 bits', async () => {

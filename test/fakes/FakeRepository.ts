@@ -132,10 +132,8 @@ export class FakeRepository implements Repository {
     );
   }
 
-  async listReadyMediaPaths() {
-    return Object.values(this.tables.mediaFiles)
-      .filter(({ status }) => status === 'ready')
-      .map(({ path }) => path);
+  async excludeReadyFileIds(fileIds: string[]) {
+    return fileIds.filter((fileId) => this.tables.mediaFiles[fileId]?.status !== 'ready');
   }
 
   async getMediaFile(fileId: string): Promise<MediaFile | null> {

@@ -1,7 +1,7 @@
 import { dirname } from 'node:path/posix';
 
 import { openSqliteRepository } from '@/database/openSqliteRepository';
-import { openServiceContext } from '@/services/openServiceContext';
+import { recoverStorage } from '@/services/files/recoverStorage';
 import type { ServiceContext } from '@/services/ServiceContext';
 
 import { createFaultyContext, type FaultKind } from './createFaultyContext';
@@ -51,7 +51,7 @@ async function runScenario<Input>(
   if (faultKind !== 'kill') expect(context.fileStore.openHandleCount).toBe(0);
   // The space of a partial file must be freed at once, not at the next launch.
   if (faultKind === 'diskFull') await expectConsistentStorage(context);
-  await openServiceContext({ ...context, openRepository: async () => repository });
+  await recoverStorage(context);
   await expectConsistentStorage(context);
   await verify?.(context, input);
   return hasFaulted();

@@ -44,6 +44,28 @@ describe('launch', () => {
     expect(await screen.findByText('No patients yet')).toBeOnTheScreen();
   });
 
+  it('deletes no file when the database does not open', async () => {
+    const dependencies = createFakeDependencies();
+    dependencies.fileStore.files.set('media/a/mesh.bin', new Uint8Array(1));
+    dependencies.openRepository.mockRejectedValue(new Error('SQLITE_CORRUPT'));
+    await renderApp({ dependencies });
+
+    expect(dependencies.fileStore.files.size).toBe(1);
+  });
+
+  it('queries the patient list before storage recovery reads a record or a directory', async () => {
+    const dependencies = createFakeDependencies();
+    const spies = [
+      jest.spyOn(dependencies.repository, 'listPatients'),
+      jest.spyOn(dependencies.repository, 'listAllMediaFiles'),
+      jest.spyOn(dependencies.fileStore, 'listDirectory'),
+    ];
+    await renderApp({ dependencies });
+
+    const [listOrder, ...recoveryOrders] = spies.map(({ mock }) => mock.invocationCallOrder[0]);
+    expect(listOrder).toBeLessThan(Math.min(...recoveryOrders));
+  });
+
   it('asks for an update when the database is from a newer version', async () => {
     const dependencies = createFakeDependencies();
     dependencies.openRepository.mockRejectedValue(new NewerDatabaseError(2, 1));

@@ -1,5 +1,5 @@
-import { useQuery } from '@tanstack/react-query';
-import type { ReactNode } from 'react';
+import { useMutation, useQuery } from '@tanstack/react-query';
+import { type ReactNode, useEffect } from 'react';
 
 import { BrandMark } from '@/components/ui/BrandMark';
 import { ErrorState } from '@/components/ui/ErrorState';
@@ -8,20 +8,26 @@ import { useLocalizer } from '@/i18n/useLocalizer';
 import { NewerDatabaseError } from '@/interfaces/Repository';
 import { useDependencies } from '@/providers/dependenciesContext';
 import { ServicesContext } from '@/providers/servicesContext';
-import { openServiceContext } from '@/services/openServiceContext';
+import { recoverStorage } from '@/services/files/recoverStorage';
 
 /** Renders `children` once the database is open. */
 export function DatabaseGate({ children }: { children: ReactNode }): ReactNode {
   const { t } = useLocalizer();
-  const dependencies = useDependencies();
+  const { openRepository, fileStore, createId } = useDependencies();
   const {
     data: context,
     error,
     refetch,
   } = useQuery({
     queryKey: ['serviceContext'],
-    queryFn: () => openServiceContext(dependencies),
+    queryFn: async () => ({ repository: await openRepository(), fileStore, createId }),
   });
+
+  // This effect runs after those of `children`, so their first queries do not wait for recovery.
+  const { mutate: startRecovery } = useMutation({ mutationFn: recoverStorage });
+  useEffect(() => {
+    if (context) startRecovery(context);
+  }, [context, startRecovery]);
 
   if (context) return <ServicesContext value={context}>{children}</ServicesContext>;
   if (error) {

@@ -6,6 +6,11 @@ import { deleteUnreferencedPaths } from './deleteUnreferencedPaths';
 import { STAGING_ROOT_DIRECTORY } from './staging';
 import type { ServiceContext } from '../ServiceContext';
 
+/** Bounds how long one query keeps the screens' queries waiting. */
+const FILE_IDS_PER_QUERY = 500;
+
+let recovery: Promise<unknown> = Promise.resolve();
+
 async function failInterruptedImports({ repository }: ServiceContext): Promise<void> {
   const error: ImportErrorCode = 'interrupted';
   const mediaFiles = await repository.listAllMediaFiles('importing');
@@ -17,21 +22,30 @@ async function failInterruptedImports({ repository }: ServiceContext): Promise<v
 }
 
 async function deleteOrphanDirectories({ repository, fileStore }: ServiceContext): Promise<void> {
-  const readyPaths = new Set(await repository.listReadyMediaPaths());
-  const paths = (await fileStore.listDirectory(MEDIA_ROOT_DIRECTORY)).map(getMediaDirectory);
-  const orphanPaths = paths.filter((path) => !readyPaths.has(path));
-  await deleteUnreferencedPaths(fileStore, orphanPaths);
+  const fileIds = await fileStore.listDirectory(MEDIA_ROOT_DIRECTORY);
+  for (let offset = 0; offset < fileIds.length; offset += FILE_IDS_PER_QUERY) {
+    const batch = fileIds.slice(offset, offset + FILE_IDS_PER_QUERY);
+    const orphanIds = await repository.excludeReadyFileIds(batch);
+    await deleteUnreferencedPaths(fileStore, orphanIds.map(getMediaDirectory));
+  }
 }
 
 /**
- * Removes what a previous run left unfinished. It never rejects: a failed step loses no data and
- * runs again at the next launch.
+ * Removes what a previous run left unfinished, while the screens are already in use. It never
+ * rejects: a failed step loses no data and runs again at the next launch.
  */
-export async function recoverStorage(context: ServiceContext): Promise<void> {
-  await Promise.allSettled([failInterruptedImports(context)]);
-  await Promise.allSettled([
-    deleteOrphanDirectories(context),
-    context.fileStore.deletePath(STAGING_ROOT_DIRECTORY),
-    context.fileStore.clearCache(),
-  ]);
+export function recoverStorage(context: ServiceContext): Promise<void> {
+  recovery = recovery.then(async () => {
+    await Promise.allSettled([failInterruptedImports(context), context.fileStore.clearCache()]);
+    await Promise.allSettled([
+      deleteOrphanDirectories(context),
+      context.fileStore.deletePath(STAGING_ROOT_DIRECTORY),
+    ]);
+  });
+  return waitForStorageRecovery();
+}
+
+/** Work that creates files awaits this first, because recovery would delete them as orphans. */
+export async function waitForStorageRecovery(): Promise<void> {
+  await recovery;
 }

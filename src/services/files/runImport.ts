@@ -7,8 +7,10 @@ import { DiskFullError } from '@/interfaces/FileStore';
 import { trackImport } from './activeImports';
 import { deleteUnreferencedPaths } from './deleteUnreferencedPaths';
 import type { ImportRequest, ImportStage, ImportTask, StoredMedia } from './importTask';
+import { waitForStorageRecovery } from './recoverStorage';
 import { getStagingDirectory } from './staging';
 import { createProgressReporter } from '../task/createProgressReporter';
+import { waitUnlessCancelled } from '../task/waitUnlessCancelled';
 import { ImportStaging } from '../unpacking/ImportStaging';
 
 type StoreMedia = (task: ImportTask) => Promise<StoredMedia[]>;
@@ -67,6 +69,7 @@ async function attemptImport(
 ): Promise<ImportErrorCode | null> {
   const { context, record, signal } = task;
   try {
+    await waitUnlessCancelled(signal, waitForStorageRecovery());
     await saveReadyRecords(task, await storeMedia(task));
     return null;
   } catch (error) {
