@@ -9,10 +9,12 @@ import { AppRoot } from '@/AppRoot';
 import { createPreviewDependencies } from './createPreviewDependencies';
 import { installStrictGl } from './gl/installStrictGl';
 import { installDatabaseLoader } from './installDatabaseLoader';
+import { installFontScale } from './installFontScale';
 import { SampleLoader } from './samples/SampleLoader';
 
 installStrictGl();
 installDatabaseLoader();
+installFontScale();
 
 const dependencies = createPreviewDependencies();
 

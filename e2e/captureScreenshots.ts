@@ -5,11 +5,13 @@ import { expect, type Page, test } from '@playwright/test';
 import { ANALYSIS_SCENES } from './scenes/analysisScenes';
 import { defineSceneTests } from './scenes/defineSceneTests';
 import { FILE_SCENES } from './scenes/fileScenes';
+import { LONG_USER_TEXTS } from './scenes/longUserTexts';
 import { PATIENT_SCENES } from './scenes/patientScenes';
 import { SCREEN_SCENES } from './scenes/screenScenes';
 import { SETTINGS_SCENES } from './scenes/settingsScenes';
 import { VIEWER_SCENES } from './scenes/viewerScenes';
 import { checkAccessibility } from './support/accessibility';
+import { checkTextLayout } from './support/textLayout';
 
 const SCENES = [
   ...SCREEN_SCENES,
@@ -39,5 +41,6 @@ defineSceneTests(SCENES, async (page, stateName) => {
   const outputDirectory = `screenshots/${project.name}`;
   await mkdir(outputDirectory, { recursive: true });
   await writeFile(`${outputDirectory}/${title}.${stateName}.png`, await takeStableScreenshot(page));
+  await checkTextLayout(page, stateName, LONG_USER_TEXTS);
   await checkAccessibility(page, stateName);
 });

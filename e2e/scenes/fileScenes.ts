@@ -1,4 +1,5 @@
 import { injectFileFault } from './faults';
+import { LONG_FILE_NAME } from './longUserTexts';
 import type { Scene, SceneContext } from './scene';
 import { createPatient, openSamplePatient, pickFile } from './steps';
 import { encodeDicomImage } from '../../dev/encoders/encodeDicomImage';
@@ -7,7 +8,7 @@ import { openFile } from '../support/files';
 
 const TEXT_FILE = { name: 'Upper arch.stl', bytes: Buffer.from('This is not a model.') };
 const OTHER_PATIENT_IMAGE = {
-  name: 'Periapical radiograph of the upper right central incisor, before treatment.dcm',
+  name: LONG_FILE_NAME,
   bytes: encodeDicomImage({
     columnCount: 2,
     rowCount: 2,

@@ -11,4 +11,6 @@ export const BREAKPOINTS = {
   expandedWidth: 1000,
   /** Below this window height (a phone in landscape), content is arranged side by side. */
   regularHeight: 520,
+  /** Above this font scale, dense rows reflow. */
+  regularFontScale: 1.1,
 };

@@ -9,13 +9,16 @@ interface WindowLayout {
   isExpanded: boolean;
   /** A phone in landscape. */
   isShort: boolean;
+  /** The device's text size is so large that dense rows must reflow. */
+  isTextEnlarged: boolean;
 }
 
 export function useWindowLayout(): WindowLayout {
-  const { width, height } = useWindowDimensions();
+  const { width, height, fontScale } = useWindowDimensions();
   return {
     isWide: width >= BREAKPOINTS.mediumWidth,
     isExpanded: width >= BREAKPOINTS.expandedWidth,
     isShort: height < BREAKPOINTS.regularHeight && width > height,
+    isTextEnlarged: fontScale > BREAKPOINTS.regularFontScale,
   };
 }
