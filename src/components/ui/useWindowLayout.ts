@@ -9,16 +9,21 @@ interface WindowLayout {
   isExpanded: boolean;
   /** A phone in landscape. */
   isShort: boolean;
+  /** Wide and not short: a tablet in either orientation. */
+  isTablet: boolean;
   /** The device's text size is so large that dense rows must reflow. */
   isTextEnlarged: boolean;
 }
 
 export function useWindowLayout(): WindowLayout {
   const { width, height, fontScale } = useWindowDimensions();
+  const isWide = width >= BREAKPOINTS.mediumWidth;
+  const isShort = height < BREAKPOINTS.regularHeight && width > height;
   return {
-    isWide: width >= BREAKPOINTS.mediumWidth,
+    isWide,
     isExpanded: width >= BREAKPOINTS.expandedWidth,
-    isShort: height < BREAKPOINTS.regularHeight && width > height,
+    isShort,
+    isTablet: isWide && !isShort,
     isTextEnlarged: fontScale > BREAKPOINTS.regularFontScale,
   };
 }
