@@ -2,9 +2,8 @@ import type { LucideIcon } from 'lucide-react-native';
 import Languages from 'lucide-react-native/icons/languages';
 import SunMoon from 'lucide-react-native/icons/sun-moon';
 import type { ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
-import { ChipGroup } from '@/components/ui/ChipGroup';
 import { GroupRow } from '@/components/ui/GroupRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { type Segment, SegmentedControl } from '@/components/ui/SegmentedControl';
@@ -28,21 +27,12 @@ interface SegmentedRowProps<Value> {
 
 function SegmentedRow<Value extends string>({
   icon,
-  segments,
   ...controlProps
 }: SegmentedRowProps<Value>): ReactNode {
-  // Enlarged text does not fit a third of a phone's width, and chips can wrap.
-  const isTextEnlarged = useWindowDimensions().fontScale > 1;
   return (
     <View>
       <GroupRow icon={icon} label={controlProps.label} />
-      <View className="px-4 pb-3">
-        {isTextEnlarged ? (
-          <ChipGroup options={segments} {...controlProps} />
-        ) : (
-          <SegmentedControl segments={segments} {...controlProps} />
-        )}
-      </View>
+      <SegmentedControl {...controlProps} className="mx-4 mb-3" />
     </View>
   );
 }

@@ -46,7 +46,10 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
               role="tab"
               aria-selected={isSelected}
               onPress={() => navigation.navigate(routeName, undefined, { merge: true })}
-              className={clsx('items-center gap-1 p-2 active:opacity-70', !isVertical && 'flex-1')}
+              className={clsx(
+                'items-center gap-1 py-2 active:opacity-70',
+                isVertical ? 'px-1.5' : 'flex-1',
+              )}
             >
               <View
                 className={clsx(

@@ -4,12 +4,12 @@ import type { ReactNode } from 'react';
 import { Pressable } from 'react-native';
 
 import type { ColorName } from '@/tokens/colors';
-import { MAX_DENSE_FONT_SCALE } from '@/tokens/typography';
 
 import { AppText } from './AppText';
 import { Card } from './Card';
 import { Icon } from './Icon';
 import { mergeClassNames } from './mergeClassNames';
+import { useWindowLayout } from './useWindowLayout';
 
 export interface BarAction {
   label: string;
@@ -34,8 +34,10 @@ function getActionColor({ isActive, isDestructive }: BarAction): ColorName {
 
 /** A row or column of labeled icons: a record's actions, or a viewer's tools. */
 export function ActionBar({ actions, isVertical = false, className }: ActionBarProps): ReactNode {
+  const { isTextEnlarged } = useWindowLayout();
+  const rowClassName = isTextEnlarged ? 'flex-row flex-wrap' : 'flex-row';
   return (
-    <Card className={mergeClassNames('gap-0.5 p-1', !isVertical && 'flex-row', className)}>
+    <Card className={mergeClassNames('gap-0.5 p-1', !isVertical && rowClassName, className)}>
       {actions.map((action) => (
         <Pressable
           key={action.label}
@@ -51,7 +53,6 @@ export function ActionBar({ actions, isVertical = false, className }: ActionBarP
         >
           <Icon icon={action.icon} color={getActionColor(action)} />
           <AppText
-            maxFontSizeMultiplier={MAX_DENSE_FONT_SCALE}
             variant="micro"
             weight="semibold"
             color={getActionColor(action)}

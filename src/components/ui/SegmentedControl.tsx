@@ -1,14 +1,15 @@
+import { clsx } from 'clsx';
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useDerivedValue, withTiming } from 'react-native-reanimated';
 
 import { MOTION_DURATION_MS } from '@/tokens/layout';
-import { MAX_DENSE_FONT_SCALE } from '@/tokens/typography';
 
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { mergeClassNames } from './mergeClassNames';
+import { useWindowLayout } from './useWindowLayout';
 
 export interface Segment<Value> {
   value: Value;
@@ -28,7 +29,11 @@ interface SegmentedControlProps<Value> {
   className?: string;
 }
 
-function SegmentHighlight({
+function SegmentHighlight(): ReactNode {
+  return <View className="absolute inset-[3px] rounded-lg bg-primarySoft" />;
+}
+
+function SlidingHighlight({
   index,
   segmentCount,
 }: {
@@ -41,11 +46,12 @@ function SegmentHighlight({
   }));
   return (
     <Animated.View style={[styles.indicator, { width: `${100 / segmentCount}%` }, positionStyle]}>
-      <View className="flex-1 rounded-lg bg-primarySoft" />
+      <SegmentHighlight />
     </Animated.View>
   );
 }
 
+/** With enlarged text, segments take the width of their labels, drop their icons and can wrap. */
 export function SegmentedControl<Value extends string | number>({
   label,
   segments,
@@ -54,16 +60,21 @@ export function SegmentedControl<Value extends string | number>({
   segmentRole = 'radio',
   className,
 }: SegmentedControlProps<Value>): ReactNode {
+  const { isTextEnlarged } = useWindowLayout();
   const selectedIndex = segments.findIndex((segment) => segment.value === value);
   const isTabList = segmentRole === 'tab';
   return (
     <View
       role={isTabList ? 'tablist' : 'radiogroup'}
       aria-label={label}
-      className={mergeClassNames('flex-row rounded-xl border border-border bg-card', className)}
+      className={mergeClassNames(
+        'flex-row rounded-xl border border-border bg-card',
+        isTextEnlarged && 'flex-wrap',
+        className,
+      )}
     >
-      {selectedIndex >= 0 && (
-        <SegmentHighlight index={selectedIndex} segmentCount={segments.length} />
+      {selectedIndex >= 0 && !isTextEnlarged && (
+        <SlidingHighlight index={selectedIndex} segmentCount={segments.length} />
       )}
       {segments.map((segment, index) => {
         const isSelected = index === selectedIndex;
@@ -75,11 +86,17 @@ export function SegmentedControl<Value extends string | number>({
             aria-selected={isTabList ? isSelected : undefined}
             aria-checked={isTabList ? undefined : isSelected}
             onPress={() => onChange(segment.value)}
-            className="min-h-touch flex-1 flex-row items-center justify-center gap-2 p-1 active:opacity-70"
+            className={clsx(
+              'min-h-touch flex-row items-center justify-center gap-2 py-1 active:opacity-70',
+              isTextEnlarged ? 'grow px-2' : 'flex-1 px-1',
+            )}
           >
-            {segment.icon && <Icon icon={segment.icon} color={color} size={17} />}
+            {isSelected && isTextEnlarged && <SegmentHighlight />}
+            {segment.icon && !isTextEnlarged && (
+              <Icon icon={segment.icon} color={color} size={17} />
+            )}
             <AppText
-              maxFontSizeMultiplier={MAX_DENSE_FONT_SCALE}
+              variant={segments.length > 3 ? 'caption' : 'body'}
               weight="semibold"
               color={color}
               className="shrink text-center"
@@ -94,5 +111,5 @@ export function SegmentedControl<Value extends string | number>({
 }
 
 const styles = StyleSheet.create({
-  indicator: { position: 'absolute', top: 0, bottom: 0, padding: 3 },
+  indicator: { position: 'absolute', top: 0, bottom: 0 },
 });

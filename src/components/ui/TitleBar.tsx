@@ -1,11 +1,9 @@
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { useLocalizer } from '@/i18n/useLocalizer';
-
 import { AppText } from './AppText';
-import { Button } from './Button';
+import { BackButton } from './BackButton';
+import { useWindowLayout } from './useWindowLayout';
 
 interface TitleBarProps {
   title?: string;
@@ -24,29 +22,28 @@ export function TitleBar({
   onBackPress,
   children,
 }: TitleBarProps): ReactNode {
-  const { t } = useLocalizer();
+  const { isTextEnlarged, isWide } = useWindowLayout();
+  const hasSubtitleRow = isTextEnlarged && !isWide && Boolean(children);
+  const subtitleText = subtitle !== undefined && (
+    <AppText variant="caption" color="textMuted" numberOfLines={isTextEnlarged ? 2 : 1}>
+      {subtitle}
+    </AppText>
+  );
   return (
-    <View className="flex-row items-center gap-2 px-4 py-3">
-      <Button
-        isIconOnly
-        variant="outline"
-        icon={ChevronLeft}
-        label={t('common:actions.back')}
-        onPress={() => onBackPress()}
-      />
-      <View className="ml-1 flex-1">
-        {title !== undefined && (
-          <AppText role="heading" variant="heading" numberOfLines={maxTitleLineCount}>
-            {title}
-          </AppText>
-        )}
-        {subtitle !== undefined && (
-          <AppText variant="caption" color="textMuted" numberOfLines={1}>
-            {subtitle}
-          </AppText>
-        )}
+    <View className="gap-1 px-4 py-3">
+      <View className="flex-row items-center gap-2">
+        <BackButton onPress={onBackPress} />
+        <View className="ml-1 flex-1">
+          {title !== undefined && (
+            <AppText role="heading" variant="heading" numberOfLines={maxTitleLineCount}>
+              {title}
+            </AppText>
+          )}
+          {!hasSubtitleRow && subtitleText}
+        </View>
+        {children}
       </View>
-      {children}
+      {hasSubtitleRow && subtitleText}
     </View>
   );
 }
