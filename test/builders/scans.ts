@@ -9,6 +9,11 @@ import { buildMediaFile } from './records';
 
 const ignoreProgress = async () => {};
 
+/** The orientation of a generated arch that has no pose. */
+export function buildLpsOrientation(arch: Arch) {
+  return { occlusalDirection: [0, 0, arch === 'upper' ? -1 : 1], anteriorDirection: [0, -1, 0] };
+}
+
 /** Returns a record that has no files. */
 export function buildScan(patientId: string, arch: Arch | null, overrides = {}): Scan {
   const details = { version: 1, triangleCount: 1, arch, orientation: null } as const;

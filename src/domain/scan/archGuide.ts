@@ -25,6 +25,7 @@ export interface ArchGuide {
   /** Inside the arch, on the midline. */
   center: Vector3;
   leftDirection: Vector3;
+  anteriorDirection: Vector3;
   /** Points on the crowns, from the midline to the back of each side. */
   ridges: Record<'left' | 'right', Vector3[]>;
 }
@@ -70,7 +71,7 @@ export function createArchGuide(
       });
 
   const ridges = { left: traceRidge(1), right: traceRidge(-1) };
-  return { center, leftDirection, ridges };
+  return { center, leftDirection, anteriorDirection, ridges };
 }
 
 /** Returns the position `arcMm` along the arch from the midline. Positive is the patient's left. */

@@ -28,8 +28,12 @@ export interface MeasuredFields {
   fieldPoints: FieldPoints;
 }
 
-/** The dental midline can be this far from the center of the arch. */
-const MIDLINE_TOLERANCE_MM = 2.5;
+/** The field that is being measured, and its first point while the second is not placed. */
+export interface FieldInProgress {
+  activeField: AnalysisField;
+  firstPoint: Vector3 | null;
+}
+
 /** A larger offset comes from a measurement of the wrong tooth. */
 const MAX_ESTIMATE_OFFSET_MM = 12;
 const MAX_SLOPE_SINE = Math.sin((25 * Math.PI) / 180);
@@ -88,16 +92,6 @@ export function estimateFieldPosition(
     .filter(({ offset, gapMm }) => gapMm === 0 || getVectorLength(offset) < MAX_ESTIMATE_OFFSET_MM)
     .sort((a, b) => a.gapMm - b.gapMm);
   return addVectors(getArchPosition(guide, arcMm), nearest?.offset ?? [0, 0, 0]);
-}
-
-export function isOnOppositeSide(
-  guide: ArchGuide,
-  field: AnalysisField,
-  points: PointPair,
-): boolean {
-  const offset = subtractVectors(getMidpoint(...points), guide.center);
-  const leftwardMm = getDotProduct(offset, guide.leftDirection);
-  return leftwardMm * Math.sign(getFieldArcMm(field)) < -MIDLINE_TOLERANCE_MM;
 }
 
 /** A tap beside a contact point can reach the gingiva below it, which lengthens the line. */

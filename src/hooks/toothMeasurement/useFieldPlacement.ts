@@ -3,7 +3,8 @@ import { isInRange } from '@/domain/analysis/lengthRange';
 import type { Vector3 } from '@/domain/math/vector3';
 import { calculateDistanceMm } from '@/domain/measurement/measurement';
 import type { ArchGuide } from '@/domain/scan/archGuide';
-import { getFieldArcMm, isOnOppositeSide, type PointPair } from '@/domain/scan/fieldGeometry';
+import type { PointPair } from '@/domain/scan/fieldGeometry';
+import { findPlacementConflict, type PlacementConflict } from '@/domain/scan/placementConflict';
 import { formatFieldTitle, formatRangeLimits } from '@/helpers/analyses/fieldText';
 import { useLocalizer } from '@/i18n/useLocalizer';
 import { useDialogs } from '@/providers/DialogProvider';
@@ -14,7 +15,7 @@ interface FieldPlacement {
   changeLine: (fieldId: string, points: Vector3[]) => Promise<void>;
 }
 
-/** Applies taps and drags to the run, after checking each line's length and side. */
+/** Applies taps and drags to the run, after checking each line's length and position. */
 export function useFieldPlacement(
   runStore: MeasuringRunStore,
   guide: ArchGuide | null,
@@ -25,7 +26,15 @@ export function useFieldPlacement(
   const { requestConfirmation, showErrorToast } = useDialogs();
   const { actions, fields } = runStore.getState();
 
-  async function validatePoints(field: AnalysisField, points: PointPair): Promise<boolean> {
+  function findConflict(field: AnalysisField, points: PointPair): PlacementConflict | null {
+    return guide && findPlacementConflict(guide, field, points, runStore.getState().fieldPoints);
+  }
+
+  async function validatePoints(
+    field: AnalysisField,
+    points: PointPair,
+    acceptedConflict?: PlacementConflict | null,
+  ): Promise<boolean> {
     const name = formatFieldTitle(localizer, field);
     const lengthMm = calculateDistanceMm(...points);
     const range = getFieldRange(field);
@@ -36,13 +45,13 @@ export function useFieldPlacement(
       );
       return false;
     }
-    if (!guide || !isOnOppositeSide(guide, field, points)) return true;
-    const expectedSide = getFieldArcMm(field) > 0 ? 'left' : 'right';
+    const conflict = findConflict(field, points);
+    if (!conflict || conflict.kind === acceptedConflict?.kind) return true;
     return requestConfirmation({
-      title: t('toothMeasurement:oppositeSide.title'),
-      message: t(`toothMeasurement:oppositeSide.${expectedSide}`, { name }),
-      confirmLabel: t('toothMeasurement:oppositeSide.confirm'),
-      cancelLabel: t('toothMeasurement:oppositeSide.cancel'),
+      title: t(`toothMeasurement:conflict.${'otherFdi' in conflict ? 'toothTitle' : 'sideTitle'}`),
+      message: t(`toothMeasurement:conflict.${conflict.kind}`, { name, ...conflict }),
+      confirmLabel: t('toothMeasurement:conflict.confirm'),
+      cancelLabel: t('toothMeasurement:conflict.cancel'),
     });
   }
 
@@ -57,7 +66,9 @@ export function useFieldPlacement(
     async changeLine(fieldId, [pointA, pointB]) {
       if (!pointB) return actions.setFirstPoint(pointA);
       const field = fields.find(({ id }) => id === fieldId);
-      if (field && (await validatePoints(field, [pointA, pointB]))) {
+      const previousPoints = runStore.getState().fieldPoints[fieldId];
+      if (!field || !previousPoints) return;
+      if (await validatePoints(field, [pointA, pointB], findConflict(field, previousPoints))) {
         actions.adjustField(field, [pointA, pointB]);
       }
     },
