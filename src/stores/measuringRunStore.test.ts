@@ -6,14 +6,19 @@ const FIELDS = [16, 15, 46].map(createToothField);
 const ORIGIN = [0, 0, 0];
 const POINTS = [ORIGIN, [7, 0, 0]];
 
-function startRun(fieldPoints = {}) {
-  const { getState } = createMeasuringRunStore(FIELDS, fieldPoints);
+function startRun(fieldPoints = {}, fieldInProgress = null) {
+  const { getState } = createMeasuringRunStore(FIELDS, fieldPoints, fieldInProgress);
   return { getState, ...getState().actions };
 }
 
 describe('measuring run', () => {
   it('resumes at the first field without points', () => {
     expect(startRun({ 'tooth.16': POINTS }).getState().activeField.fdi).toBe(15);
+  });
+
+  it('resumes at a field that has only its first point', () => {
+    const fieldInProgress = { activeField: FIELDS[2], firstPoint: ORIGIN };
+    expect(startRun({}, fieldInProgress).getState()).toMatchObject(fieldInProgress);
   });
 
   it('advances past a field that is already measured', () => {

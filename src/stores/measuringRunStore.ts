@@ -3,7 +3,12 @@ import { createStore, type StoreApi } from 'zustand';
 import type { AnalysisField } from '@/domain/analysis/analysisField';
 import type { Arch } from '@/domain/dentition/arch';
 import type { Vector3 } from '@/domain/math/vector3';
-import { type FieldPoints, getFieldArch, type PointPair } from '@/domain/scan/fieldGeometry';
+import {
+  type FieldInProgress,
+  type FieldPoints,
+  getFieldArch,
+  type PointPair,
+} from '@/domain/scan/fieldGeometry';
 
 interface MeasuringRunActions {
   setFirstPoint(position: Vector3 | null): void;
@@ -89,10 +94,11 @@ function createActions({ getState, setState }: MeasuringRunStore): MeasuringRunA
   };
 }
 
-/** Starts at the first of `fields` that has no `fieldPoints`. */
+/** Starts at `fieldInProgress`, or else at the first of `fields` that has no `fieldPoints`. */
 export function createMeasuringRunStore(
   fields: AnalysisField[],
   fieldPoints: FieldPoints,
+  fieldInProgress: FieldInProgress | null,
 ): MeasuringRunStore {
   const firstMissingField = fields.find(({ id }) => !fieldPoints[id]);
   return createStore((_set, _get, store) => ({
@@ -101,6 +107,7 @@ export function createMeasuringRunStore(
     activeField: firstMissingField ?? fields[0],
     isFinished: !firstMissingField,
     firstPoint: null,
+    ...fieldInProgress,
     skippedFields: [],
     changes: [],
     actions: createActions(store),

@@ -1,5 +1,6 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 
+import { omitFirstPoints } from '@/domain/measurement/firstPoint';
 import type { MediaFile } from '@/domain/media/mediaFile';
 import { formatDeletionMessage } from '@/helpers/files/mediaFileText';
 import { useLocalizer } from '@/i18n/useLocalizer';
@@ -15,7 +16,7 @@ export function useMediaFileDeletion(): UseMutationResult<void, Error, MediaFile
   const { requestConfirmation, showToast, showErrorToast } = useDialogs();
 
   async function confirmAndDelete({ id, displayName, status }: MediaFile): Promise<void> {
-    const measurements = await context.repository.listMeasurements(id);
+    const measurements = omitFirstPoints(await context.repository.listMeasurements(id));
     if (status !== 'ready' && measurements.length === 0) return deleteMediaFile(context, id);
 
     const isConfirmed = await requestConfirmation({

@@ -5,6 +5,7 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 
+import { omitFirstPoints } from '@/domain/measurement/firstPoint';
 import type { Measurement } from '@/domain/measurement/measurement';
 import { RECORDS_QUERY_KEY } from '@/providers/LocalQueryProvider';
 import { useServiceContext } from '@/providers/servicesContext';
@@ -14,7 +15,7 @@ export function useMeasurementListQuery(fileId: string): UseQueryResult<Measurem
   const { repository } = useServiceContext();
   return useQuery({
     queryKey: [RECORDS_QUERY_KEY, 'measurementList', fileId],
-    queryFn: () => repository.listMeasurements(fileId),
+    queryFn: () => repository.listMeasurements(fileId).then(omitFirstPoints),
   });
 }
 

@@ -5,7 +5,11 @@ import type { AnalysisField } from '@/domain/analysis/analysisField';
 import { getFieldArch, sortFieldsAlongArches } from '@/domain/scan/fieldGeometry';
 import type { ArchScans, Scan } from '@/domain/scan/scan';
 import { useServiceContext } from '@/providers/servicesContext';
-import { loadFieldPoints, saveFieldPoints } from '@/services/measurements/fieldMeasurements';
+import {
+  loadFieldInProgress,
+  loadFieldPoints,
+  saveFieldPoints,
+} from '@/services/measurements/fieldMeasurements';
 import { markScanArches } from '@/services/measurements/markScanArches';
 import { createMeasuringRunStore, type MeasuringRunStore } from '@/stores/measuringRunStore';
 
@@ -27,7 +31,8 @@ export function useStartRunMutation(
         methodFields.filter((field) => archScans[getFieldArch(field)]),
       );
       const fieldPoints = await loadFieldPoints(context, scans, fields);
-      return { scans, runStore: createMeasuringRunStore(fields, fieldPoints) };
+      const fieldInProgress = await loadFieldInProgress(context, scans, fields);
+      return { scans, runStore: createMeasuringRunStore(fields, fieldPoints, fieldInProgress) };
     },
   });
 }
@@ -45,8 +50,8 @@ export function useRunAutosave({ scans, runStore }: StartedRun): {
   });
   useEffect(
     () =>
-      runStore.subscribe((run, previousRun) => {
-        if (run.fieldPoints !== previousRun.fieldPoints) mutate();
+      runStore.subscribe(({ fieldPoints, firstPoint }, previous) => {
+        if (fieldPoints !== previous.fieldPoints || firstPoint !== previous.firstPoint) mutate();
       }),
     [runStore, mutate],
   );

@@ -1,6 +1,6 @@
 import { createToothField } from '@/domain/analysis/analysisField';
 
-import { loadFieldPoints, saveFieldPoints } from './fieldMeasurements';
+import { loadFieldInProgress, loadFieldPoints, saveFieldPoints } from './fieldMeasurements';
 import { buildPatient } from '../../../test/builders/records';
 import { buildScan } from '../../../test/builders/scans';
 import { createFakeServiceContext } from '../../../test/fakes/createFakeServiceContext';
@@ -46,5 +46,37 @@ describe('field measurements', () => {
   it('does not load a width outside the range', async () => {
     await saveLowerMolar(15.1);
     expect(await loadFieldPoints(context, SCANS, FIELDS)).toEqual({});
+  });
+});
+
+describe('a first point', () => {
+  const IN_PROGRESS = { activeField: FIELDS[1], firstPoint: [1, 2, 3] };
+
+  const saveFirstPoint = () =>
+    saveFieldPoints(context, SCANS, { fields: FIELDS, fieldPoints: {}, ...IN_PROGRESS });
+
+  it('is loaded with its field', async () => {
+    await saveFirstPoint();
+    expect(await loadFieldInProgress(context, SCANS, FIELDS)).toEqual(IN_PROGRESS);
+  });
+
+  it('is replaced by the completed line', async () => {
+    await saveFirstPoint();
+    await saveLowerMolar(10);
+    expect(await listLowerMeasurements()).toMatchObject([{ fieldId: 'tooth.46' }]);
+  });
+
+  it('does not replace the width of a tooth that is measured again', async () => {
+    await saveLowerMolar(10);
+    await saveFirstPoint();
+    expect(await loadFieldPoints(context, SCANS, FIELDS)).toEqual({
+      'tooth.46': [ORIGIN, [10, 0, 0]],
+    });
+  });
+
+  it('does not reopen a tooth that has a width', async () => {
+    await saveLowerMolar(10);
+    await saveFirstPoint();
+    expect(await loadFieldInProgress(context, SCANS, FIELDS)).toBeNull();
   });
 });

@@ -1,20 +1,33 @@
 import { type AnalysisField, getFieldRange } from '@/domain/analysis/analysisField';
 import { isInRange } from '@/domain/analysis/lengthRange';
 import { getDistance } from '@/domain/math/vector3';
+import { getFirstPointFieldId } from '@/domain/measurement/firstPoint';
 import type { Measurement } from '@/domain/measurement/measurement';
-import { type FieldPoints, getFieldArch, type MeasuredFields } from '@/domain/scan/fieldGeometry';
+import {
+  type FieldInProgress,
+  type FieldPoints,
+  getFieldArch,
+  type MeasuredFields,
+  type PointPair,
+} from '@/domain/scan/fieldGeometry';
 import type { Scan } from '@/domain/scan/scan';
 
 import { saveMeasurement } from './saveMeasurement';
 import type { ServiceContext } from '../ServiceContext';
 
-interface FieldRecord {
-  field: AnalysisField;
+interface PointsRecord {
   fileId: string;
+  fieldId: string;
   saved?: Measurement;
 }
 
-/** Pairs each field with the scan of its arch, and with its saved measurement on that scan. */
+interface FieldRecord {
+  field: AnalysisField;
+  line: PointsRecord;
+  firstPoint: PointsRecord;
+}
+
+/** Pairs each field with the scan of its arch, and with its saved measurements on that scan. */
 async function listFieldRecords(
   { repository }: ServiceContext,
   scans: Scan[],
@@ -22,12 +35,17 @@ async function listFieldRecords(
 ): Promise<FieldRecord[]> {
   const recordsByScan = scans.map(async ({ id: fileId, details }) => {
     const measurements = await repository.listMeasurements(fileId);
+    const findRecord = (fieldId: string): PointsRecord => ({
+      fileId,
+      fieldId,
+      saved: measurements.find((measurement) => measurement.fieldId === fieldId),
+    });
     return fields
       .filter((field) => getFieldArch(field) === details.arch)
       .map((field) => ({
         field,
-        fileId,
-        saved: measurements.find(({ fieldId }) => fieldId === field.id),
+        line: findRecord(field.id),
+        firstPoint: findRecord(getFirstPointFieldId(field.id)),
       }));
   });
   return (await Promise.all(recordsByScan)).flat();
@@ -40,7 +58,8 @@ export async function loadFieldPoints(
   fields: AnalysisField[],
 ): Promise<FieldPoints> {
   const fieldPoints: FieldPoints = {};
-  for (const { field, saved } of await listFieldRecords(context, scans, fields)) {
+  for (const { field, line } of await listFieldRecords(context, scans, fields)) {
+    const { saved } = line;
     if (saved && isInRange(saved.distanceMm, getFieldRange(field))) {
       fieldPoints[field.id] = [saved.pointA, saved.pointB];
     }
@@ -48,27 +67,43 @@ export async function loadFieldPoints(
   return fieldPoints;
 }
 
+/** Returns the unmeasured field at which a run was interrupted between its two points, if any. */
+export async function loadFieldInProgress(
+  context: ServiceContext,
+  scans: Scan[],
+  fields: AnalysisField[],
+): Promise<FieldInProgress | null> {
+  for (const { field, line, firstPoint } of await listFieldRecords(context, scans, fields)) {
+    if (firstPoint.saved && !line.saved) {
+      return { activeField: field, firstPoint: firstPoint.saved.pointA };
+    }
+  }
+  return null;
+}
+
+/** Null deletes the saved measurement, and undefined keeps it. */
+async function writePoints(
+  context: ServiceContext,
+  { fileId, fieldId, saved }: PointsRecord,
+  points: PointPair | null | undefined,
+): Promise<void> {
+  if (points === null && saved) await context.repository.deleteMeasurement(saved.id);
+  if (!points) return;
+  const [pointA, pointB] = points;
+  if (saved && getDistance(saved.pointA, pointA) + getDistance(saved.pointB, pointB) === 0) return;
+  const defaults = { fileId, fieldId, label: fieldId, plane: 'model' } as const;
+  await saveMeasurement(context, { ...defaults, ...saved, pointA, pointB });
+}
+
 /** Writes each field that differs from its saved measurement, so it also repairs a failed save. */
 export async function saveFieldPoints(
   context: ServiceContext,
   scans: Scan[],
-  { fields, fieldPoints }: MeasuredFields,
+  run: MeasuredFields & FieldInProgress,
 ): Promise<void> {
-  for (const { field, fileId, saved } of await listFieldRecords(context, scans, fields)) {
-    const points = fieldPoints[field.id];
-    if (points === null && saved) await context.repository.deleteMeasurement(saved.id);
-    if (!points) continue;
-    const [pointA, pointB] = points;
-    if (saved && getDistance(saved.pointA, pointA) + getDistance(saved.pointB, pointB) === 0)
-      continue;
-    await saveMeasurement(context, {
-      fileId,
-      fieldId: field.id,
-      label: field.id,
-      plane: 'model',
-      ...saved,
-      pointA,
-      pointB,
-    });
+  for (const { field, line, firstPoint } of await listFieldRecords(context, scans, run.fields)) {
+    const position = field === run.activeField ? run.firstPoint : null;
+    await writePoints(context, line, run.fieldPoints[field.id]);
+    await writePoints(context, firstPoint, position && [position, position]);
   }
 }
