@@ -2,7 +2,6 @@ import { createStore, type StoreApi } from 'zustand';
 
 import type { SeriesManifest } from '@/domain/dicom/seriesManifest';
 import type { VolumeSummary } from '@/domain/volume/brickGrid';
-import { DEFAULT_THRESHOLD } from '@/domain/volume/threshold';
 import type { ReconstructionSettings } from '@/rendering/volume/reconstructionView';
 
 interface ReconstructionState extends ReconstructionSettings {
@@ -16,10 +15,10 @@ interface ReconstructionState extends ReconstructionSettings {
 
 export type ReconstructionStore = StoreApi<ReconstructionState>;
 
-export function createReconstructionStore(): ReconstructionStore {
+export function createReconstructionStore(threshold: number): ReconstructionStore {
   return createStore<ReconstructionState>(() => ({
     mode: 'isosurface',
-    threshold: DEFAULT_THRESHOLD,
+    threshold,
     cutFraction: 0,
     isSliding: false,
     summary: null,

@@ -1,6 +1,7 @@
 import { type ReactNode, useMemo } from 'react';
 import { useStore } from 'zustand';
 
+import { hasHounsfieldUnits } from '@/domain/volume/seriesTraits';
 import { createVolumeGrid, findNearestVoxel } from '@/domain/volume/volumeGrid';
 import { joinDetails } from '@/helpers/joinDetails';
 import { useVoxelQuery } from '@/hooks/dicomViewer/seriesQueries';
@@ -29,7 +30,7 @@ export function CrosshairValue({ view }: { view: StudyView }): ReactNode {
   if (!voxel) return <OverlayLabel text={t('dicomViewer:value.none')} />;
   if (data === undefined) return null;
   const value = joinDetails([data].flat().map((channel) => formatDecimal(channel, 0)));
-  const isHounsfield = series.details.modality === 'CT' && typeof data === 'number';
+  const isHounsfield = hasHounsfieldUnits(series);
   return (
     <OverlayLabel
       color="text"

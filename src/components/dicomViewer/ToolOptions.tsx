@@ -5,7 +5,7 @@ import { useStore } from 'zustand';
 import { AppText } from '@/components/ui/AppText';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { MeasurementBar } from '@/components/viewer/MeasurementBar';
-import { hasHounsfieldScale, isCalibrated } from '@/domain/volume/seriesTraits';
+import { hasHounsfieldUnits, isCalibrated } from '@/domain/volume/seriesTraits';
 import { WINDOW_PRESETS } from '@/domain/volume/valueWindow';
 import type { StudyView } from '@/hooks/dicomViewer/useStudyView';
 import { useLocalizer } from '@/i18n/useLocalizer';
@@ -40,9 +40,7 @@ function ToolOptionsContent({ view, tool, measurementTool }: ToolProps): ReactNo
     const warning = isCalibrated(series) ? undefined : t('dicomViewer:uncalibrated.warning');
     return <MeasurementBar tool={measurementTool} warning={warning} />;
   }
-  if (series.details.modality === 'CT' || hasHounsfieldScale(series)) {
-    return <WindowPresets view={view} />;
-  }
+  if (hasHounsfieldUnits(series)) return <WindowPresets view={view} />;
   return (
     <AppText variant="caption" color="textMuted" className="text-center">
       {t(tool === 'window' ? 'dicomViewer:hints.window' : 'dicomViewer:hints.zoom')}

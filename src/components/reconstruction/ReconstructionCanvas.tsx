@@ -3,6 +3,7 @@ import { type ReactNode, useCallback, useEffect } from 'react';
 
 import { GlCanvas } from '@/components/viewer/GlCanvas';
 import { chooseStride, type VolumeLimits } from '@/domain/volume/chooseStride';
+import { getThresholdScale } from '@/domain/volume/threshold';
 import { useLoadedScene } from '@/hooks/dicomViewer/useLoadedScene';
 import type { Reconstruction } from '@/hooks/reconstruction/useReconstruction';
 import { useDrawFrame } from '@/hooks/viewer/useDrawFrame';
@@ -18,7 +19,8 @@ function ReconstructionDrawing({ reconstruction }: ReconstructionCanvasProps): R
   const { series, store, viewportStore, loadStore, setSummary } = reconstruction;
   const invalidate = useThree((state) => state.invalidate);
   const createScene = useCallback(
-    (limits: VolumeLimits) => new ReconstructionScene(series, chooseStride(series, limits)),
+    (limits: VolumeLimits) =>
+      new ReconstructionScene(series, chooseStride(series, limits), getThresholdScale(series)),
     [series],
   );
   const scene = useLoadedScene(createScene, loadStore);

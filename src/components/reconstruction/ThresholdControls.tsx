@@ -7,7 +7,8 @@ import { AppSlider } from '@/components/ui/AppSlider';
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
-import { getThresholdSliderRange, THRESHOLD_PRESETS } from '@/domain/volume/threshold';
+import { hasHounsfieldUnits } from '@/domain/volume/seriesTraits';
+import { getThresholdScale, THRESHOLD_PRESETS } from '@/domain/volume/threshold';
 import type { Reconstruction } from '@/hooks/reconstruction/useReconstruction';
 import { useLocalizer } from '@/i18n/useLocalizer';
 
@@ -23,8 +24,12 @@ export function ThresholdControls({
   const { t, formatDecimal } = useLocalizer();
   const threshold = useStore(store, (state) => state.threshold);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const { minimum, maximum } = getThresholdSliderRange(series);
-  const valueText = t('dicomViewer:value.hounsfield', { value: formatDecimal(threshold, 0) });
+  const { minimum, maximum } = getThresholdScale(series);
+  const isHounsfield = hasHounsfieldUnits(series);
+  const numberText = formatDecimal(threshold, 0);
+  const valueText = isHounsfield
+    ? t('dicomViewer:value.hounsfield', { value: numberText })
+    : numberText;
   const setThreshold = (value: number): void => store.setState({ threshold: value });
 
   return (
@@ -55,19 +60,22 @@ export function ThresholdControls({
           onSlidingChange={(isSliding) => store.setState({ isSliding })}
         />
       </View>
-      <SegmentedControl
-        label={t('reconstruction:threshold.presets')}
-        segments={[
-          { value: THRESHOLD_PRESETS.softTissue, label: t('dicomViewer:presets.softTissue') },
-          { value: THRESHOLD_PRESETS.bone, label: t('dicomViewer:presets.bone') },
-          { value: THRESHOLD_PRESETS.teeth, label: t('reconstruction:threshold.teeth') },
-        ]}
-        value={threshold}
-        onChange={setThreshold}
-      />
+      {isHounsfield && (
+        <SegmentedControl
+          label={t('reconstruction:threshold.presets')}
+          segments={[
+            { value: THRESHOLD_PRESETS.softTissue, label: t('dicomViewer:presets.softTissue') },
+            { value: THRESHOLD_PRESETS.bone, label: t('dicomViewer:presets.bone') },
+            { value: THRESHOLD_PRESETS.teeth, label: t('reconstruction:threshold.teeth') },
+          ]}
+          value={threshold}
+          onChange={setThreshold}
+        />
+      )}
       {isSheetOpen && (
         <ThresholdSheet
           threshold={threshold}
+          isHounsfield={isHounsfield}
           onSubmit={setThreshold}
           onClose={() => setIsSheetOpen(false)}
         />

@@ -13,11 +13,17 @@ const KEYBOARD_TYPE = Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numer
 
 interface ThresholdSheetProps {
   threshold: number;
+  isHounsfield: boolean;
   onSubmit: (threshold: number) => void;
   onClose: () => void;
 }
 
-function ThresholdForm({ threshold, onSubmit, onClose }: ThresholdSheetProps): ReactNode {
+function ThresholdForm({
+  threshold,
+  isHounsfield,
+  onSubmit,
+  onClose,
+}: ThresholdSheetProps): ReactNode {
   const { t, formatDecimal } = useLocalizer();
   const [text, setText] = useState(String(threshold));
   const [isSubmitted, setIsSubmitted] = useState(false);
@@ -39,7 +45,11 @@ function ThresholdForm({ threshold, onSubmit, onClose }: ThresholdSheetProps): R
       <TextField
         autoFocus
         selectTextOnFocus
-        label={t('reconstruction:threshold.field')}
+        label={t(
+          isHounsfield
+            ? 'reconstruction:threshold.field'
+            : 'reconstruction:threshold.unitlessField',
+        )}
         value={text}
         keyboardType={KEYBOARD_TYPE}
         returnKeyType="done"
@@ -47,9 +57,11 @@ function ThresholdForm({ threshold, onSubmit, onClose }: ThresholdSheetProps): R
         onChangeText={setText}
         onSubmitEditing={submitThreshold}
       />
-      <AppText variant="caption" color="textMuted">
-        {t('reconstruction:threshold.hint')}
-      </AppText>
+      {isHounsfield && (
+        <AppText variant="caption" color="textMuted">
+          {t('reconstruction:threshold.hint')}
+        </AppText>
+      )}
       <Button label={t('reconstruction:threshold.rebuild')} onPress={submitThreshold} />
     </>
   );

@@ -6,6 +6,7 @@ export const MIN_RECONSTRUCTION_SLICE_COUNT = 10;
 
 /** Air is -1000 HU. A series whose least value is above this is on another scale. */
 const MAX_AIR_VALUE = -500;
+const NON_X_RAY_MODALITIES = ['MR', 'NM', 'PT', 'US'];
 
 export type DescribedSeries = SeriesManifest & { details: SeriesDetails };
 
@@ -24,8 +25,19 @@ export function isCalibrated(series: DescribedSeries): boolean {
   return series.calibration === 'patient' && !isSpacingMissing(series);
 }
 
-export function hasHounsfieldScale({ valueRange }: Pick<SeriesManifest, 'valueRange'>): boolean {
+export function containsHounsfieldAir({ valueRange }: SeriesManifest): boolean {
   return valueRange.minimum <= MAX_AIR_VALUE;
+}
+
+/**
+ * Whether `series` is a CT. Dental CBCT also comes as a volume with a radiograph's modality, and
+ * as a secondary capture with any modality or none, which only its values identify.
+ */
+export function hasHounsfieldUnits(series: DescribedSeries): boolean {
+  const { modality } = series.details;
+  if (series.pixelFormat === 'rgb8' || NON_X_RAY_MODALITIES.includes(modality ?? '')) return false;
+  if (modality === 'CT') return true;
+  return !isRadiograph(series) && (isProjectionModality(modality) || containsHounsfieldAir(series));
 }
 
 type ReconstructionError = 'tooFewSlices' | 'notGrayVolume';

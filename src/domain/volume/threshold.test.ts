@@ -1,4 +1,5 @@
-import { getThresholdSliderRange, parseThreshold } from './threshold';
+import { getThresholdScale, parseThreshold } from './threshold';
+import { buildSeries } from '../../../test/builders/series';
 
 describe('parseThreshold', () => {
   it.each([
@@ -15,14 +16,27 @@ describe('parseThreshold', () => {
   });
 });
 
-describe('getThresholdSliderRange', () => {
+describe('getThresholdScale', () => {
   it('is not stretched by metal', () => {
-    const valueRange = { minimum: -1024, maximum: 20000 };
-    expect(getThresholdSliderRange({ valueRange })).toEqual({ minimum: -1000, maximum: 3000 });
+    const series = buildSeries({ modality: 'CT', minimum: -1024, maximum: 20000 });
+    expect(getThresholdScale(series)).toEqual({
+      minimum: -1000,
+      maximum: 3000,
+      initialThreshold: 300,
+    });
   });
 
-  it('spans the values of a series that is not in Hounsfield units', () => {
-    const valueRange = { minimum: 0, maximum: 16383 };
-    expect(getThresholdSliderRange({ valueRange })).toEqual(valueRange);
+  it('spans the values of a CT in which air is 0', () => {
+    const series = buildSeries({ modality: 'CT', minimum: 0, maximum: 16383 });
+    expect(getThresholdScale(series)).toEqual({
+      minimum: 0,
+      maximum: 16383,
+      initialThreshold: 300,
+    });
+  });
+
+  it("starts at the center of an MR's window", () => {
+    const series = buildSeries({ modality: 'MR', minimum: 0, maximum: 240 });
+    expect(getThresholdScale(series)).toEqual({ minimum: 0, maximum: 240, initialThreshold: 120 });
   });
 });

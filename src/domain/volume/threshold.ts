@@ -1,21 +1,31 @@
-import { hasHounsfieldScale } from './seriesTraits';
+import { containsHounsfieldAir, type DescribedSeries, hasHounsfieldUnits } from './seriesTraits';
 import type { SeriesManifest } from '../dicom/seriesManifest';
 
 type ValueRange = SeriesManifest['valueRange'];
 
-export const DEFAULT_THRESHOLD = 300;
+export interface ThresholdScale extends ValueRange {
+  initialThreshold: number;
+}
+
+export const HOUNSFIELD_SCALE: ThresholdScale = {
+  minimum: -1000,
+  maximum: 3000,
+  initialThreshold: 300,
+};
 export const THRESHOLD_PRESETS = { softTissue: -400, bone: 550, teeth: 1400 };
 /** The values that a signed or an unsigned 16-bit sample can have. */
 export const THRESHOLD_LIMITS: ValueRange = { minimum: -32768, maximum: 65535 };
 
-const HOUNSFIELD_SLIDER_RANGE: ValueRange = { minimum: -1000, maximum: 3000 };
-
-export function getThresholdSliderRange(series: Pick<SeriesManifest, 'valueRange'>): ValueRange {
-  if (hasHounsfieldScale(series)) return HOUNSFIELD_SLIDER_RANGE;
-  return {
-    minimum: Math.min(Math.floor(series.valueRange.minimum), 0),
-    maximum: Math.max(Math.ceil(series.valueRange.maximum), DEFAULT_THRESHOLD),
-  };
+/** Returns the range of useful thresholds, which metal does not stretch, and the first one to show. */
+export function getThresholdScale(series: DescribedSeries): ThresholdScale {
+  const minimum = Math.min(Math.floor(series.valueRange.minimum), 0);
+  const maximum = Math.ceil(series.valueRange.maximum);
+  if (!hasHounsfieldUnits(series)) {
+    return { minimum, maximum, initialThreshold: Math.round(series.defaultWindow.center) };
+  }
+  if (containsHounsfieldAir(series)) return HOUNSFIELD_SCALE;
+  const { initialThreshold } = HOUNSFIELD_SCALE;
+  return { minimum, maximum: Math.max(maximum, initialThreshold), initialThreshold };
 }
 
 /** Returns null unless `text` is an integer within THRESHOLD_LIMITS. "1.200" is ambiguous. */

@@ -1,5 +1,5 @@
-import { hasHounsfieldScale } from './seriesTraits';
-import type { SeriesManifest, ValueWindow } from '../dicom/seriesManifest';
+import { containsHounsfieldAir, type DescribedSeries, hasHounsfieldUnits } from './seriesTraits';
+import type { ValueWindow } from '../dicom/seriesManifest';
 import { clampValue } from '../math/clampValue';
 
 /** The bone window is wide enough to tell enamel from dentin. */
@@ -13,8 +13,10 @@ const MAX_WIDTH = 2 ** 17;
 /** The change per point of a drag, as a fraction of the window's width. */
 const DRAG_SENSITIVITY = 0.004;
 
-export function getInitialWindow(series: SeriesManifest): ValueWindow {
-  return hasHounsfieldScale(series) ? WINDOW_PRESETS.bone : series.defaultWindow;
+export function getInitialWindow(series: DescribedSeries): ValueWindow {
+  return hasHounsfieldUnits(series) && containsHounsfieldAir(series)
+    ? WINDOW_PRESETS.bone
+    : series.defaultWindow;
 }
 
 /** A drag to the right widens the window, and a drag downward raises its level. */

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 
 import type { VolumeSummary } from '@/domain/volume/brickGrid';
+import { getThresholdScale } from '@/domain/volume/threshold';
 import type { Camera } from '@/rendering/camera/camera';
 import { fitCamera } from '@/rendering/camera/fitCamera';
 import { getStandardBasis, type StandardView } from '@/rendering/camera/standardViews';
@@ -27,7 +28,9 @@ export interface Reconstruction extends Study {
 export function useReconstruction(study: Study): Reconstruction {
   const { series } = study;
   const moveCamera = useCameraAnimation();
-  const [store] = useState(createReconstructionStore);
+  const [store] = useState(() =>
+    createReconstructionStore(getThresholdScale(series).initialThreshold),
+  );
   const [loadStore] = useState(createSceneLoadStore);
 
   function getCamera(view: StandardView): Camera {

@@ -3,7 +3,7 @@ import type { WebGLRenderer } from 'three';
 import { type ReportProgress, scaleProgress } from '@/domain/task/progress';
 import { summarizeBricks, type VolumeSummary } from '@/domain/volume/brickGrid';
 import type { SampleSource } from '@/domain/volume/readSampleChunks';
-import { DEFAULT_THRESHOLD } from '@/domain/volume/threshold';
+import { HOUNSFIELD_SCALE, type ThresholdScale } from '@/domain/volume/threshold';
 
 import { BrickMap } from './BrickMap';
 import { ProgressiveImage } from './ProgressiveImage';
@@ -28,7 +28,11 @@ export class ReconstructionScene {
   private readonly image = new ProgressiveImage();
   private readonly surfaceColor = getSrgbComponents('modelSurface');
 
-  constructor(series: SampleSource, stride: number) {
+  constructor(
+    series: SampleSource,
+    stride: number,
+    private readonly scale: ThresholdScale = HOUNSFIELD_SCALE,
+  ) {
     this.volume = new VolumeTexture(series, stride);
     this.brickMap = new BrickMap(this.volume);
     this.passes = {
@@ -43,7 +47,7 @@ export class ReconstructionScene {
       renderer,
       scaleProgress(reportProgress, UPLOAD_FRACTION, 1),
     );
-    this.summary = summarizeBricks(this.volume.grid, maxima, DEFAULT_THRESHOLD);
+    this.summary = summarizeBricks(this.volume.grid, maxima, this.scale.initialThreshold);
   }
 
   /** Draws one frame, and returns its refined fraction. Below 1, another frame refines it more. */
@@ -67,6 +71,7 @@ export class ReconstructionScene {
         boundsMin: grid.bounds.min,
         boundsMax: grid.bounds.max,
         threshold,
+        valueSpan: this.scale.maximum - this.scale.minimum,
         airValue: series.valueRange.minimum,
         surfaceColor: this.surfaceColor,
       },

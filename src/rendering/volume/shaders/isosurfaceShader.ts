@@ -12,8 +12,8 @@ export const ISOSURFACE_SHADER = /* glsl */ `
 
   const int REFINEMENT_COUNT = 3;
   const float DISPLAY_GAMMA = 2.2;
-  // A cut face is brightest this far above the threshold.
-  const float CUT_FACE_VALUE_SPAN = 2400.0;
+  // A cut face is brightest this fraction of valueSpan above the threshold.
+  const float CUT_FACE_SPAN_FRACTION = 0.6;
   // The value this far below the surface tints it, so that teeth are whiter than bone.
   const float TINT_DEPTH_MM = 0.8;
   const float BONE_VALUE = 1400.0;
@@ -82,7 +82,7 @@ export const ISOSURFACE_SHADER = /* glsl */ `
       fragmentColor = vec4(0.0);
     } else if (hit.x == cutT) {
       // The cut face shows the values, so that roots stand out from the bone around them.
-      float level = min((hit.y - threshold) / CUT_FACE_VALUE_SPAN, 1.0);
+      float level = min((hit.y - threshold) / (CUT_FACE_SPAN_FRACTION * valueSpan), 1.0);
       fragmentColor = vec4(vec3(mix(0.3, 1.0, level)), 1.0);
     } else {
       float t = refineHit(origin, hit);

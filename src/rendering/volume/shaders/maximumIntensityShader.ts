@@ -4,10 +4,10 @@ import { RAY_GLSL } from './rayGlsl';
 export const MAXIMUM_INTENSITY_SHADER = /* glsl */ `
   ${RAY_GLSL}
 
-  // Brightness is linear to about this far above the threshold, and then saturates for metal.
-  const float VALUE_SCALE = 2600.0;
+  // Brightness is linear for about this fraction of valueSpan, and then saturates for metal.
+  const float LINEAR_SPAN_FRACTION = 0.65;
   // A brick that could raise the maximum by less than about one gray level is skipped.
-  const float MIN_VALUE_GAIN = 10.0;
+  const float MIN_GAIN_FRACTION = 0.0025;
 
   void main() {
     vec3 origin = getViewPosition();
@@ -15,10 +15,10 @@ export const MAXIMUM_INTENSITY_SHADER = /* glsl */ `
     float maximum = threshold;
     float t = span.x;
     while (t <= span.y) {
-      float exitT = skipEmptyBricks(origin, t, span.y, maximum + MIN_VALUE_GAIN);
+      float exitT = skipEmptyBricks(origin, t, span.y, maximum + MIN_GAIN_FRACTION * valueSpan);
       for (; t <= exitT; t += 1.0) maximum = max(maximum, sampleVolume(origin + t * rayStep, 0));
     }
-    float level = (maximum - threshold) / VALUE_SCALE;
+    float level = (maximum - threshold) / (LINEAR_SPAN_FRACTION * valueSpan);
     fragmentColor = vec4(level / pow(1.0 + level * level * level * level, 0.25));
   }
 `;

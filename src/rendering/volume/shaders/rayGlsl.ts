@@ -13,6 +13,8 @@ export const RAY_GLSL = /* glsl */ `
   uniform vec3 rayStep;
   uniform float cutT;
   uniform float threshold;
+  // The width of the threshold scale: 4000 in Hounsfield units.
+  uniform float valueSpan;
 
   // Keeps rounding error from putting either end of a ray outside the bounds.
   const float BOUNDS_INSET = 0.01;
