@@ -5,6 +5,7 @@ import { startOrbitDrag } from '@/hooks/viewer/drags';
 import { i18n } from '@/i18n/i18n';
 
 import { PATIENT } from './support/analyses';
+import { spyOnPointPlacement } from './support/measurements';
 import { enterText, pressButton, pressControl, renderApp } from './support/renderApp';
 import { TRIANGLE_STL } from '../builders/importFiles';
 import { buildMeasurement } from '../builders/records';
@@ -14,6 +15,7 @@ import { createFakeDependencies } from '../fakes/createFakeDependencies';
 const ORIENTATION = { occlusalDirection: [0, 0, 1], anteriorDirection: [0, 1, 0] };
 const MOYERS_FORM = `/analyses/new?type=moyers&patientId=${PATIENT.id}`;
 const INCISOR_MEASUREMENTS = [42, 41, 31, 32].map((fdi) => ({ fieldId: `tooth.${fdi}` }));
+const FIRST_POINT = { fieldId: 'tooth.42.firstPoint' };
 
 /** Each of `measurements` is 5.0 mm long. Without `href`, it opens the scan. */
 async function renderWithScan({ name = 'lower.stl', measurements = [], href = '' }) {
@@ -80,6 +82,12 @@ describe('model viewer', () => {
     expect(await screen.findByText('Dente 42')).toBeOnTheScreen();
   });
 
+  it('does not list the first point of an unfinished tooth', async () => {
+    await renderWithScan({ measurements: [FIRST_POINT] });
+    await pressButton('Saved');
+    expect(await screen.findByText('No measurements yet')).toBeOnTheScreen();
+  });
+
   it('offers no rename for a tooth measurement', async () => {
     await renderWithScan({ measurements: [INCISOR_MEASUREMENTS[0]] });
     await pressButton('Saved');
@@ -119,6 +127,45 @@ describe('model viewer', () => {
   });
 });
 
+describe('an unsaved measurement', () => {
+  const QUESTION = 'The distance of 13.0 mm has not been saved.';
+
+  async function renderWithDraft() {
+    const placePoints = spyOnPointPlacement('model');
+    await renderWithScan({ measurements: [{ label: 'Width' }] });
+    await screen.findByLabelText('3D model');
+    await placePoints([0, 0, 0], [5, 12, 0]);
+    return placePoints;
+  }
+
+  it('stays when leaving is declined', async () => {
+    await renderWithDraft();
+    await pressButton('Back');
+    await pressButton('Keep it');
+    expect(screen.getByRole('status')).toHaveTextContent('13.0 mm');
+  });
+
+  it('is left after confirmation', async () => {
+    await renderWithDraft();
+    await pressButton('Back');
+    await pressButton('Discard');
+    expect(await screen.findByRole('heading', { name: 'Patients' })).toBeOnTheScreen();
+  });
+
+  it('asks before a third point replaces it', async () => {
+    const placePoints = await renderWithDraft();
+    await placePoints([1, 1, 0]);
+    expect(await screen.findByText(QUESTION)).toBeOnTheScreen();
+  });
+
+  it('asks before a saved measurement replaces it', async () => {
+    await renderWithDraft();
+    await pressButton('Saved');
+    await pressButton(/^Width/);
+    expect(await screen.findByText(QUESTION)).toBeOnTheScreen();
+  });
+});
+
 describe('measuring teeth', () => {
   it('offers an import when the patient has no scan', async () => {
     await renderApp({ records: { patients: [PATIENT] }, href: MOYERS_FORM });
@@ -131,6 +178,13 @@ describe('measuring teeth', () => {
     await pressButton('Measure on scan');
     await pressButton('Start measuring');
     expect(await screen.findByRole('heading', { name: 'Tooth 31' })).toBeOnTheScreen();
+  });
+
+  it('resumes between the two points of a tooth', async () => {
+    await renderWithScan({ measurements: [FIRST_POINT], href: MOYERS_FORM });
+    await pressButton('Measure on scan');
+    await pressButton('Start measuring');
+    expect(await screen.findByText(/^Now tap the other point/)).toBeOnTheScreen();
   });
 
   it('takes saved widths from the viewer to an analysis that names the scan', async () => {

@@ -5,6 +5,7 @@ import * as reconstructionModule from '@/hooks/reconstruction/useReconstruction'
 import { startOrbitDrag } from '@/hooks/viewer/drags';
 import { moveCrosshair } from '@/stores/sliceStore';
 
+import { spyOnPointPlacement } from './support/measurements';
 import { enterText, pressButton, pressControl, renderApp } from './support/renderApp';
 import { buildMeasurement } from '../builders/records';
 import { buildImage, buildMultiFrameImage, buildSlices } from '../builders/studies';
@@ -17,6 +18,7 @@ const UNPOSITIONED_FRAMES = buildMultiFrameImage(4, {
   PixelSpacing: [1, 1],
   SliceThickness: 1,
 });
+const MR_SLICES = buildSlices(11, () => ({ Modality: 'MR', WindowCenter: 4, WindowWidth: 8 }));
 
 async function renderStudy(
   files,
@@ -72,6 +74,29 @@ describe('DICOM viewer', () => {
     await screen.findByText('2 HU');
     await pressButton('Flip');
     expect(await screen.findByText('1 HU')).toBeOnTheScreen();
+  });
+
+  it.each(['Back', 'Flip', '3D'])(
+    'asks before %s can lose an unsaved measurement',
+    async (name) => {
+      const placePoints = spyOnPointPlacement('axial');
+      await renderStudy([buildMultiFrameImage(10)]);
+      await findPane('Axial');
+      await placePoints([0, 0, 5], [1, 0, 5]);
+      await pressButton(name);
+      expect(await screen.findByText('Discard this measurement?')).toBeOnTheScreen();
+    },
+  );
+
+  it('shows the value of an MR without a unit', async () => {
+    await renderStudy(MR_SLICES);
+    expect(await screen.findByText('Value 5')).toBeOnTheScreen();
+  });
+
+  it.each(['', '/reconstruction'])('offers no tissue presets for an MR at %j', async (route) => {
+    await renderStudy(MR_SLICES, { route });
+    await screen.findAllByRole('img');
+    expect(screen.queryByText('Bone')).not.toBeOnTheScreen();
   });
 
   it('enlarges one pane', async () => {
@@ -154,6 +179,11 @@ describe('3D reconstruction', () => {
       await screen.findByRole('progressbar', { name: 'Building the 3D view' }),
     ).toBeOnTheScreen();
     expect(screen.getByText('300 HU')).toBeOnTheScreen();
+  });
+
+  it("starts an MR at its window's center, without a unit", async () => {
+    await renderStudy(MR_SLICES, { route });
+    expect(await screen.findByLabelText('Threshold: 4. Enter a value')).toBeOnTheScreen();
   });
 
   it('returns to the slices when building is cancelled', async () => {

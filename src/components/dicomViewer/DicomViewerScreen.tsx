@@ -1,4 +1,5 @@
 import { clsx } from 'clsx';
+import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
@@ -24,6 +25,14 @@ function DicomViewer(study: Study): ReactNode {
   const [tool, setTool] = useState<PaneTool>(isRadiograph(study.series) ? 'pan' : 'crosshair');
   const hasSideToolbar = isExpanded || isShort;
 
+  function handleReconstructionPress(): void {
+    const openReconstruction = (): void =>
+      router.navigate(`/studies/${study.mediaFile.id}/reconstruction`);
+    // That screen can flip such a series, which would lose the draft of this one.
+    if (study.series.isDirectionUnknown) measurementTool.requestDiscard(openReconstruction);
+    else openReconstruction();
+  }
+
   const toolProps = { view, tool, measurementTool };
   const toolbar = (
     <StudyToolbar {...toolProps} isVertical={hasSideToolbar} onToolChange={setTool} />
@@ -32,10 +41,14 @@ function DicomViewer(study: Study): ReactNode {
 
   return (
     <Screen>
-      <StudyHeader study={study}>
+      <StudyHeader study={study} onReconstructionPress={handleReconstructionPress}>
         {hasSideToolbar && <View className="-my-1.5 w-[360px]">{toolOptions}</View>}
       </StudyHeader>
-      <StudyNotices study={study} loadStore={view.loadStore} />
+      <StudyNotices
+        study={study}
+        loadStore={view.loadStore}
+        requestDiscard={measurementTool.requestDiscard}
+      />
       <View className="flex-1 flex-row gap-2 px-4 pb-2">
         {hasSideToolbar && <View>{toolbar}</View>}
         <PaneGrid {...toolProps} />

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import Box from 'lucide-react-native/icons/box';
 import type { ReactNode } from 'react';
 
@@ -12,8 +11,18 @@ import type { Study } from '@/hooks/dicomViewer/seriesQueries';
 import { navigateBack } from '@/hooks/navigation/navigateBack';
 import { useLocalizer } from '@/i18n/useLocalizer';
 
+interface StudyHeaderProps {
+  study: Study;
+  onReconstructionPress: () => void;
+  children: ReactNode;
+}
+
 /** The study's own patient name and date, `children`, and the 3D button. */
-export function StudyHeader({ study, children }: { study: Study; children: ReactNode }): ReactNode {
+export function StudyHeader({
+  study,
+  onReconstructionPress,
+  children,
+}: StudyHeaderProps): ReactNode {
   const localizer = useLocalizer();
   const { t, formatDate } = localizer;
   const { mediaFile, series } = study;
@@ -43,7 +52,7 @@ export function StudyHeader({ study, children }: { study: Study; children: React
         label={t('reconstruction:open')}
         accessibilityHint={disabledReason ?? undefined}
         isDisabled={disabledReason !== null}
-        onPress={() => router.navigate(`/studies/${mediaFile.id}/reconstruction`)}
+        onPress={() => onReconstructionPress()}
         className="px-3"
       />
     </TitleBar>

@@ -7,37 +7,22 @@ import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { chooseStride } from '@/domain/volume/chooseStride';
 import { listStudyNotices, type StudyNotice } from '@/helpers/studies/studyText';
-import { type Study, useFlipSeriesMutation } from '@/hooks/dicomViewer/seriesQueries';
+import type { Study } from '@/hooks/dicomViewer/seriesQueries';
+import type { RequestDiscard } from '@/hooks/measurements/useDraftGuard';
 import { useLocalizer } from '@/i18n/useLocalizer';
 import { useDependencies } from '@/providers/dependenciesContext';
-import { useDialogs } from '@/providers/DialogProvider';
 import type { SceneLoadStore } from '@/stores/sceneLoadStore';
 
-function FlipButton({ study }: { study: Study }): ReactNode {
-  const { t } = useLocalizer();
-  const { showErrorToast } = useDialogs();
-  const { mutate, isPending } = useFlipSeriesMutation();
-  return (
-    <Button
-      variant="outline"
-      label={t(study.series.details.isFlipped ? 'dicomViewer:undoFlip' : 'dicomViewer:flip')}
-      isBusy={isPending}
-      onPress={() =>
-        mutate(study.mediaFile, { onError: () => showErrorToast(t('common:changeError')) })
-      }
-      className="px-3"
-    />
-  );
+import { FlipButton } from './FlipButton';
+
+interface StudyNoticesProps {
+  study: Study;
+  loadStore: SceneLoadStore;
+  requestDiscard?: RequestDiscard;
 }
 
 /** A dismissed banner returns when the study is opened again. */
-export function StudyNotices({
-  study,
-  loadStore,
-}: {
-  study: Study;
-  loadStore: SceneLoadStore;
-}): ReactNode {
+export function StudyNotices({ study, loadStore, requestDiscard }: StudyNoticesProps): ReactNode {
   const localizer = useLocalizer();
   const { totalMemoryBytes } = useDependencies();
   const maxTextureSide = useStore(loadStore, (state) => state.maxTextureSide);
@@ -61,7 +46,9 @@ export function StudyNotices({
           message={message}
           className="py-1 pr-0"
         >
-          {name === 'unknownDirection' && <FlipButton study={study} />}
+          {name === 'unknownDirection' && (
+            <FlipButton study={study} requestDiscard={requestDiscard} />
+          )}
           <Button
             isIconOnly
             variant="plain"

@@ -28,7 +28,7 @@ export function SavedMeasurementsSheet({
 }: SavedMeasurementsSheetProps): ReactNode {
   const { t } = useLocalizer();
 
-  function handleShowPress(measurement: Measurement): void {
+  function showMeasurement(measurement: Measurement): void {
     onClose();
     tool.selectMeasurement(measurement);
     onShow(measurement);
@@ -51,7 +51,7 @@ export function SavedMeasurementsSheet({
                 key={measurement.id}
                 measurement={measurement}
                 detail={formatDetail?.(measurement)}
-                onShowPress={() => handleShowPress(measurement)}
+                onShowPress={() => tool.requestDiscard(() => showMeasurement(measurement))}
               />
             ))}
           </View>

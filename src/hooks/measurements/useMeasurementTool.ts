@@ -2,10 +2,15 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import { useState } from 'react';
 
 import type { Vector3 } from '@/domain/math/vector3';
-import type { Measurement, MeasurementPlane } from '@/domain/measurement/measurement';
+import {
+  calculateDistanceMm,
+  type Measurement,
+  type MeasurementPlane,
+} from '@/domain/measurement/measurement';
 import type { MeasurementLine } from '@/domain/measurement/measurementLine';
 
 import { useMeasurementListQuery, useSaveMeasurementMutation } from './measurementQueries';
+import { type RequestDiscard, useDraftGuard } from './useDraftGuard';
 
 const DRAFT_LINE_ID = 'draft';
 
@@ -29,6 +34,8 @@ export interface MeasurementTool {
   changeLine: (lineId: string, points: Vector3[]) => void;
   selectMeasurement: (measurement: Measurement) => void;
   discardDraft: () => void;
+  /** Guards an action that would lose the draft. */
+  requestDiscard: RequestDiscard;
   saveDraft: (label: string) => Promise<void>;
 }
 
@@ -46,29 +53,41 @@ function refreshOriginal(
   return original ? { ...draft, original } : null;
 }
 
+function getUnsavedDistanceMm(draft: MeasurementDraft | null): number | null {
+  if (!draft?.isChanged || draft.points.length < 2) return null;
+  return calculateDistanceMm(draft.points[0], draft.points[1]);
+}
+
 export function useMeasurementTool(fileId: string): MeasurementTool {
   const savedQuery = useMeasurementListQuery(fileId);
   const saveMutation = useSaveMeasurementMutation();
   const [storedDraft, setDraft] = useState<MeasurementDraft | null>(null);
   const measurements = savedQuery.data ?? [];
-  const draft = storedDraft?.fileId === fileId ? refreshOriginal(storedDraft, measurements) : null;
+  // The draft of a hidden arch returns with its arch, so it is guarded too.
+  const isDraftHidden = storedDraft?.fileId !== fileId;
+  const draft = isDraftHidden ? null : refreshOriginal(storedDraft, measurements);
+  const requestDiscard = useDraftGuard(getUnsavedDistanceMm(isDraftHidden ? storedDraft : draft));
 
   const lines = measurements
     .filter(({ id, fieldId }) => fieldId === null && id !== draft?.original?.id)
     .map(createSavedLine);
   if (draft) lines.push({ ...draft, id: DRAFT_LINE_ID, isActive: true, isEditable: true });
 
+  function addPoint(plane: MeasurementPlane, position: Vector3): void {
+    setDraft((previous) => {
+      const isSecondPoint =
+        previous?.fileId === fileId && previous.plane === plane && previous.points.length === 1;
+      const points = isSecondPoint ? [...previous.points, position] : [position];
+      return { fileId, plane, points, isChanged: true };
+    });
+  }
+
   return {
     savedQuery,
     draft,
     lines,
-    placePoint: (plane, position) =>
-      setDraft((previous) => {
-        const isSecondPoint =
-          previous?.fileId === fileId && previous.plane === plane && previous.points.length === 1;
-        const points = isSecondPoint ? [...previous.points, position] : [position];
-        return { fileId, plane, points, isChanged: true };
-      }),
+    requestDiscard,
+    placePoint: (plane, position) => requestDiscard(() => addPoint(plane, position)),
     changeLine: (_lineId, points) =>
       setDraft((previous) => previous && { ...previous, points, isChanged: true }),
     selectMeasurement(original) {
