@@ -15,7 +15,8 @@ jest.mock('expo-linking', () => ({
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
 jest.mock('react-native-reanimated', () => ({
   ...jest.requireActual('react-native-reanimated/mock'),
-  useReducedMotion: () => false,
+  // Like this mock's animations, camera moves then end at once, inside of the test's act() scope.
+  useReducedMotion: () => true,
 }));
 jest.mock('@gorhom/bottom-sheet', () => ({
   __esModule: true,

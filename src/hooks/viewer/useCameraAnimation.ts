@@ -7,18 +7,16 @@ import { MOTION_DURATION_MS } from '@/tokens/layout';
 
 type MoveCamera = (store: ViewportStore, endCamera: Camera) => void;
 
-const setCamera: MoveCamera = (store, camera) => store.setState({ camera });
+const setCamera: MoveCamera = (store, camera) => store.setState({ camera, isMoving: false });
 
 const animateCamera: MoveCamera = (store, endCamera) => {
   const startCamera = store.getState().camera;
+  if (JSON.stringify(startCamera) === JSON.stringify(endCamera)) return setCamera(store, endCamera);
   const startTimeMs = Date.now();
 
   function showNextFrame(): void {
     const fraction = (Date.now() - startTimeMs) / MOTION_DURATION_MS;
-    if (fraction >= 1) {
-      store.setState({ camera: endCamera, isMoving: false });
-      return;
-    }
+    if (fraction >= 1) return setCamera(store, endCamera);
     const camera = interpolateCameras(startCamera, endCamera, fraction * (2 - fraction));
     store.setState({ camera, isMoving: true });
     requestAnimationFrame(() => {

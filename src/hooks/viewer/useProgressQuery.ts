@@ -1,4 +1,10 @@
-import { type QueryKey, skipToken, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import {
+  notifyManager,
+  type QueryKey,
+  skipToken,
+  useQuery,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 import { useState } from 'react';
 
 import type { ReportProgress } from '@/domain/task/progress';
@@ -16,9 +22,11 @@ export function useProgressQuery<Data>(
   load: ((reportProgress: ReportProgress) => Promise<Data>) | null,
 ): ProgressQuery<Data> {
   const [fraction, setFraction] = useState(0);
+  // Progress is rendered in the same batches as the query's own updates.
+  const showProgress = notifyManager.batchCalls(setFraction);
   const query = useQuery({
     queryKey,
-    queryFn: load ? ({ signal }) => load(createProgressReporter(signal, setFraction)) : skipToken,
+    queryFn: load ? ({ signal }) => load(createProgressReporter(signal, showProgress)) : skipToken,
     structuralSharing: false,
   });
   return { query, fraction };
