@@ -15,21 +15,23 @@ const MAX_CHAIN_LENGTH = 32;
 export class VertexWelder {
   private readonly indices: Uint32Array;
   private readonly firstLinks: Uint32Array;
-  private nextLinks = new Uint32Array(0);
-  private positions = new Float32Array(0);
+  private nextLinks: Uint32Array;
+  private positions: Float32Array;
   private cornerCount = 0;
   private vertexCount = 0;
 
   constructor(maxTriangleCount: number) {
     this.indices = new Uint32Array(maxTriangleCount * 3);
     this.firstLinks = new Uint32Array(2 ** Math.ceil(Math.log2(maxTriangleCount + 1)));
-    this.reserveVertices(Math.ceil(maxTriangleCount * EXPECTED_VERTICES_PER_TRIANGLE));
+    const expectedVertexCount = Math.ceil(maxTriangleCount * EXPECTED_VERTICES_PER_TRIANGLE);
+    this.nextLinks = new Uint32Array(expectedVertexCount);
+    this.positions = new Float32Array(expectedVertexCount * 3);
   }
 
   /** `corners` holds nine coordinates per triangle. */
   addTriangles(corners: Float32Array): void {
     const coordinateCount = corners.length;
-    this.reserveVertices(this.vertexCount + coordinateCount / 3);
+    if (this.vertexCount * 3 + coordinateCount > this.positions.length) this.reserveAllVertices();
     const { indices, firstLinks, nextLinks, positions } = this;
     const bucketMask = firstLinks.length - 1;
     let { cornerCount, vertexCount } = this;
@@ -72,13 +74,12 @@ export class VertexWelder {
     };
   }
 
-  private reserveVertices(vertexCount: number): void {
-    const { nextLinks, positions } = this;
-    if (vertexCount <= nextLinks.length) return;
-    const capacity = Math.min(Math.max(vertexCount, nextLinks.length * 2), this.indices.length);
-    this.nextLinks = new Uint32Array(capacity);
+  /** Grows once, to one vertex per corner: a copy blocks, but unwritten pages take no memory. */
+  private reserveAllVertices(): void {
+    const { indices, nextLinks, positions } = this;
+    this.nextLinks = new Uint32Array(indices.length);
     this.nextLinks.set(nextLinks);
-    this.positions = new Float32Array(capacity * 3);
+    this.positions = new Float32Array(indices.length * 3);
     this.positions.set(positions);
   }
 }
