@@ -15,12 +15,9 @@ const CHUNK_SIZE_BYTES = 64 * 1024;
 /** Inflating and checksumming this much output takes under 10 ms on Hermes. */
 const INFLATED_CHUNK_SIZE_BYTES = 32 * 1024;
 /** Deflate expands up to 1032 times, so the input size is what bounds the duration of a step. */
-const INFLATE_STEP_SIZE_BYTES = 256;
-/**
- * Input without output is a stored block, as in a zip of JPEG slices. fflate copies the incomplete
- * block at each step, so these steps are larger.
- */
-const STORED_STEP_SIZE_BYTES = 2048;
+const SMALL_STEP_SIZE_BYTES = 256;
+/** fflate copies its buffers at each step, so a step that gave little output precedes a larger one. */
+const LARGE_STEP_SIZE_BYTES = 1024;
 /** Twice the largest stored block. fflate buffers all input after a stream's end without output. */
 const MAX_IDLE_INPUT_SIZE_BYTES = 128 * 1024;
 
@@ -45,12 +42,13 @@ export async function streamInflatedBytes(
   const pendingParts: Uint8Array[] = [];
   let pendingSizeBytes = 0;
   let idleInputSizeBytes = 0;
-  let stepSizeBytes = INFLATE_STEP_SIZE_BYTES;
+  let stepSizeBytes = SMALL_STEP_SIZE_BYTES;
   const inflater = new Inflate((bytes) => {
     pendingParts.push(bytes);
     pendingSizeBytes += bytes.length;
     if (bytes.length > 0) idleInputSizeBytes = 0;
-    stepSizeBytes = bytes.length > 0 ? INFLATE_STEP_SIZE_BYTES : STORED_STEP_SIZE_BYTES;
+    stepSizeBytes =
+      bytes.length < INFLATED_CHUNK_SIZE_BYTES ? LARGE_STEP_SIZE_BYTES : SMALL_STEP_SIZE_BYTES;
   });
   const flushOutput = (): Promise<void> => {
     pendingSizeBytes = 0;
