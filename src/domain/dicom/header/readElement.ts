@@ -1,8 +1,6 @@
 import {
   type ByteStream,
   type Element,
-  readDicomElementExplicit,
-  readDicomElementImplicit,
   readSequenceItemsExplicit,
   readSequenceItemsImplicit,
   readTag,
@@ -12,8 +10,9 @@ export const MAX_ELEMENT_HEADER_SIZE_BYTES = 12;
 
 /** The group of items and delimiters, which never have a VR. */
 const ITEM_GROUP = 0xfffe;
-/** These VRs have a 32-bit length, and are newer than dicom-parser, which reads 16 bits. */
-const VERY_LONG_VRS = new Set(['OV', 'SV', 'UV']);
+/** Two reserved bytes and a 32-bit length follow these VRs. dicom-parser lacks OV, SV and UV. */
+const LONG_VRS = new Set('OB OD OF OL OV OW SQ SV UC UN UR UT UV'.split(' '));
+const UNDEFINED_LENGTH = 0xffffffff;
 
 function isUppercaseLetter(byte: number): boolean {
   return byte >= 0x41 && byte <= 0x5a;
@@ -30,12 +29,13 @@ export function hasExplicitVr({ byteArray, byteArrayParser, position }: ByteStre
 
 /** Reads the tag, VR and length, and leaves the stream at the value. */
 export function readElementHeader(stream: ByteStream, isExplicit: boolean): Element {
-  const untilTag = readTag(stream);
-  stream.seek(-4);
-  if (!isExplicit) return readDicomElementImplicit(stream, untilTag);
-  const element = readDicomElementExplicit(stream, stream.warnings, untilTag);
-  if (!VERY_LONG_VRS.has(element.vr ?? '')) return element;
-  return { ...element, length: stream.readUint32(), dataOffset: stream.position };
+  const tag = readTag(stream);
+  const vr = isExplicit ? stream.readFixedString(2) : undefined;
+  const hasShortLength = vr !== undefined && !LONG_VRS.has(vr);
+  if (isExplicit && !hasShortLength) stream.seek(2);
+  const length = hasShortLength ? stream.readUint16() : stream.readUint32();
+  const hadUndefinedLength = length === UNDEFINED_LENGTH;
+  return { tag, vr, length, dataOffset: stream.position, hadUndefinedLength };
 }
 
 /** Fills `sequence.items`. Throws if the sequence may continue past the end of the stream. */

@@ -35,12 +35,10 @@ const ENCODINGS = new Map([
 /** NUL padding and ISO 2022 escape sequences. */
 const CONTROL_SEQUENCE_PATTERN = /\0|\x1b[ -/]+[0-~]/g;
 
-function readText(attributes: Attributes, keyword: Keyword): string | null {
+function createTextDecoder(attributes: Attributes): TextDecoder {
   const characterSet = attributes.getString('SpecificCharacterSet')?.split('\\').pop() ?? '';
-  const encoding = ENCODINGS.get(characterSet.replace('ISO 2022 IR', 'ISO_IR')) ?? DEFAULT_ENCODING;
-  const bytes = attributes.getBytes(keyword).subarray(0, MAX_TEXT_SIZE_BYTES);
-  const text = new TextDecoder(encoding).decode(bytes);
-  return text.replace(CONTROL_SEQUENCE_PATTERN, '').trim() || null;
+  const encoding = ENCODINGS.get(characterSet.replace('ISO 2022 IR', 'ISO_IR'));
+  return new TextDecoder(encoding ?? DEFAULT_ENCODING);
 }
 
 function readDate(attributes: Attributes, keyword: Keyword): string | null {
@@ -49,14 +47,19 @@ function readDate(attributes: Attributes, keyword: Keyword): string | null {
 }
 
 export function readSeriesLabels(attributes: Attributes): SeriesLabels {
+  const decoder = createTextDecoder(attributes);
+  const readText = (keyword: Keyword): string | null => {
+    const text = decoder.decode(attributes.getBytes(keyword).subarray(0, MAX_TEXT_SIZE_BYTES));
+    return text.replace(CONTROL_SEQUENCE_PATTERN, '').trim() || null;
+  };
+
   // Trailing empty representations are optional, so they are removed.
-  const patientName = readText(attributes, 'PatientName')?.replace(/=+$/, '');
+  const patientName = readText('PatientName')?.replace(/=+$/, '');
   return {
     patientName: patientName && formatPersonName(patientName) ? patientName : null,
     patientBirthDate: readDate(attributes, 'PatientBirthDate'),
     studyDate: readDate(attributes, 'StudyDate'),
-    description:
-      readText(attributes, 'SeriesDescription') ?? readText(attributes, 'StudyDescription'),
+    description: readText('SeriesDescription') ?? readText('StudyDescription'),
     modality: attributes.getString('Modality'),
   };
 }
