@@ -67,8 +67,17 @@ function createActions(
     setState({ activeField: nextField, entrySource: null });
   }
 
+  function findBlockingField(): AnalysisField | null {
+    const { missingFields, errors } = getState();
+    return missingFields[0] ?? fields.find(({ id }) => errors[id]) ?? null;
+  }
+
   function findNextField(field: AnalysisField): AnalysisField | null {
-    return fields[fields.indexOf(field) + 1] ?? getState().missingFields[0] ?? null;
+    const nextField = fields[fields.indexOf(field) + 1];
+    if (!nextField) return findBlockingField();
+    if (nextField.kind === field.kind) return nextField;
+    // When only the lower teeth are measured, their spaces must not go into the upper arch's fields.
+    return getState().missingFields.find(({ kind }) => kind === nextField.kind) ?? nextField;
   }
 
   function selectPreviousField(): void {
@@ -121,7 +130,7 @@ function createActions(
         texts: { ...draft.texts, ...toTexts(lengthsMm) },
         scanSources: [...(draft.scanSources ?? []), ...scanSources],
       });
-      finishEntry(getState().missingFields[0] ?? null);
+      finishEntry(findBlockingField());
     },
   };
 }
