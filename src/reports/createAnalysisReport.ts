@@ -19,6 +19,9 @@ import { renderSpaces, renderToothChart } from './renderInputs';
 import { renderSection } from './renderSection';
 import { PRINT_COLORS, REPORT_STYLES } from './reportStyles';
 
+/** A report with more table rows needs smaller type to fit one page. */
+const MAX_REGULAR_TABLE_ROW_COUNT = 4;
+
 function renderBrandMark(): Markup {
   const { size, cornerRadius, dots } = BRAND_MARK;
   return html`<svg width="30" height="30" viewBox="0 0 ${size} ${size}">
@@ -63,10 +66,11 @@ export function createAnalysisReport(
   const { type } = analysis;
   const analysisDate = toLocalDate(analysis.createdAt);
   const { mainSections, detailSections, footnote } = getResultCardContent(localizer, analysis);
-  const hasTables = detailSections.some((section) => section.tables);
+  const tableRows = detailSections.flatMap(({ tables = [] }) => tables).flatMap(({ rows }) => rows);
+  const isDense = tableRows.length > MAX_REGULAR_TABLE_ROW_COUNT;
 
   const page = html`<!doctype html>
-    <html lang="${localeTag}" class="${clsx(hasTables && 'dense')}">
+    <html lang="${localeTag}" class="${clsx(isDense && 'dense')}">
       <head>
         <meta charset="utf-8" />
         <meta

@@ -1,29 +1,42 @@
 import type { ToothField } from '@/domain/analysis/analysisField';
-import { isRightTooth, type Quadrant, QUADRANTS } from '@/domain/dentition/tooth';
+import { type Arch, ARCHES } from '@/domain/dentition/arch';
+import {
+  ARCH_QUADRANTS,
+  isRightTooth,
+  mapQuadrants,
+  type Quadrant,
+} from '@/domain/dentition/tooth';
 import type { Analysis } from '@/helpers/analyses/analysis';
+import { getArchDrawing } from '@/helpers/analyses/archDrawing';
 import {
   type ChartRow,
   formatRowCaption,
+  formatSpaceHeading,
   getChartRows,
   getSpaceFields,
 } from '@/helpers/analyses/chartLayout';
+import type { Drawing } from '@/helpers/analyses/drawing';
 import { formatLength } from '@/helpers/analyses/quantity';
-import { getToothDrawing, type ToothHighlight } from '@/helpers/analyses/toothDrawing';
+import { getToothDrawing } from '@/helpers/analyses/toothDrawing';
 import type { Localizer } from '@/i18n/localizer';
 
 import { html, type Markup } from './markup';
 import { renderQuantity } from './renderSection';
 import { PRINT_COLORS } from './reportStyles';
 
-function renderSilhouette(fdi: number, highlight: ToothHighlight): Markup {
-  const drawing = getToothDrawing(fdi, highlight, PRINT_COLORS);
-  const paths = drawing.paths.map(
-    ({ d, fill, stroke, strokeWidth }) =>
-      html`<path d="${d}" fill="${fill}" stroke="${stroke}" stroke-width="${strokeWidth}" />`,
+function renderDrawing({ viewBox, paths }: Drawing): Markup {
+  const elements = paths.map(
+    ({ d, transform, fill, stroke, strokeWidth, strokeDasharray = 'none' }) =>
+      html`<path
+        d="${d}"
+        transform="${transform}"
+        fill="${fill}"
+        stroke="${stroke}"
+        stroke-width="${strokeWidth}"
+        stroke-dasharray="${strokeDasharray}"
+      />`,
   );
-  return html`<svg viewBox="${drawing.viewBox}">
-    <g transform="${drawing.transform}">${paths}</g>
-  </svg>`;
+  return html`<svg viewBox="${viewBox}">${elements}</svg>`;
 }
 
 export function renderToothChart(
@@ -34,8 +47,9 @@ export function renderToothChart(
   const flaggedTeeth = method.getFlaggedTeeth?.(results) ?? [];
 
   function renderTooth({ id, fdi }: ToothField): Markup {
+    const highlight = flaggedTeeth.includes(fdi) ? 'flagged' : 'none';
     return html`<div class="tooth ${isRightTooth(fdi) ? 'right' : 'left'}">
-      ${renderSilhouette(fdi, flaggedTeeth.includes(fdi) ? 'flagged' : 'none')}
+      ${renderDrawing(getToothDrawing(fdi, highlight, PRINT_COLORS))}
       <span class="muted">${fdi}</span>
       <b>${formatLength(localizer, values.lengthsMm[id])}</b>
     </div>`;
@@ -66,9 +80,12 @@ export function renderSpaces(
   const { t } = localizer;
   const fields = getSpaceFields(method.fields);
   if (fields.length === 0) return null;
+  const quadrantResults = mapQuadrants((quadrant) =>
+    method.getQuadrantResult?.(localizer, results, quadrant),
+  );
 
   function renderQuadrant(quadrant: Quadrant): Markup {
-    const result = method.getQuadrantResult?.(localizer, results, quadrant);
+    const result = quadrantResults[quadrant];
     const spaces = fields
       .filter((field) => field.quadrant === quadrant)
       .map(({ id, region }) => {
@@ -86,8 +103,19 @@ export function renderSpaces(
     </div>`;
   }
 
+  function renderArch(arch: Arch): Markup[] {
+    const [right, left] = ARCH_QUADRANTS[arch].map(renderQuadrant);
+    const drawing = getArchDrawing(
+      arch,
+      method.fields,
+      ({ quadrant }) => quadrantResults[quadrant]?.tone ?? 'neutral',
+      PRINT_COLORS,
+    );
+    return [right, renderDrawing(drawing), left];
+  }
+
   return html`<section class="wide">
-    <h2>${t('analyses:space.heading')}</h2>
-    <div class="columns">${QUADRANTS.map(renderQuadrant)}</div>
+    <h2>${formatSpaceHeading(localizer, method)}</h2>
+    <div class="spaces">${ARCHES.map(renderArch)}</div>
   </section>`;
 }

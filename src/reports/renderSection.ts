@@ -1,11 +1,12 @@
 import { clsx } from 'clsx';
 
 import type { Gauge } from '@/helpers/analyses/gauge';
-import { formatQuantityValue, type Quantity } from '@/helpers/analyses/quantity';
+import { formatQuantity, type Quantity } from '@/helpers/analyses/quantity';
 import type {
   ResultRow,
   ResultSection,
   ResultTable,
+  ResultTableRow,
   ResultTile,
 } from '@/helpers/analyses/resultSection';
 import type { Localizer } from '@/i18n/localizer';
@@ -15,8 +16,7 @@ import { html, type Markup } from './markup';
 import { PRINT_COLORS } from './reportStyles';
 
 export function renderQuantity(localizer: Localizer, quantity: Quantity): Markup {
-  const unit = typeof quantity.value === 'number' && `\u00a0${quantity.unit}`;
-  return html`<b>${formatQuantityValue(localizer, quantity)}${unit}</b>`;
+  return html`<b>${formatQuantity(localizer, quantity)}</b>`;
 }
 
 function renderGauge({ band, ticks, markerLeft }: Gauge, tone: Tone = 'neutral'): Markup {
@@ -34,9 +34,9 @@ function renderGauge({ band, ticks, markerLeft }: Gauge, tone: Tone = 'neutral')
   </svg>`;
 }
 
-function renderTile({ label, value, isFlagged }: ResultTile): Markup {
+function renderTile(localizer: Localizer, { label, quantity, isFlagged }: ResultTile): Markup {
   return html`<div class="tile ${isFlagged ? 'flagged warning' : 'neutral'}">
-    <span>${label}</span><b class="marker">${value}</b>
+    <span>${label}</span><b class="marker">${formatQuantity(localizer, quantity)}</b>
   </div>`;
 }
 
@@ -44,10 +44,7 @@ function renderRow({ label, value }: ResultRow): Markup {
   return html`<div class="line row"><span>${label}</span><b>${value}</b></div>`;
 }
 
-function renderTableRow({
-  cells: [label, ...values],
-  isFlagged,
-}: ResultTable['rows'][number]): Markup {
+function renderTableRow({ cells: [label, ...values], isFlagged }: ResultTableRow): Markup {
   return html`<tr class="${clsx(isFlagged && 'flagged warning')}">
     <td><b class="marker">${label}</b></td>
     ${values.map((value) => html`<td>${value}</td>`)}
@@ -80,7 +77,7 @@ export function renderSection(localizer: Localizer, section: ResultSection): Mar
     ${[
       figureLine,
       gauge && renderGauge(gauge, verdict?.tone),
-      tiles && html`<div class="tiles">${tiles.map(renderTile)}</div>`,
+      tiles && html`<div class="tiles">${tiles.map((tile) => renderTile(localizer, tile))}</div>`,
       rows?.map(renderRow),
       tables && html`<div class="columns">${tables.map(renderTable)}</div>`,
       note && html`<p class="muted">${note}</p>`,

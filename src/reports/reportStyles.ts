@@ -42,6 +42,7 @@ export const REPORT_STYLES: Markup = {
     .tile { display: flex; flex-wrap: wrap; justify-content: center; align-content: space-between; gap: 0 2rem; padding: 0.25rem 0.1rem; border-radius: 4px; font-size: 0.9rem; text-align: center; }
     .flagged .marker::after { content: ''; display: inline-block; margin: 0 0 0.1em 0.4em; border: 2px solid; border-radius: 50%; }
     .columns { display: grid; grid-template-columns: 1fr 1fr; gap: 0.5rem 1.6rem; }
+    .spaces { display: grid; grid-template-columns: 1fr 7.5rem 1fr; align-items: center; gap: 0.2rem 1.2rem; }
     .quadrant { padding: 0.45rem 0.8rem; border-radius: 6px; }
     table { width: 100%; border-collapse: collapse; }
     th, td { padding: 0.08rem 0.4rem; border-bottom: 1px solid ${PRINT_COLORS.border}; text-align: right; }
@@ -51,7 +52,7 @@ export const REPORT_STYLES: Markup = {
     .tooth { display: flex; flex-direction: column; width: 8.33%; text-align: center; }
     .tooth.right + .tooth.left { border-left: 1px dashed ${PRINT_COLORS.inputBorder}; }
     .upper .tooth { flex-direction: column-reverse; }
-    .tooth svg { width: 100%; height: 5.8rem; }
+    .tooth svg { width: 100%; height: 5.2rem; }
     .dense .tooth svg { height: 3.6rem; }
     .tooth b { font-size: 1.1rem; }
     .caption { text-align: center; }

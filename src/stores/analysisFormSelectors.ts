@@ -76,7 +76,7 @@ export function selectIsDirty({
 /** Says that the form is complete, or why it cannot be saved. */
 export function selectSaveStatus(state: AnalysisFormState, localizer: Localizer): Verdict {
   const { t } = localizer;
-  const { method, errors, missingFields } = state;
+  const { method, errors, missingFields, results } = state;
   // An unfinished entry, such as the 1 of 10.4, counts as missing and not as invalid.
   const invalidCount = method.fields.filter(
     (field) => errors[field.id] && selectFieldIssue(state, field),
@@ -88,7 +88,8 @@ export function selectSaveStatus(state: AnalysisFormState, localizer: Localizer)
     return { label: t('analyses:form.invalid', { invalidCount }), tone: 'danger' };
   if (missingCount > 0)
     return { label: t('analyses:form.missing', { missingCount }), tone: 'neutral' };
-  const rejectionLabel = !state.results && method.getRejectionLabel?.(localizer);
+  const rejectionLabel = !results && method.getRejectionLabel?.(localizer);
   if (rejectionLabel) return { label: rejectionLabel, tone: 'danger' };
-  return { label: t('analyses:form.complete'), tone: 'success', status: 'within' };
+  const partialLabel = results && method.getPartialResultLabel?.(localizer, results);
+  return { label: partialLabel ?? t('analyses:form.complete'), tone: 'success', status: 'within' };
 }

@@ -58,11 +58,36 @@ describe('keypad entry', () => {
     expect(form.getState().activeField.id).toBe('tooth.16');
   });
 
-  it('steps back from an empty field on backspace, and clears on the next one', () => {
+  it('returns to an out-of-range optional space after the last field', () => {
+    const form = createForm('moyers');
+    form.pressKeys('60555560' + '534226215208');
+    expect(form.getState().activeField.id).toBe('moyersSpace.ur');
+  });
+
+  it('continues with the lower spaces when only the lower teeth are entered', () => {
+    const form = createForm('archLength');
+    form.selectField(form.fields[10]);
+    form.pressKeys('70'.repeat(10));
+    expect(form.getState().activeField.id).toBe('archSpace.lr.posterior');
+  });
+
+  it('continues with the upper spaces when the teeth of both arches are entered', () => {
+    const form = createForm('archLength');
+    form.pressKeys('70'.repeat(20));
+    expect(form.getState().activeField.id).toBe('archSpace.ur.posterior');
+  });
+
+  it('steps back from an empty field on backspace without clearing the previous one', () => {
     const form = createForm('moyers');
     form.pressKeys('60');
     form.pressBackspace();
+    expect(form.getState().activeField.id).toBe('tooth.42');
     expect(form.getLengths()).toEqual([6]);
+  });
+
+  it('clears a finished value on backspace', () => {
+    const form = createForm('moyers', { 'tooth.42': 6 });
+    form.selectField(form.fields[0]);
     form.pressBackspace();
     expect(form.getLengths()).toEqual([]);
   });
@@ -112,6 +137,12 @@ describe('validation', () => {
     const form = createForm('bolton');
     form.pressKeys('1');
     expect(selectSaveStatus(form.getState(), LOCALIZERS.en).label).toBe('24 more to save');
+  });
+
+  it('names the only arch that an arch length analysis would save', () => {
+    const form = createForm('archLength');
+    form.pressKeys('70'.repeat(20) + '200'.repeat(7));
+    expect(selectSaveStatus(form.getState(), LOCALIZERS.en).label).toBe('Upper arch only');
   });
 
   it('blocks saving while an optional space is out of range', () => {

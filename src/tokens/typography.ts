@@ -14,8 +14,5 @@ export const TYPE_SCALE = {
   micro: { fontSize: 12, lineHeight: 16 },
 };
 
-/** The largest font scale for text in narrow columns, which would otherwise touch at 360 points. */
-export const MAX_DENSE_FONT_SCALE = 1.15;
-
 /** The largest font scale for numbers whose positions a tooth chart or a gauge fixes. */
 export const MAX_CHART_FONT_SCALE = 1.3;

@@ -63,14 +63,27 @@ describe('analysis form', () => {
     expect(screen.getByRole('alert')).toHaveTextContent('Tooth 42: enter 2.0 to 15.0 mm.');
   });
 
-  it('re-renders only the two inputs that a key press affects', async () => {
-    const renderInput = jest.spyOn(textInputModule, 'AppTextInput');
-    await renderAnalysisForm('bolton');
-    renderInput.mockClear();
-    pressKeys('104');
-    const renderedLabels = new Set(renderInput.mock.calls.map(([props]) => props['aria-label']));
-    renderInput.mockRestore();
-    expect([...renderedLabels]).toEqual(['Tooth 16', 'Tooth 15']);
+  it.each([
+    ['bolton', '', ['Tooth 16', 'Tooth 15']],
+    ['moyers', '55605560', ['Upper right space', 'Upper left space']],
+  ])(
+    're-renders only the two inputs that an entry affects in %s',
+    async (type, earlierKeys, expected) => {
+      const renderInput = jest.spyOn(textInputModule, 'AppTextInput');
+      await renderAnalysisForm(type);
+      pressKeys(earlierKeys);
+      renderInput.mockClear();
+      pressKeys('104');
+      const renderedLabels = new Set(renderInput.mock.calls.map(([props]) => props['aria-label']));
+      renderInput.mockRestore();
+      expect([...renderedLabels]).toEqual(expected);
+    },
+  );
+
+  it('repeats the live result beside the keypad of a phone in landscape', async () => {
+    await renderAnalysisForm('bolton', { windowSize: { width: 844, height: 390 } });
+    pressKeys(toKeypadDigits(ROUND_SUM_DENTITION.slice(0, -1)));
+    expect(screen.getAllByText('75.00 %', { includeHiddenElements: true })).toHaveLength(2);
   });
 
   it('steps the probability from the default of the settings', async () => {

@@ -1,11 +1,14 @@
+import { clsx } from 'clsx';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
+import { VerdictBadge } from '@/components/analyses/results/VerdictBadge';
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { PressableCard } from '@/components/ui/PressableCard';
 import { Sheet } from '@/components/ui/Sheet';
+import { useWindowLayout } from '@/components/ui/useWindowLayout';
 import type { Analysis } from '@/helpers/analyses/analysis';
 import { joinDetails } from '@/helpers/joinDetails';
 import { useLocalizer } from '@/i18n/useLocalizer';
@@ -27,6 +30,8 @@ export function AnalysisSelector({
   const localizer = useLocalizer();
   const { t, formatDate, formatTime } = localizer;
   const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const { isWide } = useWindowLayout();
+  const { verdict } = value.method.getHeadline(localizer, value.results, value.inputs);
   const hasAlternatives = options.length > 1;
 
   function renderOption(option: Analysis): ReactNode {
@@ -61,14 +66,17 @@ export function AnalysisSelector({
         onPress={() => setIsSheetOpen(true)}
         className="flex-1 gap-1 px-4"
       >
-        <View className="flex-1">
+        <View className="flex-1 items-start self-start">
           <AppText variant="caption" weight="semibold" color="primary">
             {label}
           </AppText>
-          <AppText weight="semibold">{formatDate(value.createdAt)}</AppText>
-          <AppText variant="caption" color="textMuted">
-            {formatTime(value.createdAt)}
-          </AppText>
+          <View className={clsx(isWide && 'mb-1 flex-row items-baseline gap-2')}>
+            <AppText weight="semibold">{formatDate(value.createdAt)}</AppText>
+            <AppText variant="caption" color="textMuted">
+              {formatTime(value.createdAt)}
+            </AppText>
+          </View>
+          {isWide && verdict && <VerdictBadge {...verdict} />}
         </View>
         {hasAlternatives && <Icon icon={ChevronDown} color="textMuted" size={18} />}
       </PressableCard>

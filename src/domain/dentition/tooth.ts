@@ -4,6 +4,12 @@ import type { Arch } from './arch';
 export const QUADRANTS = ['ur', 'ul', 'lr', 'll'] as const;
 export type Quadrant = (typeof QUADRANTS)[number];
 
+/** In chart order: the patient's right first. */
+export const ARCH_QUADRANTS: Record<Arch, Quadrant[]> = {
+  upper: ['ur', 'ul'],
+  lower: ['lr', 'll'],
+};
+
 /** Ordered from the midline, as the second digit of an FDI number is. */
 const TOOTH_TYPES = [
   'centralIncisor',

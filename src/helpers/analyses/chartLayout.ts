@@ -5,11 +5,13 @@ import {
   type ToothField,
   toToothWidths,
 } from '@/domain/analysis/analysisField';
+import { LOWER_INCISORS } from '@/domain/analysis/calculateMoyers';
 import { hasWidths, sumWidths } from '@/domain/analysis/toothWidth';
 import { type Arch, ARCHES } from '@/domain/dentition/arch';
 import { getToothArch, isAnteriorTooth } from '@/domain/dentition/tooth';
 import type { Localizer } from '@/i18n/localizer';
 
+import type { MethodDescription } from './methodDescription';
 import { joinDetails } from '../joinDetails';
 
 export interface ChartRow {
@@ -44,11 +46,16 @@ export function formatRowCaption(
   const anteriorTeeth = teeth.filter(isAnteriorTooth);
   const widths = toToothWidths(lengthsMm, teeth);
   const hasAnteriorSum = anteriorTeeth.length < teeth.length && hasWidths(widths, anteriorTeeth);
+  const hasOnlyLowerIncisors = teeth.every((fdi) => LOWER_INCISORS.includes(fdi));
   return joinDetails([
-    t(`analyses:arch.${arch}`),
+    t(hasOnlyLowerIncisors ? 'analyses:chart.lowerIncisors' : `analyses:arch.${arch}`),
     hasAnteriorSum &&
       t('analyses:chart.anteriorSum', { sum: formatMm(sumWidths(widths, anteriorTeeth)) }),
     hasWidths(widths, teeth) &&
       t('analyses:chart.totalSum', { sum: formatMm(sumWidths(widths, teeth)) }),
   ]);
+}
+
+export function formatSpaceHeading({ t }: Localizer, method: MethodDescription): string {
+  return t(`analyses:space.${method.getQuadrantResult ? 'discrepancyHeading' : 'heading'}`);
 }

@@ -39,10 +39,10 @@ describe('compareResults', () => {
   it('keeps the excesses of different arches in different rows', () => {
     expect(getChangedRows(compareResults, 'bolton', { widths: ROUND_SUM_DENTITION })).toEqual([
       ['Anterior ratio (%)', '77.92', '75.00', '−2.92'],
-      ['Maxillary excess, anterior (mm)', '0.0', '1.4', '+1.4'],
-      ['Mandibular excess, anterior (mm)', '0.3', '0.0', '−0.3'],
+      ['Maxillary excess (mm)', '0.0', '1.4', '+1.4'],
+      ['Mandibular excess (mm)', '0.3', '0.0', '−0.3'],
       ['Overall ratio (%)', '91.27', '92.00', '+0.73'],
-      ['Mandibular excess, overall (mm)', '0.0', '0.7', '+0.7'],
+      ['Mandibular excess (mm)', '0.0', '0.7', '+0.7'],
     ]);
   });
 

@@ -6,15 +6,13 @@ import type { Localizer } from '@/i18n/localizer';
 import type { Analysis } from './analysis';
 import { formatFieldTitle } from './fieldText';
 import { formatQuantityValue, type Quantity } from './quantity';
-import type { ResultSection, ResultTable } from './resultSection';
+import type { ResultSection, ResultTable, ResultTableRow } from './resultSection';
 
 /** Two analyses of one method. */
 interface AnalysisPair {
   earlier: Analysis;
   later: Analysis;
 }
-
-type TableRow = ResultTable['rows'][number];
 
 /** The change has no value when either side has none. */
 function getChange(earlier: Quantity, later: Quantity): Quantity {
@@ -42,7 +40,7 @@ function createRow(
   label: string,
   earlier: Quantity,
   later: Quantity,
-): TableRow {
+): ResultTableRow {
   const quantities = [earlier, later, getChange(earlier, later)];
   return {
     cells: [label, ...quantities.map((quantity) => formatQuantityValue(localizer, quantity))],
@@ -53,7 +51,7 @@ function createRow(
 function createProbabilityRows(
   { t, formatSignedDecimal }: Localizer,
   pair: AnalysisPair,
-): TableRow[] {
+): ResultTableRow[] {
   const earlier = pair.earlier.values.probability;
   const later = pair.later.values.probability;
   if (!earlier || !later) return [];
@@ -62,26 +60,26 @@ function createProbabilityRows(
   return [{ cells, isFlagged: earlier !== later }];
 }
 
-function createTable({ t }: Localizer, heading: string, rows: TableRow[]): ResultTable {
+function createTable({ t }: Localizer, heading: string, rows: ResultTableRow[]): ResultTable {
   const columns = [heading, t('comparison:earlier'), t('comparison:later'), t('comparison:change')];
-  return { columns, labelColumnWeight: 2.4, rows, flagTone: 'primary' };
+  return { columns, labelColumnWeight: 2.2, rows, flagTone: 'primary' };
 }
 
 export function compareResults(localizer: Localizer, pair: AnalysisPair): ResultSection {
   const { t } = localizer;
   const { earlier, later } = pair;
-  const laterResults = later.method.getComparedResults(localizer, later.results);
-  const rows = earlier.method
-    .getComparedResults(localizer, earlier.results)
-    .map((result, index) =>
-      createRow(localizer, `${result.label} (${result.unit})`, result, laterResults[index]),
-    );
-  const heading = t(`analyses:${later.type}.name`);
-  return {
-    title: t('comparison:results'),
-    tables: [createTable(localizer, heading, [...createProbabilityRows(localizer, pair), ...rows])],
-    note: t('comparison:resultsNote'),
-  };
+  const laterGroups = later.method.getComparedGroups(localizer, later.results);
+  const tables = earlier.method
+    .getComparedGroups(localizer, earlier.results)
+    .map(({ heading, results }, groupIndex) => {
+      const laterResults = laterGroups[groupIndex].results;
+      const probabilityRows = groupIndex === 0 ? createProbabilityRows(localizer, pair) : [];
+      const rows = results.map((result, index) =>
+        createRow(localizer, `${result.label} (${result.unit})`, result, laterResults[index]),
+      );
+      return createTable(localizer, heading, [...probabilityRows, ...rows]);
+    });
+  return { title: t('comparison:results'), tables, note: t('comparison:resultsNote') };
 }
 
 export function compareInputs(

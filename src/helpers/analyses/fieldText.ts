@@ -1,7 +1,10 @@
 import type { AnalysisField, Landmark } from '@/domain/analysis/analysisField';
 import type { LengthRange } from '@/domain/analysis/lengthRange';
+import { hasWidths, type ToothWidth } from '@/domain/analysis/toothWidth';
 import { getToothType } from '@/domain/dentition/tooth';
 import type { Localizer } from '@/i18n/localizer';
+
+const MAX_LISTED_TOOTH_COUNT = 4;
 
 /** Names are composed of capitalized terms, whose order differs by language. */
 function toSentenceCase(text: string): string {
@@ -37,6 +40,21 @@ export function formatFieldDescription(localizer: Localizer, field: AnalysisFiel
   const quadrant = t(`analyses:quadrant.${field.quadrant}`);
   const type = t(`analyses:tooth.${getToothType(field.fdi)}`);
   return toSentenceCase(t('analyses:tooth.name', { quadrant, type }));
+}
+
+/** Returns "To measure: teeth 35, 36" or "To measure: 12 teeth". */
+export function formatUnmeasuredTeeth(
+  { t }: Localizer,
+  widths: ToothWidth[],
+  teeth: number[],
+): string {
+  const unmeasuredTeeth = teeth.filter((fdi) => !hasWidths(widths, [fdi]));
+  return unmeasuredTeeth.length > MAX_LISTED_TOOTH_COUNT
+    ? t('analyses:form.unmeasuredCount', { toothCount: unmeasuredTeeth.length })
+    : t('analyses:form.unmeasuredTeeth', {
+        count: unmeasuredTeeth.length,
+        teeth: unmeasuredTeeth.join(', '),
+      });
 }
 
 /** Returns the placeholders of a text such as "2.0 to 15.0 mm". */

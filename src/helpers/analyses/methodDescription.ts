@@ -23,7 +23,7 @@ export interface Headline {
 }
 
 /** A result that is drawn beside a quadrant's spaces. */
-interface QuadrantResult {
+export interface QuadrantResult {
   figure: Quantity;
   caption: string;
   tone: Tone;
@@ -31,6 +31,12 @@ interface QuadrantResult {
 
 export interface ComparedResult extends Quantity {
   label: string;
+}
+
+/** One table of the comparison. */
+export interface ComparedGroup {
+  heading: string;
+  results: ComparedResult[];
 }
 
 /** Everything that the form, the result card, the PDF and the comparison know about a method. */
@@ -53,6 +59,8 @@ export interface MethodDescription<Inputs = object, Results = object> {
   calculateResults(inputs: Inputs): Results | null;
   /** Says in a few words why `calculateResults` returned null. */
   getRejectionLabel?(localizer: Localizer): string;
+  /** Says in a few words what `results` cover, or returns undefined when they are whole. */
+  getPartialResultLabel?(localizer: Localizer, results: Results): string | undefined;
   /** Says how to measure the method's spaces. */
   getSpaceInstructions?(localizer: Localizer): string;
 
@@ -61,7 +69,12 @@ export interface MethodDescription<Inputs = object, Results = object> {
   /** What the form shows while it has no results. `inputs` may lack required fields. */
   getPendingSections(localizer: Localizer, inputs: Inputs): ResultSection[];
   getFlaggedTeeth?(results: Results): number[];
-  getQuadrantResult?(localizer: Localizer, results: Results, quadrant: Quadrant): QuadrantResult;
+  /** Returns a placeholder while `results` is null. */
+  getQuadrantResult?(
+    localizer: Localizer,
+    results: Results | null,
+    quadrant: Quadrant,
+  ): QuadrantResult;
   /** Returns the same labels in the same order for all `results`. */
-  getComparedResults(localizer: Localizer, results: Results): ComparedResult[];
+  getComparedGroups(localizer: Localizer, results: Results): ComparedGroup[];
 }

@@ -11,6 +11,10 @@ export interface Quantity {
   isSigned?: boolean;
 }
 
+export function toSignedLength(lengthMm: Quantity['value']): Quantity {
+  return { value: lengthMm, unit: 'mm', isSigned: true };
+}
+
 /** Formats the number alone, for layouts that show the unit separately. */
 export function formatQuantityValue(
   localizer: Localizer,
@@ -19,6 +23,12 @@ export function formatQuantityValue(
   if (typeof value !== 'number') return NO_VALUE_TEXT;
   const formatValue = isSigned ? localizer.formatSignedDecimal : localizer.formatDecimal;
   return formatValue(value, FRACTION_DIGIT_COUNTS[unit]);
+}
+
+/** Formats the number with its unit. */
+export function formatQuantity(localizer: Localizer, quantity: Quantity): string {
+  if (typeof quantity.value !== 'number') return NO_VALUE_TEXT;
+  return `${formatQuantityValue(localizer, quantity)}\u00a0${quantity.unit}`;
 }
 
 /** Formats an input length without its unit. */

@@ -16,7 +16,14 @@ export interface ResultRow {
   value: string;
 }
 
-export interface ResultTile extends ResultRow {
+export interface ResultTile {
+  label: string;
+  quantity: Quantity;
+  isFlagged?: boolean;
+}
+
+export interface ResultTableRow {
+  cells: string[];
   isFlagged?: boolean;
 }
 
@@ -25,7 +32,7 @@ export interface ResultTable {
   columns: string[];
   /** The width of the first column, relative to each other column. */
   labelColumnWeight: number;
-  rows: { cells: string[]; isFlagged: boolean }[];
+  rows: ResultTableRow[];
   /** The tone of flagged rows on screen. The default is "warning". */
   flagTone?: Tone;
 }

@@ -1,6 +1,7 @@
 import { getToothArch, getToothType, isRightTooth } from '@/domain/dentition/tooth';
 import type { Palette } from '@/tokens/colors';
 
+import type { Drawing } from './drawing';
 import { TOOTH_OUTLINES } from './toothOutlines';
 
 /** A dot on the crown, so that a flag does not depend on color. */
@@ -8,27 +9,8 @@ const FLAG_PATH = 'M-4 19a4 4 0 1 0 8 0a4 4 0 1 0-8 0Z';
 
 export type ToothHighlight = 'none' | 'active' | 'flagged';
 
-interface ToothPath {
-  d: string;
-  fill: string;
-  stroke: string;
-  strokeWidth: number;
-}
-
-/** SVG attributes, for react-native-svg and for the PDF. */
-interface ToothDrawing {
-  viewBox: string;
-  preserveAspectRatio: string;
-  transform: string;
-  paths: ToothPath[];
-}
-
 /** Draws the tooth as the clinician faces it: the crown toward the opposing arch, mesial inward. */
-export function getToothDrawing(
-  fdi: number,
-  highlight: ToothHighlight,
-  colors: Palette,
-): ToothDrawing {
+export function getToothDrawing(fdi: number, highlight: ToothHighlight, colors: Palette): Drawing {
   const isUpper = getToothArch(fdi) === 'upper';
   const { roots, crown, grooves } = TOOTH_OUTLINES[getToothArch(fdi)][getToothType(fdi)];
   const rootStyle = { fill: colors.toothRoot, stroke: colors.toothRootOutline, strokeWidth: 1 };
@@ -41,11 +23,16 @@ export function getToothDrawing(
     highlight === 'flagged'
       ? { d: FLAG_PATH, fill: colors.warning, stroke: 'none', strokeWidth: 0 }
       : { d: grooves, fill: 'none', stroke: crownStyle.stroke, strokeWidth: 0.45 };
+  const transform = `scale(${isRightTooth(fdi) ? 1 : -1} ${isUpper ? -1 : 1})`;
+  const paths = [
+    ...roots.map((d) => ({ d, ...rootStyle })),
+    { d: crown, ...crownStyle },
+    crownDetail,
+  ];
 
   return {
     viewBox: `-28 ${isUpper ? -106 : -2} 56 108`,
     preserveAspectRatio: isUpper ? 'xMidYMax meet' : 'xMidYMin meet',
-    transform: `scale(${isRightTooth(fdi) ? 1 : -1} ${isUpper ? -1 : 1})`,
-    paths: [...roots.map((d) => ({ d, ...rootStyle })), { d: crown, ...crownStyle }, crownDetail],
+    paths: paths.map((path) => ({ ...path, transform })),
   };
 }

@@ -11,11 +11,14 @@ import type { ChartRow } from '@/helpers/analyses/chartLayout';
 
 import { SideLabels } from './SideLabels';
 
-interface ArchChartProps {
+export interface ToothChartProps {
   rows: ChartRow[];
   renderTooth: (field: ToothField) => ReactNode;
   /** Returns the content of a text component. */
   renderCaption: (row: ChartRow) => ReactNode;
+}
+
+interface ArchChartProps extends ToothChartProps {
   /** Shown below the chart. */
   children?: ReactNode;
 }
@@ -53,7 +56,7 @@ export function ArchChart({
         {rows.map(({ arch, fields }) => (
           <View key={arch} className="flex-row">
             {fields.map((field) => (
-              <View key={field.id} className="flex-1">
+              <View key={field.id} className={clsx('flex-1', isWide && 'px-px')}>
                 {renderTooth(field)}
               </View>
             ))}

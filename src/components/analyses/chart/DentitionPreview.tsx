@@ -13,7 +13,7 @@ export function DentitionPreview({
   highlightedTeeth: readonly number[];
 }): ReactNode {
   return (
-    <View className="items-center gap-1 rounded-control bg-background px-2 py-7">
+    <View className="grow items-center justify-center gap-1 rounded-control bg-background px-2 py-4">
       {ARCHES.map((arch) => (
         <View key={arch} className="w-full max-w-[440px] flex-row">
           {ARCH_TEETH[arch].map((fdi) => (

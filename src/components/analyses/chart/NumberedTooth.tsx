@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
+import { MAX_CHART_FONT_SCALE } from '@/tokens/typography';
 
 import { ToothSilhouette, type ToothSilhouetteProps } from './ToothSilhouette';
 
@@ -28,7 +29,7 @@ export function NumberedTooth({ numberPosition, ...toothProps }: NumberedToothPr
         variant="micro"
         weight="semibold"
         color={NUMBER_COLORS[toothProps.highlight]}
-        maxFontSizeMultiplier={1.3}
+        maxFontSizeMultiplier={MAX_CHART_FONT_SCALE}
       >
         {toothProps.fdi}
       </AppText>

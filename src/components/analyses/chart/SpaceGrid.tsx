@@ -4,84 +4,94 @@ import { View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { useTheme } from '@/components/ui/ThemeScope';
+import { useWindowLayout } from '@/components/ui/useWindowLayout';
 import type { SpaceField } from '@/domain/analysis/analysisField';
-import { ARCHES } from '@/domain/dentition/arch';
-import { getQuadrantArch, type Quadrant, QUADRANTS } from '@/domain/dentition/tooth';
-import { getSpaceFields } from '@/helpers/analyses/chartLayout';
+import { type Arch, ARCHES } from '@/domain/dentition/arch';
+import { ARCH_QUADRANTS, mapQuadrants } from '@/domain/dentition/tooth';
+import { getArchDrawing } from '@/helpers/analyses/archDrawing';
+import { formatSpaceHeading, getSpaceFields } from '@/helpers/analyses/chartLayout';
 import type { MethodDescription } from '@/helpers/analyses/methodDescription';
 import { useLocalizer } from '@/i18n/useLocalizer';
-import { TONE_COLORS } from '@/tokens/colors';
+import type { Tone } from '@/tokens/colors';
 
-import { QuantityText } from '../results/QuantityText';
+import { DrawingView } from './DrawingView';
+import { QuadrantTile } from './QuadrantTile';
+
+const ARCH_HEIGHTS = { phone: 60, tablet: 118 };
 
 interface SpaceGridProps {
   method: MethodDescription;
   results: object | null;
+  activeSpace?: SpaceField;
+  /** Says how to measure. On a phone, the arches are drawn beside it or not at all. */
+  instructions?: string;
   renderSpace: (field: SpaceField) => ReactNode;
   /** Shown below the grid. */
   children?: ReactNode;
 }
 
-/** The method's spaces by quadrant, arranged as the tooth chart is. */
-export function SpaceGrid({ method, results, renderSpace, children }: SpaceGridProps): ReactNode {
+/** The method's spaces by quadrant, arranged as the tooth chart is. Without any, renders nothing. */
+export function SpaceGrid({
+  method,
+  results,
+  activeSpace,
+  instructions,
+  renderSpace,
+  children,
+}: SpaceGridProps): ReactNode {
   const localizer = useLocalizer();
-  const { t } = localizer;
   const { colors } = useTheme();
+  const { isTablet } = useWindowLayout();
   const fields = getSpaceFields(method.fields);
+  if (fields.length === 0) return null;
+  const quadrantResults = mapQuadrants((quadrant) =>
+    method.getQuadrantResult?.(localizer, results, quadrant),
+  );
 
-  function renderField(field: SpaceField): ReactNode {
-    return (
-      <View key={field.id} className="min-w-12 flex-1 gap-0.5">
-        {field.region && (
-          <AppText variant="micro" color="textMuted" numberOfLines={1} adjustsFontSizeToFit>
-            {t(`analyses:space.${field.region}`)}
-          </AppText>
-        )}
-        {renderSpace(field)}
-      </View>
-    );
+  function getSpaceTone(field: SpaceField): Tone {
+    return field === activeSpace ? 'primary' : (quadrantResults[field.quadrant]?.tone ?? 'neutral');
   }
 
-  function renderQuadrant(quadrant: Quadrant): ReactNode {
-    const result = results && method.getQuadrantResult?.(localizer, results, quadrant);
-    const { foreground, background } = TONE_COLORS[result?.tone ?? 'neutral'];
-    return (
-      <View
+  function renderDrawing(arch: Arch): ReactNode {
+    const drawing = getArchDrawing(arch, method.fields, getSpaceTone, colors);
+    const height = ARCH_HEIGHTS[isTablet ? 'tablet' : 'phone'];
+    return <DrawingView key={arch} drawing={drawing} height={height} />;
+  }
+
+  function renderArch(arch: Arch): ReactNode {
+    const [rightTile, leftTile] = ARCH_QUADRANTS[arch].map((quadrant) => (
+      <QuadrantTile
         key={quadrant}
-        className="flex-1 gap-1 rounded-control p-2"
-        style={{ backgroundColor: colors[background] }}
-      >
-        <AppText variant="caption" weight="semibold" color={foreground}>
-          {t(`analyses:quadrant.${quadrant}`)}
-        </AppText>
-        <View className="flex-row flex-wrap items-center gap-x-1.5">
-          {fields.filter((field) => field.quadrant === quadrant).map(renderField)}
-          {result && (
-            <View className="min-w-[74px] items-end">
-              <QuantityText quantity={result.figure} size="small" color={foreground} />
-            </View>
-          )}
-        </View>
-        {result && (
-          <AppText variant="micro" color={foreground}>
-            {result.caption}
-          </AppText>
-        )}
+        quadrant={quadrant}
+        fields={fields.filter((field) => field.quadrant === quadrant)}
+        result={quadrantResults[quadrant]}
+        renderSpace={renderSpace}
+      />
+    ));
+    return (
+      <View key={arch} className={isTablet ? 'flex-row items-center gap-4' : 'flex-row gap-2'}>
+        {rightTile}
+        {isTablet && <View className="w-48">{renderDrawing(arch)}</View>}
+        {leftTile}
       </View>
     );
   }
 
   return (
-    <Card className="grow gap-2 p-3">
+    <Card className={isTablet ? 'gap-2' : 'gap-2 p-3'}>
       <AppText role="heading" weight="semibold" color="textMuted">
-        {t('analyses:space.heading')}
+        {formatSpaceHeading(localizer, method)}
       </AppText>
-      {ARCHES.map((arch) => (
-        <View key={arch} className="flex-row gap-2">
-          {QUADRANTS.filter((quadrant) => getQuadrantArch(quadrant) === arch).map(renderQuadrant)}
-        </View>
-      ))}
+      {ARCHES.map(renderArch)}
       {children}
+      {instructions !== undefined && (
+        <View className="flex-row items-center gap-3">
+          {!isTablet && <View className="w-24">{ARCHES.map(renderDrawing)}</View>}
+          <AppText variant="caption" color="textMuted" className="flex-1">
+            {instructions}
+          </AppText>
+        </View>
+      )}
     </Card>
   );
 }

@@ -12,9 +12,13 @@ import { formatQuantityValue, type Quantity } from '@/helpers/analyses/quantity'
 import type { ToothHighlight } from '@/helpers/analyses/toothDrawing';
 import { joinDetails } from '@/helpers/joinDetails';
 import { useLocalizer } from '@/i18n/useLocalizer';
+import { MAX_CHART_FONT_SCALE } from '@/tokens/typography';
 
 import { ArchChart } from './ArchChart';
 import { NumberedTooth } from './NumberedTooth';
+import { QuadrantChart } from './QuadrantChart';
+
+const TOOTH_HEIGHTS = { phone: 52, tablet: 96 };
 
 /** Twelve values of four characters fit across a 360-point window at this size. */
 const DENSE_TEXT_STYLE = { fontSize: 10.5, letterSpacing: -0.4 };
@@ -36,12 +40,15 @@ export function ValueChart({
   getCaption,
 }: ValueChartProps): ReactNode {
   const localizer = useLocalizer();
-  const { isWide } = useWindowLayout();
+  const { isWide, isTablet, isTextEnlarged } = useWindowLayout();
   const rows = getChartRows(fields);
-  const isDense = !isWide && rows.length > 1;
+  const isNarrow = !isWide && rows.length > 1;
+  const hasQuadrantRows = isNarrow && isTextEnlarged;
+  const isDense = isNarrow && !isTextEnlarged;
+  const Chart = hasQuadrantRows ? QuadrantChart : ArchChart;
 
   function renderTooth(field: ToothField): ReactNode {
-    const isUpper = getToothArch(field.fdi) === 'upper';
+    const isValueAbove = !hasQuadrantRows && getToothArch(field.fdi) === 'upper';
     const isFlagged = flaggedTeeth.includes(field.fdi);
     const valueText = formatQuantityValue(localizer, getQuantity(field));
     const label = `${formatFieldTitle(localizer, field)}: ${valueText}`;
@@ -50,18 +57,18 @@ export function ValueChart({
         accessible
         role="img"
         aria-label={joinDetails([label, isFlagged && localizer.t('analyses:chart.flagged')])}
-        className={clsx(isUpper && 'flex-col-reverse')}
+        className={clsx(isValueAbove && 'flex-col-reverse')}
       >
         <NumberedTooth
           fdi={field.fdi}
           highlight={isFlagged ? flagHighlight : 'none'}
-          height={isDense ? 42 : 96}
-          numberPosition={isUpper ? 'above' : 'below'}
+          height={TOOTH_HEIGHTS[isTablet ? 'tablet' : 'phone']}
+          numberPosition={isValueAbove ? 'above' : 'below'}
         />
         <AppText
           variant={isDense ? 'micro' : 'body'}
           weight="semibold"
-          maxFontSizeMultiplier={isDense ? 1 : 1.5}
+          maxFontSizeMultiplier={MAX_CHART_FONT_SCALE}
           className="text-center"
           style={isDense && DENSE_TEXT_STYLE}
         >
@@ -71,5 +78,5 @@ export function ValueChart({
     );
   }
 
-  return <ArchChart rows={rows} renderTooth={renderTooth} renderCaption={getCaption} />;
+  return <Chart rows={rows} renderTooth={renderTooth} renderCaption={getCaption} />;
 }

@@ -1,20 +1,29 @@
 import Pointer from 'lucide-react-native/icons/pointer';
-import RulerDimensionLine from 'lucide-react-native/icons/ruler-dimension-line';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { IconTile } from '@/components/ui/IconTile';
-import { type AnalysisField, getToothFieldId } from '@/domain/analysis/analysisField';
-import { getContralateralTooth } from '@/domain/dentition/tooth';
+import { useTheme } from '@/components/ui/ThemeScope';
+import { useWindowLayout } from '@/components/ui/useWindowLayout';
+import {
+  type AnalysisField,
+  getToothFieldId,
+  type SpaceField,
+} from '@/domain/analysis/analysisField';
+import { getContralateralTooth, getQuadrantArch } from '@/domain/dentition/tooth';
+import { getArchDrawing } from '@/helpers/analyses/archDrawing';
 import { formatFieldDescription, formatFieldTitle } from '@/helpers/analyses/fieldText';
 import { NO_VALUE_TEXT } from '@/helpers/analyses/quantity';
 import { useLocalizer } from '@/i18n/useLocalizer';
 import { useAnalysisForm } from '@/providers/analysisFormContext';
 import { selectFieldText } from '@/stores/analysisFormSelectors';
 
+import { DrawingView } from '../chart/DrawingView';
 import { ToothSilhouette } from '../chart/ToothSilhouette';
 import { FigureText } from '../results/QuantityText';
+
+const PICTURE_HEIGHTS = { regular: 120, besideEnlargedText: 80 };
 
 function ToothHint({ fdi }: { fdi: number }): ReactNode {
   const { t, formatMm } = useLocalizer();
@@ -34,16 +43,30 @@ function ToothHint({ fdi }: { fdi: number }): ReactNode {
   );
 }
 
+function SpaceLocation({ field, height }: { field: SpaceField; height: number }): ReactNode {
+  const { colors } = useTheme();
+  const fields = useAnalysisForm(({ method }) => method.fields);
+  const drawing = getArchDrawing(
+    getQuadrantArch(field.quadrant),
+    fields,
+    (space) => (space === field ? 'primary' : 'neutral'),
+    colors,
+  );
+  return <DrawingView drawing={drawing} height={height} />;
+}
+
 function FieldDetail({ field }: { field: AnalysisField }): ReactNode {
   const localizer = useLocalizer();
+  const { isExpanded, isTextEnlarged } = useWindowLayout();
+  const pictureHeight = PICTURE_HEIGHTS[isTextEnlarged ? 'besideEnlargedText' : 'regular'];
   const text = useAnalysisForm((state) => selectFieldText(state, field, localizer));
   return (
     <>
-      <View className="w-20 items-center">
+      <View className={isExpanded ? 'w-48' : 'w-28'}>
         {field.kind === 'tooth' ? (
-          <ToothSilhouette fdi={field.fdi} highlight="active" height={120} />
+          <ToothSilhouette fdi={field.fdi} highlight="active" height={pictureHeight} />
         ) : (
-          <IconTile icon={RulerDimensionLine} size={72} className="rounded-full" />
+          <SpaceLocation field={field} height={pictureHeight} />
         )}
       </View>
       <View className="w-64 shrink items-center gap-1">

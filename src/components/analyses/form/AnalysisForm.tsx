@@ -1,5 +1,5 @@
 import { clsx } from 'clsx';
-import { type ReactNode, useState } from 'react';
+import { Children, type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
 import { MeasureOnScanButton } from '@/components/toothMeasurement/MeasureOnScanButton';
@@ -8,7 +8,7 @@ import { useWindowLayout } from '@/components/ui/useWindowLayout';
 import type { Patient } from '@/domain/patient/patient';
 import type { Analysis } from '@/helpers/analyses/analysis';
 import { type AnalysisType, getMethod } from '@/helpers/analyses/analysisMethods';
-import { getToothFields } from '@/helpers/analyses/chartLayout';
+import { getChartRows, getSpaceFields, getToothFields } from '@/helpers/analyses/chartLayout';
 import { AnalysisFormContext } from '@/providers/analysisFormContext';
 import { useSettings } from '@/providers/SettingsProvider';
 import { createAnalysisFormStore } from '@/stores/analysisFormStore';
@@ -17,11 +17,11 @@ import { CopyBoltonButton } from './CopyBoltonButton';
 import { FormHeader } from './FormHeader';
 import { FormScrollView } from './FormScrollView';
 import { DockedKeypadPanel, SideKeypadPanel } from './KeypadPanel';
-import { LiveResults } from './LiveResults';
-import { ProbabilityStepper } from './ProbabilityStepper';
+import { LiveFigures } from './LiveFigures';
+import { LiveDetails, LiveResults } from './LiveResults';
 import { SpaceInputs } from './SpaceInputs';
 import { ToothWidthChart } from './ToothWidthChart';
-import { InputsLayout } from '../chart/InputsLayout';
+import { ChartArrangement } from '../chart/ChartArrangement';
 
 interface AnalysisFormProps {
   type: AnalysisType;
@@ -31,12 +31,29 @@ interface AnalysisFormProps {
   analysis?: Analysis;
 }
 
+/** The buttons that fill the form, side by side where they fit. */
+function FillActions({ children }: { children: ReactNode }): ReactNode {
+  const { isTablet } = useWindowLayout();
+  const buttons = Children.toArray(children);
+  if (!isTablet || buttons.length === 0) return buttons;
+  return (
+    <View className="flex-row gap-3">
+      {Children.map(buttons, (button) => (
+        <View className="flex-1">{button}</View>
+      ))}
+    </View>
+  );
+}
+
 /** Owns the form's store but does not subscribe to it, so that a key press does not re-render it. */
 export function AnalysisForm({ type, patient, analysis }: AnalysisFormProps): ReactNode {
   const method = getMethod(type);
   const { defaultProbability } = useSettings().settings;
-  const { isWide, isExpanded, isShort } = useWindowLayout();
+  const { isWide, isExpanded, isShort, isTablet } = useWindowLayout();
   const hasSideKeypad = isExpanded || isShort;
+  const hasSpaces = getSpaceFields(method.fields).length > 0;
+  // On a tablet, only two arches together with their spaces push the results out of view.
+  const hasLiveFigures = !isTablet || (hasSpaces && getChartRows(method.fields).length > 1);
   const [store] = useState(() => {
     const probability = method.hasProbability ? defaultProbability : undefined;
     return createAnalysisFormStore(method, analysis?.values ?? { lengthsMm: {}, probability });
@@ -45,29 +62,32 @@ export function AnalysisForm({ type, patient, analysis }: AnalysisFormProps): Re
   const copyButton = patient && method.canCopyBoltonWidths && (
     <CopyBoltonButton patientId={patient.id} />
   );
+  const isMeasureButtonInHeader = isWide && (hasSideKeypad || !copyButton);
 
   return (
     <AnalysisFormContext value={store}>
       <Screen excludedEdge={hasSideKeypad ? undefined : 'bottom'}>
         <FormHeader type={type} patient={patient} analysisId={analysis?.id}>
           {isExpanded && copyButton}
-          {isWide && measureButton}
+          {isMeasureButtonInHeader && measureButton}
         </FormHeader>
         <View className={clsx('flex-1', hasSideKeypad && 'flex-row')}>
-          <FormScrollView>
-            {!isWide && measureButton}
-            {!isExpanded && copyButton}
-            <InputsLayout
-              fields={method.fields}
-              toothChart={
-                <ToothWidthChart fields={getToothFields(method.fields)}>
-                  <ProbabilityStepper />
-                </ToothWidthChart>
-              }
-              spaceGrid={<SpaceInputs />}
-            />
-            <LiveResults />
-          </FormScrollView>
+          <View className="flex-1">
+            <FormScrollView>
+              <FillActions>
+                {!isMeasureButtonInHeader && measureButton}
+                {!isExpanded && copyButton}
+              </FillActions>
+              <ChartArrangement
+                fields={method.fields}
+                toothChart={<ToothWidthChart fields={getToothFields(method.fields)} />}
+                spaceGrid={hasSpaces && <SpaceInputs />}
+                results={<LiveResults />}
+              />
+              <LiveDetails />
+            </FormScrollView>
+            {hasLiveFigures && <LiveFigures isBesideKeypad={hasSideKeypad} />}
+          </View>
           {hasSideKeypad ? <SideKeypadPanel /> : <DockedKeypadPanel />}
         </View>
       </Screen>

@@ -3,6 +3,7 @@ import { type ReactNode, useState } from 'react';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { TitleBar } from '@/components/ui/TitleBar';
+import { useWindowLayout } from '@/components/ui/useWindowLayout';
 import type { Patient } from '@/domain/patient/patient';
 import type { AnalysisType } from '@/helpers/analyses/analysisMethods';
 import { joinDetails } from '@/helpers/joinDetails';
@@ -25,13 +26,15 @@ interface FormHeaderProps {
 export function FormHeader({ type, patient, analysisId, children }: FormHeaderProps): ReactNode {
   const localizer = useLocalizer();
   const { t } = localizer;
+  const { isWide, isTextEnlarged } = useWindowLayout();
   const canSave = useAnalysisForm((state) => state.canSave);
   const statusLabel = useAnalysisForm((state) => selectSaveStatus(state, localizer).label);
   const { saveToPatient, isSaving, hasFailed } = useAnalysisSave(type, analysisId);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const title = t(`analyses:${type}.${isTextEnlarged && !isWide ? 'name' : 'title'}`);
   const subtitle = joinDetails([
     patient?.name ?? t('common:tabs.quickAnalysis'),
-    patient?.chartNumber && t('patients:chart', { chartNumber: patient.chartNumber }),
+    isWide && patient?.chartNumber && t('patients:chart', { chartNumber: patient.chartNumber }),
   ]);
 
   function handlePatientPick({ id }: Patient): void {
@@ -41,7 +44,7 @@ export function FormHeader({ type, patient, analysisId, children }: FormHeaderPr
 
   return (
     <>
-      <TitleBar title={t(`analyses:${type}.title`)} subtitle={subtitle} onBackPress={navigateBack}>
+      <TitleBar title={title} subtitle={subtitle} onBackPress={navigateBack}>
         {children}
         <Button
           label={t('common:actions.save')}

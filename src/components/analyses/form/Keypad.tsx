@@ -40,7 +40,7 @@ function KeypadKey({ keyName }: { keyName: string }): ReactNode {
       {isBackspace ? (
         <Icon icon={Delete} size={22} />
       ) : (
-        <AppText variant="heading" weight="medium" selectable={false} maxFontSizeMultiplier={1.5}>
+        <AppText variant="heading" weight="medium" selectable={false}>
           {keyName === DECIMAL_KEY ? t('analyses:keypad.decimalSeparator') : keyName}
         </AppText>
       )}
@@ -48,19 +48,19 @@ function KeypadKey({ keyName }: { keyName: string }): ReactNode {
   );
 }
 
-/** A compact keypad has lower keys, and Previous and Next beside them instead of below. */
+/** A compact keypad has smaller keys, and Previous and Next beside them instead of below. */
 export function Keypad({ isCompact }: { isCompact: boolean }): ReactNode {
   const { t } = useLocalizer();
   const { selectPreviousField, selectNextField } = useAnalysisFormActions();
   const stepClassName = isCompact ? 'w-14 flex-1' : 'flex-1 px-2';
 
   return (
-    <View className={isCompact ? 'flex-row gap-1.5' : 'gap-2'}>
+    <View className={isCompact ? 'max-h-56 grow flex-row gap-1.5' : 'gap-2'}>
       <View className={isCompact ? 'flex-1 gap-1.5' : 'gap-2'}>
         {KEY_ROWS.map((keyNames) => (
           <View
             key={keyNames[0]}
-            className={clsx('flex-row', isCompact ? 'h-touch gap-1.5' : 'h-14 gap-2')}
+            className={clsx('flex-row', isCompact ? 'min-h-touch grow gap-1.5' : 'h-14 gap-2')}
           >
             {keyNames.map((keyName) => (
               <KeypadKey key={keyName} keyName={keyName} />

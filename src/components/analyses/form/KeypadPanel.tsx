@@ -3,34 +3,15 @@ import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { useWindowLayout } from '@/components/ui/useWindowLayout';
-import { formatFieldDescription } from '@/helpers/analyses/fieldText';
-import { joinDetails } from '@/helpers/joinDetails';
 import { useLocalizer } from '@/i18n/useLocalizer';
 import { useAnalysisForm, useAnalysisFormActions } from '@/providers/analysisFormContext';
 
 import { ActiveFieldDetail } from './ActiveFieldDetail';
+import { FormStatus } from './FormStatus';
 import { Keypad } from './Keypad';
-import { LiveFigures } from './LiveFigures';
-import { SaveStatus } from './SaveStatus';
-
-function ActiveFieldName(): ReactNode {
-  const localizer = useLocalizer();
-  const field = useAnalysisForm((state) => state.activeField);
-  return (
-    <AppText variant="caption" weight="semibold" numberOfLines={1}>
-      {field
-        ? joinDetails([
-            field.kind === 'tooth' && String(field.fdi),
-            formatFieldDescription(localizer, field),
-          ])
-        : localizer.t('analyses:form.selectField')}
-    </AppText>
-  );
-}
 
 /** The keypad beside the form, in a landscape window. */
 export function SideKeypadPanel(): ReactNode {
@@ -42,10 +23,8 @@ export function SideKeypadPanel(): ReactNode {
         alwaysBounceVertical={false}
         contentContainerClassName={isShort ? 'grow justify-between gap-1 p-2' : 'grow gap-3 p-4'}
       >
-        <SaveStatus />
-        {isShort ? (
-          <ActiveFieldName />
-        ) : (
+        <FormStatus />
+        {!isShort && (
           <View className="grow items-center justify-center gap-3">
             <ActiveFieldDetail />
           </View>
@@ -66,11 +45,9 @@ export function DockedKeypadPanel(): ReactNode {
 
   return (
     <View className="border-t border-border bg-card" style={{ paddingBottom: insets.bottom + 8 }}>
-      {isOpen && !isWide && <LiveFigures />}
       <View className="mt-1.5 min-h-touch flex-row items-center px-4">
         <View className="flex-1">
-          <SaveStatus />
-          {isOpen && !isWide && <ActiveFieldName />}
+          <FormStatus />
         </View>
         {isOpen && (
           <Button
@@ -90,7 +67,7 @@ export function DockedKeypadPanel(): ReactNode {
               <ActiveFieldDetail />
             </View>
           )}
-          <View className="flex-1">
+          <View className="flex-1 self-end">
             <Keypad isCompact />
           </View>
         </View>

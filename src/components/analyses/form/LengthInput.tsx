@@ -1,5 +1,5 @@
 import { clsx } from 'clsx';
-import { type ReactNode, useEffect, useRef } from 'react';
+import { memo, type ReactNode, useEffect, useRef } from 'react';
 import type { TextInput, TextStyle } from 'react-native';
 
 import { AppTextInput } from '@/components/ui/AppTextInput';
@@ -9,6 +9,7 @@ import { joinDetails } from '@/helpers/joinDetails';
 import { useLocalizer } from '@/i18n/useLocalizer';
 import { useAnalysisForm, useAnalysisFormActions } from '@/providers/analysisFormContext';
 import { isBeingEntered, selectFieldIssue, selectFieldText } from '@/stores/analysisFormSelectors';
+import { MAX_CHART_FONT_SCALE } from '@/tokens/typography';
 
 import { useRevealView } from './FormScrollView';
 
@@ -16,7 +17,11 @@ const MAX_TEXT_LENGTH = 32;
 const TEXT_STYLE: TextStyle = { fontSize: 16, textAlign: 'center' };
 
 /** Takes the in-app keypad, a hardware keyboard, a caliper or a paste, but no soft keyboard. */
-export function LengthInput({ field }: { field: AnalysisField }): ReactNode {
+export const LengthInput = memo(function LengthInput({
+  field,
+}: {
+  field: AnalysisField;
+}): ReactNode {
   const localizer = useLocalizer();
   const actions = useAnalysisFormActions();
   const revealView = useRevealView();
@@ -62,7 +67,7 @@ export function LengthInput({ field }: { field: AnalysisField }): ReactNode {
       autoCorrect={false}
       blurOnSubmit={false}
       maxLength={MAX_TEXT_LENGTH}
-      maxFontSizeMultiplier={1.3}
+      maxFontSizeMultiplier={MAX_CHART_FONT_SCALE}
       isInvalid={isInvalid}
       onFocus={handleFocus}
       onPress={() => actions.selectField(field)}
@@ -79,4 +84,4 @@ export function LengthInput({ field }: { field: AnalysisField }): ReactNode {
       style={TEXT_STYLE}
     />
   );
-}
+});

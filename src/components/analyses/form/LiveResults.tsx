@@ -7,12 +7,12 @@ import { useAnalysisFormStore } from '@/providers/analysisFormContext';
 import { useRevealView } from './FormScrollView';
 import { ResultSections } from '../results/ResultSections';
 
-/** When entry ends, the last input loses focus and the results scroll into view. */
+/** When entry ends, the last input loses focus and the main results scroll into view. */
 export function LiveResults(): ReactNode {
   const store = useAnalysisFormStore();
   const revealView = useRevealView();
   const containerRef = useRef<View>(null);
-  const sections = useLiveSections();
+  const sections = useLiveSections().filter(({ isDetail }) => !isDetail);
 
   useEffect(
     () =>
@@ -25,8 +25,12 @@ export function LiveResults(): ReactNode {
   );
 
   return (
-    <View ref={containerRef} collapsable={false}>
+    <View ref={containerRef} collapsable={false} className="grow">
       <ResultSections sections={sections} />
     </View>
   );
+}
+
+export function LiveDetails(): ReactNode {
+  return <ResultSections sections={useLiveSections().filter(({ isDetail }) => isDetail)} />;
 }

@@ -6,14 +6,15 @@ import { View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { DashedRule } from '@/components/ui/DashedRule';
+import { useWindowLayout } from '@/components/ui/useWindowLayout';
 import { MOYERS_PROBABILITIES } from '@/domain/analysis/moyersTable';
 import { useLocalizer } from '@/i18n/useLocalizer';
 import { useAnalysisForm, useAnalysisFormActions } from '@/providers/analysisFormContext';
-import { MAX_DENSE_FONT_SCALE } from '@/tokens/typography';
 
 /** Renders nothing in a form that has no probability. */
 export function ProbabilityStepper(): ReactNode {
   const { t, formatPercent } = useLocalizer();
+  const { isTablet } = useWindowLayout();
   const { setProbability } = useAnalysisFormActions();
   const probability = useAnalysisForm(({ values }) => values.probability);
   if (probability === undefined) return null;
@@ -22,36 +23,37 @@ export function ProbabilityStepper(): ReactNode {
   return (
     <View className="gap-2 px-1">
       <DashedRule />
-      <View className="flex-row items-center gap-1.5">
-        <AppText weight="semibold" color="textMuted" className="flex-1">
+      <View className="flex-row flex-wrap items-center justify-between gap-1">
+        <AppText weight="semibold" color="textMuted">
           {t('analyses:probability.label')}
         </AppText>
-        <Button
-          isIconOnly
-          variant="soft"
-          icon={Minus}
-          label={t('analyses:probability.decrease')}
-          isDisabled={levelIndex === 0}
-          onPress={() => setProbability(MOYERS_PROBABILITIES[levelIndex - 1])}
-        />
-        <AppText
-          maxFontSizeMultiplier={MAX_DENSE_FONT_SCALE}
-          isNumeric
-          aria-live="polite"
-          variant="heading"
-          className="px-0.5"
-        >
-          {formatPercent(probability, 0)}
-        </AppText>
-        <Button
-          isIconOnly
-          variant="soft"
-          icon={Plus}
-          label={t('analyses:probability.increase')}
-          isDisabled={levelIndex === MOYERS_PROBABILITIES.length - 1}
-          onPress={() => setProbability(MOYERS_PROBABILITIES[levelIndex + 1])}
-        />
+        <View className="flex-row items-center gap-1.5">
+          <Button
+            isIconOnly
+            variant="soft"
+            icon={Minus}
+            label={t('analyses:probability.decrease')}
+            isDisabled={levelIndex === 0}
+            onPress={() => setProbability(MOYERS_PROBABILITIES[levelIndex - 1])}
+          />
+          <AppText isNumeric aria-live="polite" variant="heading" className="px-0.5">
+            {formatPercent(probability, 0)}
+          </AppText>
+          <Button
+            isIconOnly
+            variant="soft"
+            icon={Plus}
+            label={t('analyses:probability.increase')}
+            isDisabled={levelIndex === MOYERS_PROBABILITIES.length - 1}
+            onPress={() => setProbability(MOYERS_PROBABILITIES[levelIndex + 1])}
+          />
+        </View>
       </View>
+      {isTablet && (
+        <AppText variant="caption" color="textMuted">
+          {t('analyses:probability.explanation')}
+        </AppText>
+      )}
     </View>
   );
 }

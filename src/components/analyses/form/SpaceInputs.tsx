@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 
-import { AppText } from '@/components/ui/AppText';
 import { getSpaceFields } from '@/helpers/analyses/chartLayout';
 import { useLocalizer } from '@/i18n/useLocalizer';
 import { useAnalysisForm } from '@/providers/analysisFormContext';
@@ -13,16 +12,18 @@ export function SpaceInputs(): ReactNode {
   const localizer = useLocalizer();
   const method = useAnalysisForm((state) => state.method);
   const results = useAnalysisForm((state) => state.results);
+  const activeSpace = useAnalysisForm(({ activeField }) =>
+    activeField?.kind === 'space' ? activeField : undefined,
+  );
   return (
     <SpaceGrid
       method={method}
       results={results}
+      activeSpace={activeSpace}
+      instructions={method.getSpaceInstructions?.(localizer)}
       renderSpace={(field) => <LengthInput field={field} />}
     >
       <FieldMessages fields={getSpaceFields(method.fields)} />
-      <AppText variant="caption" color="textMuted">
-        {method.getSpaceInstructions?.(localizer)}
-      </AppText>
     </SpaceGrid>
   );
 }

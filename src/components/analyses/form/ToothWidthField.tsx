@@ -27,7 +27,7 @@ export function ToothWidthField({
   });
 
   return (
-    <View className={clsx('gap-1 px-[3px]', numberPosition === 'above' && 'flex-col-reverse')}>
+    <View className={clsx('gap-1 px-0.5', numberPosition === 'above' && 'flex-col-reverse')}>
       <Pressable
         aria-hidden
         accessible={false}

@@ -5,6 +5,7 @@ import { AppText } from '@/components/ui/AppText';
 import { useTheme } from '@/components/ui/ThemeScope';
 import type { Gauge } from '@/helpers/analyses/gauge';
 import { type Tone, TONE_COLORS } from '@/tokens/colors';
+import { MAX_CHART_FONT_SCALE } from '@/tokens/typography';
 
 export function NormGauge({ gauge, tone = 'neutral' }: { gauge: Gauge; tone?: Tone }): ReactNode {
   const { colors } = useTheme();
@@ -27,7 +28,7 @@ export function NormGauge({ gauge, tone = 'neutral' }: { gauge: Gauge; tone?: To
           key={label}
           variant="micro"
           color="textMuted"
-          maxFontSizeMultiplier={1.3}
+          maxFontSizeMultiplier={MAX_CHART_FONT_SCALE}
           className="absolute top-6 -ml-7 w-14 text-center"
           style={{ left }}
         >

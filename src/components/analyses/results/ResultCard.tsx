@@ -1,31 +1,38 @@
 import type { ReactNode } from 'react';
 
 import { AppText } from '@/components/ui/AppText';
+import { Card } from '@/components/ui/Card';
 import { type Analysis, getResultCardContent } from '@/helpers/analyses/analysis';
-import { formatRowCaption, getSpaceFields } from '@/helpers/analyses/chartLayout';
+import { formatRowCaption } from '@/helpers/analyses/chartLayout';
 import { formatLength } from '@/helpers/analyses/quantity';
 import { useLocalizer } from '@/i18n/useLocalizer';
 
 import { ResultSections } from './ResultSections';
-import { InputsLayout } from '../chart/InputsLayout';
+import { ChartArrangement } from '../chart/ChartArrangement';
 import { SpaceGrid } from '../chart/SpaceGrid';
 import { ValueChart } from '../chart/ValueChart';
+import { MethodTopics } from '../MethodTopics';
 
-/** A saved analysis: its stored results, its inputs, the method version and the disclaimer. */
+/** A saved analysis: its stored results, its inputs, the method's norm and version, and the disclaimer. */
 export function ResultCard({ analysis }: { analysis: Analysis }): ReactNode {
   const localizer = useLocalizer();
   const { method, results, values } = analysis;
   const { mainSections, detailSections, footnote } = getResultCardContent(localizer, analysis);
-  const hasSpaceResults =
-    method.getQuadrantResult !== undefined &&
-    getSpaceFields(method.fields).some(({ id }) => values.lengthsMm[id]);
 
   return (
     <>
       <ResultSections sections={mainSections} />
-      <InputsLayout
+      <SpaceGrid
+        method={method}
+        results={results}
+        renderSpace={(field) => (
+          <AppText isNumeric weight="semibold">
+            {formatLength(localizer, values.lengthsMm[field.id])}
+          </AppText>
+        )}
+      />
+      <ChartArrangement
         fields={method.fields}
-        isSpaceGridFirst={hasSpaceResults}
         toothChart={
           <ValueChart
             fields={method.fields}
@@ -34,19 +41,14 @@ export function ResultCard({ analysis }: { analysis: Analysis }): ReactNode {
             getCaption={(row) => formatRowCaption(localizer, row, values.lengthsMm)}
           />
         }
-        spaceGrid={
-          <SpaceGrid
-            method={method}
-            results={results}
-            renderSpace={(field) => (
-              <AppText isNumeric weight="semibold">
-                {formatLength(localizer, values.lengthsMm[field.id])}
-              </AppText>
-            )}
-          />
-        }
+        results={<ResultSections sections={detailSections} />}
       />
-      <ResultSections sections={detailSections} />
+      <Card className="gap-2.5">
+        <AppText role="heading" weight="semibold" color="textMuted">
+          {localizer.t('analyses:result.about')}
+        </AppText>
+        <MethodTopics type={analysis.type} topics={['norm', 'source']} textVariant="caption" />
+      </Card>
       <AppText variant="caption" color="textMuted" className="px-1">
         {footnote}
       </AppText>

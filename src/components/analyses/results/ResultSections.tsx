@@ -15,8 +15,8 @@ import { ResultTiles } from './ResultTiles';
 import { VerdictBadge } from './VerdictBadge';
 
 function SectionCard({ section }: { section: ResultSection }): ReactNode {
-  const { isWide, isShort } = useWindowLayout();
-  const hasTwoColumns = isWide && !isShort;
+  const { isWide, isTextEnlarged } = useWindowLayout();
+  const canPairTables = isWide && !isTextEnlarged;
   const { title, verdict, figure, gauge, tiles, rows, tables, note } = section;
   return (
     <Card
@@ -24,7 +24,7 @@ function SectionCard({ section }: { section: ResultSection }): ReactNode {
       aria-label={title}
       className={clsx('gap-1.5', isWide && !tables ? 'w-2/5 min-w-72 grow' : 'w-full')}
     >
-      <View className="min-h-6 flex-row flex-wrap items-center justify-between gap-x-2">
+      <View className="min-h-6 flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
         <AppText role="heading" weight="semibold" color="textMuted" className="shrink">
           {title}
         </AppText>
@@ -48,9 +48,9 @@ function SectionCard({ section }: { section: ResultSection }): ReactNode {
         </View>
       )}
       {tables && (
-        <View className={clsx('gap-4', hasTwoColumns && 'flex-row')}>
+        <View className={clsx('-mx-2 gap-4', canPairTables && 'flex-row flex-wrap')}>
           {tables.map((table, index) => (
-            <View key={index} className={clsx(hasTwoColumns && 'flex-1')}>
+            <View key={index} className={clsx(canPairTables && 'w-2/5 min-w-80 grow')}>
               <ResultTableView {...table} />
             </View>
           ))}
@@ -68,7 +68,7 @@ function SectionCard({ section }: { section: ResultSection }): ReactNode {
 export function ResultSections({ sections }: { sections: ResultSection[] }): ReactNode {
   if (sections.length === 0) return null;
   return (
-    <View className="flex-row flex-wrap gap-3">
+    <View className="grow flex-row flex-wrap content-stretch gap-3">
       {sections.map((section) => (
         <SectionCard key={section.title} section={section} />
       ))}

@@ -3,15 +3,17 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
+import { useWindowLayout } from '@/components/ui/useWindowLayout';
 import type { ResultTile } from '@/helpers/analyses/resultSection';
-import { MAX_DENSE_FONT_SCALE } from '@/tokens/typography';
 
 import { FlagDot } from './FlagDot';
+import { QuantityText } from './QuantityText';
 
 export function ResultTiles({ tiles }: { tiles: ResultTile[] }): ReactNode {
+  const { isWide } = useWindowLayout();
   return (
-    <View className="-m-0.5 flex-row flex-wrap">
-      {tiles.map(({ label, value, isFlagged }) => (
+    <View className={clsx('flex-row flex-wrap', isWide ? '-mx-0.5' : '-mx-2.5')}>
+      {tiles.map(({ label, quantity, isFlagged }) => (
         <View key={label} accessible className="w-[33.3%] p-0.5">
           <View
             className={clsx(
@@ -22,23 +24,17 @@ export function ResultTiles({ tiles }: { tiles: ResultTile[] }): ReactNode {
             <AppText
               variant="micro"
               color={isFlagged ? 'warning' : 'textMuted'}
-              className="text-center"
+              className="px-1 text-center"
             >
               {label}
             </AppText>
-            <View className="flex-row items-center gap-1">
+            <View className="flex-row flex-wrap items-center justify-center gap-x-1">
               {isFlagged && <FlagDot />}
-              <AppText
-                maxFontSizeMultiplier={MAX_DENSE_FONT_SCALE}
-                isNumeric
-                weight="semibold"
-                color={isFlagged ? 'warning' : 'text'}
-                numberOfLines={1}
-                adjustsFontSizeToFit
-                className="shrink"
-              >
-                {value}
-              </AppText>
+              <QuantityText
+                quantity={quantity}
+                size="inline"
+                color={isFlagged ? 'warning' : undefined}
+              />
             </View>
           </View>
         </View>

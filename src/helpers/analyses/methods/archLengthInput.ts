@@ -12,8 +12,9 @@ import {
   type ArchLengthInputs,
   archLengthInputsSchema,
 } from '@/domain/analysis/calculateArchLength';
-import type { Arch } from '@/domain/dentition/arch';
+import { type Arch, ARCHES } from '@/domain/dentition/arch';
 import {
+  ARCH_QUADRANTS,
   getFdiNumber,
   getQuadrantArch,
   mapQuadrants,
@@ -35,7 +36,8 @@ function createSpaceField(quadrant: Quadrant, region: Region): Required<SpaceFie
   return { kind: 'space', id: getSpaceFieldId(quadrant, region), quadrant, region, start, end };
 }
 
-function createArchSpaceFields(right: Quadrant, left: Quadrant): Required<SpaceField>[] {
+function createArchSpaceFields(arch: Arch): Required<SpaceField>[] {
+  const [right, left] = ARCH_QUADRANTS[arch];
   return [
     createSpaceField(right, 'posterior'),
     createSpaceField(right, 'anterior'),
@@ -44,7 +46,7 @@ function createArchSpaceFields(right: Quadrant, left: Quadrant): Required<SpaceF
   ];
 }
 
-const SPACE_FIELDS = [...createArchSpaceFields('ur', 'ul'), ...createArchSpaceFields('lr', 'll')];
+const SPACE_FIELDS = ARCHES.flatMap(createArchSpaceFields);
 const FIELDS = [...ARCH_LENGTH_TEETH.map(createToothField), ...SPACE_FIELDS];
 
 function getArchFields(arch: Arch): AnalysisField[] {

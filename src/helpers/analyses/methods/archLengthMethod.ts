@@ -9,7 +9,8 @@ import type { Localizer } from '@/i18n/localizer';
 
 import { ARCH_LENGTH_INPUT, countMissingFields } from './archLengthInput';
 import { joinDetails } from '../../joinDetails';
-import type { ComparedResult, Headline, MethodDescription } from '../methodDescription';
+import type { ComparedGroup, Headline, MethodDescription } from '../methodDescription';
+import { formatQuantity, toSignedLength } from '../quantity';
 import type { ResultSection, Verdict } from '../resultSection';
 
 function classifyDiscrepancy({ t }: Localizer, discrepancyMm: number): Verdict {
@@ -43,36 +44,34 @@ function getSections(
   results: ArchLengthResults,
   inputs: ArchLengthInputs,
 ): ResultSection[] {
-  const { t, formatMm } = localizer;
+  const { t } = localizer;
+  const { lengthsMm } = ARCH_LENGTH_INPUT.toValues(inputs);
   return ARCHES.map((arch) => {
-    const title = t(`analyses:archLength.${arch}`);
     const result = results[arch];
-    if (!result) {
-      const missingCount = countMissingFields(ARCH_LENGTH_INPUT.toValues(inputs).lengthsMm, arch);
-      const note = t('analyses:archLength.incomplete', { missingCount });
-      return { title, figure: { value: null, unit: 'mm' }, note };
-    }
-    return {
-      title,
-      verdict: classifyDiscrepancy(localizer, result.discrepancy),
-      figure: { value: result.discrepancy, unit: 'mm', isSigned: true },
-      rows: [
-        { label: t('analyses:archLength.available'), value: formatMm(result.available) },
-        { label: t('analyses:archLength.required'), value: formatMm(result.required) },
-      ],
+    const section = {
+      title: t(`analyses:archLength.${arch}`),
+      figure: toSignedLength(result?.discrepancy),
+      rows: (['available', 'required'] as const).map((key) => ({
+        label: t(`analyses:archLength.${key}`),
+        value: formatQuantity(localizer, { value: result?.[key], unit: 'mm' }),
+      })),
     };
+    if (result) return { ...section, verdict: classifyDiscrepancy(localizer, result.discrepancy) };
+    const missingCount = countMissingFields(lengthsMm, arch);
+    return { ...section, note: t('analyses:archLength.incomplete', { missingCount }) };
   });
 }
 
-function getComparedResults({ t }: Localizer, results: ArchLengthResults): ComparedResult[] {
-  return ARCHES.flatMap((arch) =>
-    (['available', 'required', 'discrepancy'] as const).map((name) => ({
-      label: joinDetails([t(`analyses:archLength.${arch}`), t(`analyses:archLength.${name}`)]),
-      value: results[arch]?.[name],
+function getComparedGroups({ t }: Localizer, results: ArchLengthResults): ComparedGroup[] {
+  return ARCHES.map((arch) => ({
+    heading: t(`analyses:archLength.${arch}`),
+    results: (['available', 'required', 'discrepancy'] as const).map((key) => ({
+      label: t(`analyses:archLength.${key}`),
+      value: results[arch]?.[key],
       unit: 'mm',
-      isSigned: name === 'discrepancy',
+      isSigned: key === 'discrepancy',
     })),
-  );
+  }));
 }
 
 export const archLengthMethod: MethodDescription<ArchLengthInputs, ArchLengthResults> = {
@@ -81,10 +80,14 @@ export const archLengthMethod: MethodDescription<ArchLengthInputs, ArchLengthRes
   canCopyBoltonWidths: true,
   resultsSchema: archLengthResultsSchema,
   calculateResults: calculateArchLength,
+  getPartialResultLabel({ t }, { upper, lower }) {
+    if (upper && lower) return undefined;
+    return t(`analyses:archLength.${upper ? 'upperOnly' : 'lowerOnly'}`);
+  },
   getSpaceInstructions: ({ t }) => t('analyses:archLength.spaceInstructions'),
   getHeadline,
   getSections,
   getPendingSections: (localizer, inputs) =>
     getSections(localizer, { upper: null, lower: null }, inputs),
-  getComparedResults,
+  getComparedGroups,
 };

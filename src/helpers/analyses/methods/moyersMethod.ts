@@ -19,8 +19,8 @@ import type { Localizer } from '@/i18n/localizer';
 import type { Tone } from '@/tokens/colors';
 
 import { getMoyersPendingSections, getMoyersSections, getPredictionMm } from './moyersSections';
-import { joinDetails } from '../../joinDetails';
 import type { ComparedResult, MethodDescription } from '../methodDescription';
+import { formatQuantity, toSignedLength } from '../quantity';
 import type { Verdict } from '../resultSection';
 
 const INCISOR_FIELDS = LOWER_INCISORS.map(createToothField);
@@ -87,25 +87,34 @@ export const moyersMethod: MethodDescription<MoyersInputs, MoyersResults> = {
   }),
   getSections: getMoyersSections,
   getPendingSections: getMoyersPendingSections,
-  getQuadrantResult: ({ t, formatMm }, results, quadrant) => ({
-    figure: { value: results.discrepancy[quadrant], unit: 'mm', isSigned: true },
-    caption: t('analyses:moyers.predicted', {
-      width: formatMm(getPredictionMm(results, getQuadrantArch(quadrant))),
-    }),
-    tone: getDiscrepancyTone(results.discrepancy[quadrant]),
-  }),
-  getComparedResults: ({ t }, results) => [
-    { label: t('analyses:moyers.incisorSum'), value: results.incisorSum, unit: 'mm' },
-    ...ARCHES.map<ComparedResult>((arch) => ({
-      label: t(`analyses:moyers.prediction.${arch}`),
-      value: getPredictionMm(results, arch),
-      unit: 'mm',
-    })),
-    ...QUADRANTS.map<ComparedResult>((quadrant) => ({
-      label: joinDetails([t('analyses:moyers.discrepancy'), t(`analyses:quadrant.${quadrant}`)]),
-      value: results.discrepancy[quadrant],
-      unit: 'mm',
-      isSigned: true,
-    })),
+  getQuadrantResult(localizer, results, quadrant) {
+    const discrepancyMm = results && results.discrepancy[quadrant];
+    const predictionMm = results && getPredictionMm(results, getQuadrantArch(quadrant));
+    const width = formatQuantity(localizer, { value: predictionMm, unit: 'mm' });
+    return {
+      figure: toSignedLength(discrepancyMm),
+      caption: localizer.t('analyses:moyers.predicted', { width }),
+      tone: getDiscrepancyTone(discrepancyMm),
+    };
+  },
+  getComparedGroups: ({ t }, results) => [
+    {
+      heading: t('analyses:moyers.name'),
+      results: [
+        { label: t('analyses:moyers.incisorSum'), value: results.incisorSum, unit: 'mm' },
+        ...ARCHES.map<ComparedResult>((arch) => ({
+          label: t(`analyses:moyers.prediction.${arch}`),
+          value: getPredictionMm(results, arch),
+          unit: 'mm',
+        })),
+      ],
+    },
+    {
+      heading: t('analyses:moyers.discrepancy'),
+      results: QUADRANTS.map((quadrant) => ({
+        label: t(`analyses:quadrant.${quadrant}`),
+        ...toSignedLength(results.discrepancy[quadrant]),
+      })),
+    },
   ],
 };
