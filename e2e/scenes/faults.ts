@@ -20,3 +20,12 @@ export function injectFileFault(page: Page, fault: Fault) {
     }
   }, fault === 'stall');
 }
+
+/** Intercepts the insertion of the frame from which the preview prints a report. */
+export function injectPrintFault(page: Page, fault: Fault) {
+  return page.evaluate((isStalled) => {
+    document.body.append = () => {
+      if (!isStalled) throw new Error('append failed');
+    };
+  }, fault === 'stall');
+}
