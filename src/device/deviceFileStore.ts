@@ -1,4 +1,12 @@
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
+// Only this API lists, measures and deletes a directory off the JavaScript thread.
+import {
+  copyAsync,
+  deleteAsync,
+  getFreeDiskStorageAsync,
+  getInfoAsync,
+  readDirectoryAsync,
+} from 'expo-file-system/legacy';
 import { Platform } from 'react-native';
 
 import { DiskFullError, FileNotFoundError, type FileStore } from '@/interfaces/FileStore';
@@ -10,12 +18,6 @@ const FREE_SPACE_MARGIN_BYTES = 16_000_000;
 
 /** The iOS document picker copies each picked file to `<container>/tmp/<bundle id>-Inbox/`. */
 const IOS_PICKER_INBOX_PATTERN = /\/tmp\/[^/]+-Inbox\//;
-
-function findEntry(path: string): File | Directory | null {
-  const { exists, isDirectory } = Paths.info(Paths.join(Paths.document, path));
-  if (!exists) return null;
-  return isDirectory ? new Directory(Paths.document, path) : new File(Paths.document, path);
-}
 
 function prepareDestination(path: string): File {
   const file = new File(Paths.document, path);
@@ -32,9 +34,24 @@ async function runWrite<Result>(
   try {
     return await write();
   } catch (error) {
-    const isDiskFull = Paths.availableDiskSpace < sizeBytes + FREE_SPACE_MARGIN_BYTES;
-    throw isDiskFull ? new DiskFullError(path) : error;
+    // The first figure counts Android's reserved blocks, and the second iOS's purgeable data.
+    const freeBytes = Math.min(Paths.availableDiskSpace, await getFreeDiskStorageAsync());
+    throw freeBytes < sizeBytes + FREE_SPACE_MARGIN_BYTES ? new DiskFullError(path) : error;
   }
+}
+
+async function copyExternalFile(uri: string, destination: File): Promise<void> {
+  const isPickerCopy = Platform.OS === 'ios' && IOS_PICKER_INBOX_PATTERN.test(uri);
+  if (isPickerCopy) return new File(uri).move(destination);
+  await new File(uri).copy(destination);
+  // File.copy stops at the size of the descriptor, which is 0 when a provider serves a pipe.
+  if (uri.startsWith('content:') && destination.size === 0) {
+    await copyAsync({ from: uri, to: destination.uri });
+  }
+}
+
+function deleteUri(uri: string): Promise<void> {
+  return deleteAsync(uri, { idempotent: true });
 }
 
 function listIosPickerCopies(): (File | Directory)[] {
@@ -54,8 +71,8 @@ function deletePdfs(directory: Directory): void {
 
 export const deviceFileStore: FileStore = {
   async openReader(path) {
-    const file = findEntry(path);
-    if (!(file instanceof File)) throw new FileNotFoundError(path);
+    const file = new File(Paths.document, path);
+    if (!file.exists) throw new FileNotFoundError(path);
     const handle = file.open(FileMode.ReadOnly);
     return {
       sizeBytes: file.size,
@@ -80,33 +97,30 @@ export const deviceFileStore: FileStore = {
   },
 
   copyPickedFile: ({ uri, sizeBytes }, path) =>
-    runWrite(path, sizeBytes, () => {
-      const source = new File(uri);
-      const destination = prepareDestination(path);
-      const isPickerCopy = Platform.OS === 'ios' && IOS_PICKER_INBOX_PATTERN.test(uri);
-      return isPickerCopy ? source.move(destination) : source.copy(destination);
-    }),
+    runWrite(path, sizeBytes, () => copyExternalFile(uri, prepareDestination(path))),
 
   moveFile: (sourcePath, destinationPath) =>
     runWrite(destinationPath, 0, () =>
       new File(Paths.document, sourcePath).move(prepareDestination(destinationPath)),
     ),
 
-  deletePath: async (path) => findEntry(path)?.delete(),
+  deletePath: (path) => deleteUri(Paths.join(Paths.document, path)),
 
   async listDirectory(path) {
-    const entry = findEntry(path);
-    return entry instanceof Directory ? entry.list().map((child) => child.name) : [];
+    const directory = new Directory(Paths.document, path);
+    return directory.exists ? readDirectoryAsync(directory.uri) : [];
   },
 
-  getSizeBytes: async (path) => findEntry(path)?.size ?? 0,
+  async getSizeBytes(path) {
+    const info = await getInfoAsync(Paths.join(Paths.document, path));
+    return info.exists ? info.size : 0;
+  },
 
-  getFreeBytes: async () => Paths.availableDiskSpace,
+  getFreeBytes: getFreeDiskStorageAsync,
 
   async clearCache() {
     for (const entry of listIosPickerCopies()) entry.delete();
-    const printDirectory = getPrintCacheDirectory();
-    if (printDirectory.exists) printDirectory.delete();
+    await deleteUri(getPrintCacheDirectory().uri);
   },
 
   deleteCachedPdfs: async () => deletePdfs(getPrintCacheDirectory()),
