@@ -10,7 +10,10 @@ export interface SqlJsConnection extends SqlConnection {
 /** Runs the production SQL on SQLite in memory, optionally starting from `databaseBytes`. */
 export async function createSqlJsConnection(databaseBytes?: Uint8Array): Promise<SqlJsConnection> {
   const { Database } = await initSqlJs();
-  const database = new Database(databaseBytes);
+  return wrapSqlJsDatabase(new Database(databaseBytes));
+}
+
+export function wrapSqlJsDatabase(database: initSqlJs.Database): SqlJsConnection {
   return {
     async execAsync(source) {
       database.exec(source);

@@ -2,7 +2,10 @@ import { DiskFullError, type FileStore } from '@/interfaces/FileStore';
 import type { Repository } from '@/interfaces/Repository';
 import type { ServiceContext } from '@/services/ServiceContext';
 
-export type FaultKind = 'diskFull' | 'databaseError' | 'kill';
+import { sqliteDisk } from './sqliteDisk';
+
+/** "diskFull" fails a write to a file, and "sqliteFull" the writes inside SQLite. */
+export type FaultKind = 'diskFull' | 'sqliteFull' | 'databaseError' | 'kill';
 
 const FILE_WRITE_PATTERN = /^(openWriter|writeBytes|copyPickedFile|moveFile)$/;
 const DATABASE_WRITE_PATTERN = /^(save|delete(?!Path))/;
@@ -23,6 +26,11 @@ export function createFaultyContext(
   faultKind: FaultKind,
   faultIndex: number,
 ) {
+  if (faultKind === 'sqliteFull') {
+    sqliteDisk.fillAfterWrites(faultIndex);
+    return { faultyContext: context, hasFaulted: sqliteDisk.hasRefusedWrite };
+  }
+
   let writeCount = 0;
   const hasFaulted = () => writeCount > faultIndex;
 

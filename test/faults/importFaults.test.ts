@@ -66,8 +66,8 @@ it.each(FAULT_KINDS)('keeps storage consistent after %s at each write of an impo
   }),
 );
 
-// A deletion creates no file, so a full disk reaches it only as a database error.
-describe.each(['databaseError', 'kill'])('after %s at each write', (faultKind) => {
+// A deletion creates no file, so a full disk reaches it only inside SQLite.
+describe.each(['sqliteFull', 'databaseError', 'kill'])('after %s at each write', (faultKind) => {
   it('keeps storage consistent when a file is deleted', () =>
     injectFaultAtEachWrite(faultKind, {
       prepare: prepareImportedFiles,

@@ -5,11 +5,11 @@ import { recoverStorage } from '@/services/files/recoverStorage';
 import type { ServiceContext } from '@/services/ServiceContext';
 
 import { createFaultyContext, type FaultKind } from './createFaultyContext';
+import { sqliteDisk } from './sqliteDisk';
 import { createSequentialId } from '../fakes/createFakeServiceContext';
-import { createSqlJsConnection } from '../fakes/createSqlJsConnection';
 import { FakeFileStore } from '../fakes/FakeFileStore';
 
-export const FAULT_KINDS: FaultKind[] = ['diskFull', 'databaseError', 'kill'];
+export const FAULT_KINDS: FaultKind[] = ['diskFull', 'sqliteFull', 'databaseError', 'kill'];
 
 type TestContext = ServiceContext & { fileStore: FakeFileStore };
 
@@ -38,7 +38,8 @@ async function runScenario<Input>(
   faultKind: FaultKind,
   faultIndex: number,
 ) {
-  const repository = await openSqliteRepository(await createSqlJsConnection());
+  const connection = await sqliteDisk.createConnection();
+  const repository = await openSqliteRepository(connection);
   const context = { repository, fileStore: new FakeFileStore(), createId: createSequentialId };
   const input = await prepare(context);
   const { faultyContext, hasFaulted } = createFaultyContext(context, faultKind, faultIndex);
@@ -47,6 +48,8 @@ async function runScenario<Input>(
   } catch (error) {
     if (!hasFaulted()) throw error;
   }
+  const isFaultReached = hasFaulted();
+  sqliteDisk.freeSpace();
 
   if (faultKind !== 'kill') expect(context.fileStore.openHandleCount).toBe(0);
   // The space of a partial file must be freed at once, not at the next launch.
@@ -54,7 +57,8 @@ async function runScenario<Input>(
   await recoverStorage(context);
   await expectConsistentStorage(context);
   await verify?.(context, input);
-  return hasFaulted();
+  await connection.closeAsync();
+  return isFaultReached;
 }
 
 /**

@@ -1,5 +1,6 @@
 import { migrateDatabase, MIGRATIONS } from '@/database/migrateDatabase';
 
+import { sqliteDisk } from './sqliteDisk';
 import { createSqlJsConnection } from '../fakes/createSqlJsConnection';
 
 /** The added migrations are not idempotent, so applying one twice or in part changes the result. */
@@ -18,7 +19,7 @@ async function migrateWithFault(connection, faultIndex, onFault = () => {}) {
   function countWrite() {
     if (writeCount++ !== faultIndex) return;
     onFault();
-    throw new Error('database or disk is full');
+    throw new Error('disk I/O error');
   }
   const faultyConnection = {
     ...connection,
@@ -31,8 +32,7 @@ async function migrateWithFault(connection, faultIndex, onFault = () => {}) {
   await expect(migrateDatabase(faultyConnection, TEST_MIGRATIONS)).rejects.toThrow();
 }
 
-async function expectMigrationToResume(databaseBytes) {
-  const connection = await createSqlJsConnection(databaseBytes);
+async function expectMigrationToResume(connection) {
   await migrateDatabase(connection, TEST_MIGRATIONS);
 
   expect(await connection.getAllAsync('SELECT * FROM patients', [])).toEqual([]);
@@ -40,11 +40,11 @@ async function expectMigrationToResume(databaseBytes) {
 }
 
 describe.each(WRITE_INDICES)('a fault at migration write %d', (faultIndex) => {
-  it('resumes after a database error or a full disk', async () => {
+  it('resumes after a database error', async () => {
     const connection = await createSqlJsConnection();
     await migrateWithFault(connection, faultIndex);
 
-    await expectMigrationToResume(connection.exportBytes());
+    await expectMigrationToResume(connection);
   });
 
   it('resumes after a kill, which leaves the transaction open', async () => {
@@ -56,6 +56,31 @@ describe.each(WRITE_INDICES)('a fault at migration write %d', (faultIndex) => {
       () => (databaseBytes = connection.exportBytes()),
     );
 
-    await expectMigrationToResume(databaseBytes);
+    await expectMigrationToResume(await createSqlJsConnection(databaseBytes));
+  });
+});
+
+describe('a full disk', () => {
+  afterEach(sqliteDisk.freeSpace);
+
+  it('makes SQLite report SQLITE_FULL', async () => {
+    const connection = await sqliteDisk.createConnection();
+    sqliteDisk.fillAfterWrites(0);
+
+    await expect(connection.execAsync(MIGRATIONS[0])).rejects.toThrow('database or disk is full');
+  });
+
+  it('lets the migration resume after each write that it can refuse', async () => {
+    for (let writeCount = 0, isFaultReached = true; isFaultReached; writeCount++) {
+      const connection = await sqliteDisk.createConnection();
+      sqliteDisk.fillAfterWrites(writeCount);
+      const [{ status }] = await Promise.allSettled([migrateDatabase(connection, TEST_MIGRATIONS)]);
+      isFaultReached = sqliteDisk.hasRefusedWrite();
+      sqliteDisk.freeSpace();
+
+      expect(status).toBe(isFaultReached ? 'rejected' : 'fulfilled');
+      await expectMigrationToResume(connection);
+      await connection.closeAsync();
+    }
   });
 });

@@ -69,7 +69,7 @@ it.each(['diskFull', 'kill'])('export leaves no staged file after a %s fault', (
   }),
 );
 
-it.each(['databaseError', 'kill'])(
+it.each(['sqliteFull', 'databaseError', 'kill'])(
   'deleting all data keeps records and files consistent after a %s fault',
   (faultKind) =>
     injectFaultAtEachWrite(faultKind, { prepare: seedPatient, run: deleteRecordsAndFiles }),
