@@ -1,21 +1,8 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
-import { AppState } from 'react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { createFakeDependencies } from '../fakes/createFakeDependencies';
+import { emitAppState } from './support/appState';
 import { enterText, pressButton, pressControl, renderApp } from './support/renderApp';
-
-const appStateListeners = new Set();
-
-beforeAll(() => {
-  jest.spyOn(AppState, 'addEventListener').mockImplementation((type, listener) => {
-    if (type === 'change') appStateListeners.add(listener);
-    return { remove: () => appStateListeners.delete(listener) };
-  });
-});
-
-async function emitAppState(status) {
-  await act(async () => appStateListeners.forEach((listener) => listener(status)));
-}
 
 /** Launches with the lock on. The first prompt gives `launchResult`, and later ones are rejected. */
 function renderAppWithLock(launchResult) {

@@ -12,13 +12,15 @@ import {
   buildMediaFile,
   buildPatient,
 } from '../builders/records';
+import { emitAppState } from './support/appState';
 import { enterText, pressButton, pressControl, renderApp } from './support/renderApp';
 
 const patient = buildPatient({ name: 'Ana Souza', birthDate: '2012-10-01' });
 const mediaFile = buildMediaFile(patient.id, { displayName: 'Upper.stl' });
 
-async function renderFilesTab(records = {}) {
+async function renderFilesTab(records = {}, settings = {}) {
   const app = await renderApp({
+    settings,
     records: { patients: [patient], ...records },
     href: `/patients/${patient.id}`,
   });
@@ -86,12 +88,31 @@ describe('importing', () => {
     expect(await screen.findByText('STL model')).toBeOnTheScreen();
   });
 
-  it('keeps the screen awake', async () => {
+  it('continues after the app has been in the background and is unlocked', async () => {
+    const app = await renderFilesTab({}, { isAppLockEnabled: true });
+    const resumeCopy = suspendCopy(app);
+    await importFile(app, 'scan.stl', TRIANGLE_STL);
+    await screen.findByText('Copying');
+    await emitAppState('background');
+    await screen.findByText('Arcada is locked');
+    await emitAppState('active');
+    await resumeCopy();
+
+    expect(await screen.findByText('STL model')).toBeOnTheScreen();
+  });
+
+  it('keeps the screen awake from before the first record until the file is ready', async () => {
     const app = await renderFilesTab();
+    const snapshots = [];
+    app.runWithScreenAwake.mockImplementation(async (task) => {
+      snapshots.push(await app.repository.listAllMediaFiles());
+      await task();
+      snapshots.push(await app.repository.listAllMediaFiles());
+    });
     await importFile(app, 'scan.stl', TRIANGLE_STL);
     await screen.findByText('STL model');
 
-    expect(app.runWithScreenAwake).toHaveBeenCalledTimes(1);
+    expect(snapshots).toMatchObject([[], [{ status: 'ready' }]]);
   });
 
   it('lists a study with its slice count, its own patient name and its date', async () => {
