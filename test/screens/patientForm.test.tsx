@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { buildPatient } from '../builders/records';
-import { enterText, pressButton, renderApp, TABLET_SIZE } from './support/renderApp';
+import { enterText, pressButton, renderApp, resizeWindow, TABLET_SIZE } from './support/renderApp';
 
 async function openNewPatientForm(records = {}) {
   const dependencies = await renderApp({ records });
@@ -64,6 +64,15 @@ describe('patient form', () => {
     await pressButton('Save');
 
     expect(await screen.findByRole('alert')).toHaveTextContent(/Could not save/);
+    expect(screen.getByLabelText('Name')).toHaveDisplayValue('Test B');
+  });
+
+  it('keeps an edit when a tablet rotates', async () => {
+    await renderApp({ records: { patients: [buildPatient()] }, windowSize: TABLET_SIZE });
+    await pressButton('Edit');
+    await enterText('Name', 'Test B');
+    resizeWindow({ width: TABLET_SIZE.height, height: TABLET_SIZE.width });
+
     expect(screen.getByLabelText('Name')).toHaveDisplayValue('Test B');
   });
 

@@ -18,6 +18,17 @@ import { PageScrollView } from './PageScrollView';
 
 const TOPICS = ['formula', 'norm', 'source'] as const;
 
+function Paragraph({ text }: { text: string }): ReactNode {
+  const isEquation = text.includes(' = ');
+  return (
+    <View className={clsx(isEquation && 'rounded-control bg-fill px-3 py-2')}>
+      <AppText selectable weight={isEquation ? 'medium' : 'regular'}>
+        {text}
+      </AppText>
+    </View>
+  );
+}
+
 function MethodCard({ type }: { type: AnalysisType }): ReactNode {
   const { t } = useLocalizer();
   const { isWide } = useWindowLayout();
@@ -35,9 +46,7 @@ function MethodCard({ type }: { type: AnalysisType }): ReactNode {
               {t(`methods:${type}.${topic}`)
                 .split('\n')
                 .map((paragraph) => (
-                  <AppText key={paragraph} selectable>
-                    {paragraph}
-                  </AppText>
+                  <Paragraph key={paragraph} text={paragraph} />
                 ))}
             </View>
           </View>

@@ -3,27 +3,26 @@ import Plus from 'lucide-react-native/icons/plus';
 import { type ReactNode, useState } from 'react';
 
 import { Button } from '@/components/ui/Button';
+import type { ButtonComponent } from '@/components/ui/RoundButton';
 import { useLocalizer } from '@/i18n/useLocalizer';
 
 import { MethodMenu } from './MethodMenu';
 
 interface NewAnalysisButtonProps {
   patientId: string;
-  className?: string;
+  component?: ButtonComponent;
 }
 
-export function NewAnalysisButton({ patientId, className }: NewAnalysisButtonProps): ReactNode {
+export function NewAnalysisButton({
+  patientId,
+  component: Component = Button,
+}: NewAnalysisButtonProps): ReactNode {
   const { t } = useLocalizer();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
 
   return (
     <>
-      <Button
-        icon={Plus}
-        label={t('analyses:new')}
-        onPress={() => setIsMenuOpen(true)}
-        className={className}
-      />
+      <Component icon={Plus} label={t('analyses:new')} onPress={() => setIsMenuOpen(true)} />
       {isMenuOpen && (
         <MethodMenu
           title={t('analyses:new')}

@@ -3,20 +3,25 @@ import GitCompareArrows from 'lucide-react-native/icons/git-compare-arrows';
 import type { ReactNode } from 'react';
 
 import { Button } from '@/components/ui/Button';
-import { useWindowLayout } from '@/components/ui/useWindowLayout';
+import type { ButtonComponent } from '@/components/ui/RoundButton';
 import { useLocalizer } from '@/i18n/useLocalizer';
 
-export function CompareButton({ patientId }: { patientId: string }): ReactNode {
+interface CompareButtonProps {
+  patientId: string;
+  component?: ButtonComponent;
+}
+
+export function CompareButton({
+  patientId,
+  component: Component = Button,
+}: CompareButtonProps): ReactNode {
   const { t } = useLocalizer();
-  const { isWide } = useWindowLayout();
   return (
-    <Button
+    <Component
       variant="outline"
       icon={GitCompareArrows}
-      isIconOnly={!isWide}
       label={t('comparison:action')}
       onPress={() => router.navigate({ pathname: '/analyses/compare', params: { patientId } })}
-      className="shrink"
     />
   );
 }

@@ -5,6 +5,7 @@ import { type ReactNode, useState } from 'react';
 
 import { Button } from '@/components/ui/Button';
 import { type MenuItem, MenuSheet } from '@/components/ui/MenuSheet';
+import type { ButtonComponent } from '@/components/ui/RoundButton';
 import { useFileImport } from '@/hooks/files/useFileImport';
 import { useLocalizer } from '@/i18n/useLocalizer';
 
@@ -12,10 +13,15 @@ import { IdentityComparison } from './IdentityComparison';
 
 interface ImportFileButtonProps {
   patientId: string;
+  component?: ButtonComponent;
   className?: string;
 }
 
-export function ImportFileButton({ patientId, className }: ImportFileButtonProps): ReactNode {
+export function ImportFileButton({
+  patientId,
+  component: Component = Button,
+  className,
+}: ImportFileButtonProps): ReactNode {
   const { t } = useLocalizer();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const startImport = useFileImport(patientId, (patient, details) => (
@@ -39,7 +45,7 @@ export function ImportFileButton({ patientId, className }: ImportFileButtonProps
 
   return (
     <>
-      <Button
+      <Component
         variant="soft"
         icon={FilePlus}
         label={t('files:import.action')}

@@ -7,9 +7,11 @@ import Layers from 'lucide-react-native/icons/layers';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { AppText } from '@/components/ui/AppText';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { PressableCard } from '@/components/ui/PressableCard';
+import { useWindowLayout } from '@/components/ui/useWindowLayout';
 import type { MediaFile } from '@/domain/media/mediaFile';
 import {
   formatMediaType,
@@ -33,13 +35,14 @@ interface ReadyFileRowProps {
 export function ReadyFileRow({ mediaFile, onMenuPress }: ReadyFileRowProps): ReactNode {
   const localizer = useLocalizer();
   const { t, formatFileSize, formatDate } = localizer;
+  const { isExpanded } = useWindowLayout();
   const { id, kind, displayName, sizeBytes, importedAt } = mediaFile;
   const warning = formatStudyWarning(localizer, mediaFile);
-  const captions = [
+  const descriptions = [
     formatMediaType(localizer, mediaFile),
     formatStudyIdentity(localizer, mediaFile),
-    joinDetails([formatFileSize(sizeBytes), formatDate(importedAt)]),
   ];
+  const sizeAndDate = joinDetails([formatFileSize(sizeBytes), formatDate(importedAt)]);
 
   // The menu button is a sibling of the card, since screen readers do not reach a nested button.
   return (
@@ -52,9 +55,16 @@ export function ReadyFileRow({ mediaFile, onMenuPress }: ReadyFileRowProps): Rea
           icon={MEDIA_ICONS[getMediaType(mediaFile)]}
           tone="primary"
           name={displayName}
-          captions={captions}
+          captions={isExpanded ? descriptions : [...descriptions, sizeAndDate]}
         >
-          <View className="w-5" />
+          {isExpanded && (
+            <View className="min-h-touch justify-center">
+              <AppText variant="caption" color="textMuted">
+                {sizeAndDate}
+              </AppText>
+            </View>
+          )}
+          <View className="w-6" />
         </FileHeading>
         {warning !== '' && <Banner tone="warning" message={warning} />}
       </PressableCard>

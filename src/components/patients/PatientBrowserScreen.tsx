@@ -1,20 +1,18 @@
 import { clsx } from 'clsx';
 import Plus from 'lucide-react-native/icons/plus';
-import Users from 'lucide-react-native/icons/users';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
 import { QueryContent } from '@/components/shell/QueryContent';
 import { TabHeader, TabScreen } from '@/components/shell/TabScreen';
 import { Badge } from '@/components/ui/Badge';
-import { Button } from '@/components/ui/Button';
 import { FloatingButton } from '@/components/ui/FloatingButton';
-import { StatusMessage } from '@/components/ui/StatusMessage';
 import { usePatientCountQuery } from '@/hooks/patients/patientQueries';
 import { usePatientNavigation } from '@/hooks/patients/usePatientNavigation';
 import { useSelectedPatientId } from '@/hooks/patients/useSelectedPatientId';
 import { useLocalizer } from '@/i18n/useLocalizer';
 
+import { EmptyPatientList } from './EmptyPatientList';
 import { PatientFormSheet } from './PatientFormSheet';
 import { PatientList } from './PatientList';
 import { SelectedPatientPane } from './SelectedPatientPane';
@@ -33,17 +31,7 @@ export function PatientBrowserScreen({
   const hasDetailPane = isSplitView && patientCount > 0;
 
   function renderContent(): ReactNode {
-    if (patientCount === 0) {
-      return (
-        <StatusMessage
-          icon={Users}
-          title={t('patients:list.emptyTitle')}
-          message={t('patients:list.emptyMessage')}
-        >
-          <Button icon={Plus} label={t('patients:list.add')} onPress={() => setIsFormOpen(true)} />
-        </StatusMessage>
-      );
-    }
+    if (patientCount === 0) return <EmptyPatientList onAddPress={() => setIsFormOpen(true)} />;
     return (
       <>
         <PatientList

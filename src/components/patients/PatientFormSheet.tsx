@@ -34,10 +34,15 @@ export function PatientFormSheet({ patient, onSaved, onClose }: PatientFormSheet
       title={t(patient ? 'patients:form.editTitle' : 'patients:form.createTitle')}
       canSwipeToClose={!isDirty}
       onRequestClose={handleCloseRequest}
+      footer={
+        <>
+          {' '}
+          {hasFailed && <Banner tone="danger" message={t('common:saveError')} />}
+          <Button label={t('common:actions.save')} isBusy={isSubmitting} onPress={() => submit()} />
+        </>
+      }
     >
-      <PatientInputs control={control} />
-      {hasFailed && <Banner tone="danger" message={t('common:saveError')} />}
-      <Button label={t('common:actions.save')} isBusy={isSubmitting} onPress={() => submit()} />
+      <PatientInputs control={control} autoFocus={!patient} />
     </Sheet>
   );
 }

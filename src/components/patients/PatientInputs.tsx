@@ -12,7 +12,12 @@ import { useLocalizer } from '@/i18n/useLocalizer';
 
 import { BirthDateField } from './BirthDateField';
 
-export function PatientInputs({ control }: { control: PatientFormControl }): ReactNode {
+interface PatientInputsProps {
+  control: PatientFormControl;
+  autoFocus: boolean;
+}
+
+export function PatientInputs({ control, autoFocus }: PatientInputsProps): ReactNode {
   const { t } = useLocalizer();
   const { isWide } = useWindowLayout();
   const sexOptions = SEXES.map((sex) => ({ value: sex, label: t(`patients:sex.${sex}`) }));
@@ -46,7 +51,7 @@ export function PatientInputs({ control }: { control: PatientFormControl }): Rea
 
   return (
     <>
-      {renderTextField('name', { autoCapitalize: 'words', autoCorrect: false })}
+      {renderTextField('name', { autoFocus, autoCapitalize: 'words', autoCorrect: false })}
       {renderTextField('chartNumber', {
         placeholder: t('patients:form.optional'),
         autoCapitalize: 'characters',

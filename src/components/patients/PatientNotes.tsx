@@ -1,3 +1,4 @@
+import { clsx } from 'clsx';
 import { type ReactNode, useState } from 'react';
 import { Pressable } from 'react-native';
 
@@ -5,8 +6,14 @@ import { AppText } from '@/components/ui/AppText';
 import { Sheet } from '@/components/ui/Sheet';
 import { useLocalizer } from '@/i18n/useLocalizer';
 
+interface PatientNotesProps {
+  notes: string;
+  /** Centers the text, and sets it smaller. */
+  isCompact?: boolean;
+}
+
 /** Shows the first lines of `notes`, and all of them in a sheet when pressed. */
-export function PatientNotes({ notes }: { notes: string }): ReactNode {
+export function PatientNotes({ notes, isCompact = false }: PatientNotesProps): ReactNode {
   const { t } = useLocalizer();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   return (
@@ -15,9 +22,14 @@ export function PatientNotes({ notes }: { notes: string }): ReactNode {
         role="button"
         accessibilityHint={t('patients:detail.showNotes')}
         onPress={() => setIsSheetOpen(true)}
-        className="-my-3 py-3 active:opacity-70"
+        className="-my-3 min-h-touch py-3 active:opacity-70"
       >
-        <AppText color="textMuted" numberOfLines={2}>
+        <AppText
+          variant={isCompact ? 'caption' : 'body'}
+          color={isCompact ? 'text' : 'textMuted'}
+          numberOfLines={2}
+          className={clsx(isCompact && 'text-center')}
+        >
           {notes}
         </AppText>
       </Pressable>

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Avatar } from '@/components/ui/Avatar';
 import { PressableCard } from '@/components/ui/PressableCard';
+import { useWindowLayout } from '@/components/ui/useWindowLayout';
 import { toLocalDate } from '@/domain/patient/calendarDate';
 import type { PatientListItem } from '@/domain/patient/patient';
 import { formatActivityDate, formatShortPatientAge } from '@/helpers/patients/patientText';
@@ -25,9 +26,15 @@ export function PatientRow({
   onPress,
 }: PatientRowProps): ReactNode {
   const localizer = useLocalizer();
+  const { isTextEnlarged } = useWindowLayout();
   const today = toLocalDate(new Date());
   const age = formatShortPatientAge(localizer, patient, today);
   const hasChartNumber = patient.chartNumber !== null;
+  const activityDate = (
+    <AppText variant="caption" color="textMuted">
+      {formatActivityDate(localizer, patient.lastActivityAt, today)}
+    </AppText>
+  );
 
   return (
     <PressableCard isSelected={isSelected} onPress={onPress}>
@@ -36,19 +43,20 @@ export function PatientRow({
         <AppText weight="semibold" numberOfLines={2}>
           <MatchedText text={patient.name} searchText={searchText} />
         </AppText>
-        {(hasChartNumber || age !== null) && (
-          <AppText variant="caption" color="textMuted" numberOfLines={1}>
-            {hasChartNumber && (
-              <MatchedText text={`#${patient.chartNumber}`} searchText={searchText} />
-            )}
-            {hasChartNumber && age !== null && ' · '}
-            {age}
-          </AppText>
-        )}
+        <View className="flex-row flex-wrap justify-between gap-x-2">
+          {(hasChartNumber || age !== null) && (
+            <AppText variant="caption" color="textMuted" className="shrink">
+              {hasChartNumber && (
+                <MatchedText text={`#${patient.chartNumber}`} searchText={searchText} />
+              )}
+              {hasChartNumber && age !== null && ' · '}
+              {age}
+            </AppText>
+          )}
+          {isTextEnlarged && activityDate}
+        </View>
       </View>
-      <AppText variant="caption" color="textMuted">
-        {formatActivityDate(localizer, patient.lastActivityAt, today)}
-      </AppText>
+      {!isTextEnlarged && activityDate}
     </PressableCard>
   );
 }

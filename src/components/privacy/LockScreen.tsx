@@ -2,12 +2,12 @@ import LockOpen from 'lucide-react-native/icons/lock-open';
 import { type ReactNode, useEffect, useEffectEvent } from 'react';
 import { BackHandler, View } from 'react-native';
 
-import { AppText } from '@/components/ui/AppText';
 import { Banner } from '@/components/ui/Banner';
 import { BrandMark } from '@/components/ui/BrandMark';
 import { Button } from '@/components/ui/Button';
 import { useModalLayer } from '@/components/ui/overlay/useModalLayer';
 import { Screen } from '@/components/ui/Screen';
+import { StatusMessage } from '@/components/ui/StatusMessage';
 import { useSubmission } from '@/components/ui/useSubmission';
 import { useLocalizer } from '@/i18n/useLocalizer';
 import { useDependencies } from '@/providers/dependenciesContext';
@@ -36,26 +36,22 @@ export function LockScreen({
 
   return (
     <View className="absolute inset-0">
-      <Screen className="items-center justify-center p-6">
-        <View className="w-full max-w-80 items-center gap-4">
-          <BrandMark size={80} />
-          <View className="gap-1">
-            <AppText role="heading" variant="heading" className="text-center">
-              {t('privacy:lock.title')}
-            </AppText>
-            <AppText color="textMuted" className="text-center">
-              {t('privacy:lock.message')}
-            </AppText>
-          </View>
-          {hasFailed && <Banner tone="danger" message={t('privacy:lock.error')} />}
+      <Screen className="px-4">
+        <StatusMessage
+          illustration={<BrandMark size={80} />}
+          title={t('privacy:lock.title')}
+          message={t('privacy:lock.message')}
+        >
+          {hasFailed && (
+            <Banner tone="danger" message={t('privacy:lock.error')} className="w-full max-w-sm" />
+          )}
           <Button
             icon={LockOpen}
             label={t('privacy:lock.unlock')}
             isBusy={isSubmitting}
             onPress={() => submit()}
-            className="self-stretch"
           />
-        </View>
+        </StatusMessage>
       </Screen>
     </View>
   );

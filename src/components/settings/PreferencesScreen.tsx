@@ -24,10 +24,10 @@ export function PreferencesScreen(): ReactNode {
           <View className={clsx('gap-6', isWide && 'flex-row')}>
             <View className={columnClassName}>
               <GeneralGroup />
-              <PrivacyGroup />
+              <BackupGroup />
             </View>
             <View className={columnClassName}>
-              <BackupGroup />
+              <PrivacyGroup />
               <StorageGroup />
               <AboutGroup />
             </View>

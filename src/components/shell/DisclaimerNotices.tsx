@@ -25,12 +25,14 @@ export function DisclaimerNotices(): ReactNode {
   return (
     <View className="gap-2">
       {notices.map(({ icon, title, message }) => (
-        <Card key={title} className="flex-row gap-3">
-          <IconTile icon={icon} />
-          <View className="flex-1 gap-0.5">
-            <AppText weight="semibold">{title}</AppText>
-            <AppText color="textMuted">{message}</AppText>
+        <Card key={title} className="gap-2">
+          <View className="flex-row items-center gap-3">
+            <IconTile icon={icon} size={36} />
+            <AppText weight="semibold" className="flex-1">
+              {title}
+            </AppText>
           </View>
+          <AppText color="textMuted">{message}</AppText>
         </Card>
       ))}
     </View>

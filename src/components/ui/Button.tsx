@@ -35,7 +35,7 @@ const getButtonClassName = cva(
   },
 );
 
-interface ButtonProps extends Omit<PressableProps, 'children' | 'disabled' | 'style'> {
+export interface ButtonProps extends Omit<PressableProps, 'children' | 'disabled' | 'style'> {
   /** With `isIconOnly`, it is the accessibility label. */
   label: string;
   icon?: LucideIcon;

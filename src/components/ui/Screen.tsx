@@ -5,8 +5,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { mergeClassNames } from './mergeClassNames';
 
 interface ScreenProps {
-  /** The edge whose safe-area inset is applied by a neighbor, such as the tab bar. */
-  excludedEdge?: 'left' | 'bottom';
+  /** The edge whose safe-area inset is applied elsewhere, such as by the tab bar or a header. */
+  excludedEdge?: 'top' | 'left' | 'bottom';
   className?: string;
   children: ReactNode;
 }
@@ -18,7 +18,7 @@ export function Screen({ excludedEdge, className, children }: ScreenProps): Reac
     <View
       className="flex-1 bg-background"
       style={{
-        paddingTop: insets.top,
+        paddingTop: excludedEdge === 'top' ? 0 : insets.top,
         paddingRight: insets.right,
         paddingBottom: excludedEdge === 'bottom' ? 0 : insets.bottom,
         paddingLeft: excludedEdge === 'left' ? 0 : insets.left,

@@ -16,6 +16,8 @@ interface SheetProps {
   onRequestClose: () => void;
   /** Set it to false while `onRequestClose` may leave the sheet open, as for a changed form. */
   canSwipeToClose?: boolean;
+  /** Stays visible below a long form, except in a short window, where it scrolls with it. */
+  footer?: ReactNode;
   children: ReactNode;
 }
 
@@ -29,12 +31,14 @@ export function Sheet({
   title,
   onRequestClose,
   canSwipeToClose = true,
+  footer,
   children,
 }: SheetProps): ReactNode {
   const { t } = useLocalizer();
-  const { isWide } = useWindowLayout();
+  const { isWide, isShort } = useWindowLayout();
   // Fixed on opening: changing the panel on rotation would remount `children` and lose input.
   const [isCentered] = useState(isWide);
+  const pinnedFooter = !isShort && footer;
 
   const content = (
     <>
@@ -52,15 +56,22 @@ export function Sheet({
         />
       </View>
       {children}
+      {isShort && footer}
     </>
   );
 
   return (
     <Overlay label={title} onRequestClose={onRequestClose}>
       {isCentered ? (
-        <CenteredPanel maxWidth={520}>{content}</CenteredPanel>
+        <CenteredPanel maxWidth={520} footer={pinnedFooter}>
+          {content}
+        </CenteredPanel>
       ) : (
-        <BottomPanel canSwipeToClose={canSwipeToClose} onClose={onRequestClose}>
+        <BottomPanel
+          canSwipeToClose={canSwipeToClose}
+          footer={pinnedFooter}
+          onClose={onRequestClose}
+        >
           {content}
         </BottomPanel>
       )}

@@ -8,8 +8,10 @@ import { AppText } from './AppText';
 import { IconTile } from './IconTile';
 
 interface StatusMessageProps {
-  icon: LucideIcon;
+  icon?: LucideIcon;
   tone?: Tone;
+  /** An alternative to `icon`. */
+  illustration?: ReactNode;
   title: string;
   message: string;
   /** The buttons that lead on from this state. */
@@ -20,6 +22,7 @@ interface StatusMessageProps {
 export function StatusMessage({
   icon,
   tone,
+  illustration,
   title,
   message,
   children,
@@ -27,10 +30,14 @@ export function StatusMessage({
   return (
     <ScrollView
       keyboardShouldPersistTaps="handled"
-      contentContainerClassName="grow items-center justify-center gap-4 p-6"
+      contentContainerClassName="grow items-center justify-center gap-4 py-6"
     >
-      <IconTile icon={icon} tone={tone} size={72} className="rounded-full" />
-      <View className="max-w-80 gap-1">
+      {icon ? (
+        <IconTile icon={icon} tone={tone} size={72} className="rounded-full" />
+      ) : (
+        illustration
+      )}
+      <View className="w-full max-w-sm gap-1 px-4">
         <AppText role="heading" variant="heading" className="text-center">
           {title}
         </AppText>

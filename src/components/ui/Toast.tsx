@@ -1,10 +1,11 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from './AppText';
+import { FadeInView } from './FadeInView';
 import { Icon } from './Icon';
 
 /** Keeps the toast above the tab bar and above an ActionBar. */
@@ -18,10 +19,9 @@ export interface ToastProps {
 export function Toast({ message, isError }: ToastProps): ReactNode {
   const insets = useSafeAreaInsets();
   return (
-    <View
+    <FadeInView
       pointerEvents="none"
-      className="absolute inset-x-4 items-center"
-      style={{ bottom: insets.bottom + BOTTOM_OFFSET }}
+      style={[styles.container, { bottom: insets.bottom + BOTTOM_OFFSET }]}
     >
       <View className="max-w-full flex-row items-center gap-2 rounded-control bg-text px-4 py-3">
         <Icon icon={isError ? CircleAlert : CircleCheck} color="background" size={18} />
@@ -34,6 +34,10 @@ export function Toast({ message, isError }: ToastProps): ReactNode {
           {message}
         </AppText>
       </View>
-    </View>
+    </FadeInView>
   );
 }
+
+const styles = StyleSheet.create({
+  container: { position: 'absolute', left: 16, right: 16, alignItems: 'center' },
+});

@@ -1,6 +1,12 @@
 import { LOCALIZERS } from '@/i18n/localizer';
 
-import { formatActivityDate, formatPatientAge, formatPatientSummary } from './patientText';
+import {
+  formatActivityDate,
+  formatCascadeMessage,
+  formatPatientAge,
+  formatPatientSummary,
+  formatTwoLineSummary,
+} from './patientText';
 import { buildPatient } from '../../../test/builders/records';
 
 const TODAY = '2027-01-09';
@@ -36,4 +42,28 @@ describe('formatActivityDate', () => {
       expected,
     );
   });
+});
+
+describe('formatTwoLineSummary', () => {
+  it('puts the age on the second line', () => {
+    const patient = buildPatient({ chartNumber: '2041', sex: 'F', birthDate: '2012-10-09' });
+
+    expect(formatTwoLineSummary(LOCALIZERS.en, patient, TODAY)).toBe(
+      'Chart 2041 · Female\n14 years 3 months',
+    );
+  });
+});
+
+describe('formatCascadeMessage', () => {
+  it.each([
+    [2, 1, 'deletes 2 analyses and 1 file,'],
+    [1, 0, 'deletes 1 analysis.'],
+    [0, 3, 'deletes 3 files and any saved measurements.'],
+    [0, 0, 'has no analyses or files.'],
+  ])(
+    'for analysisCount %i and fileCount %i contains "%s"',
+    (analysisCount, fileCount, expected) => {
+      expect(formatCascadeMessage(LOCALIZERS.en, analysisCount, fileCount)).toContain(expected);
+    },
+  );
 });

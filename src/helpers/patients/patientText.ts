@@ -42,6 +42,20 @@ export function formatPatientSummary(
   ]);
 }
 
+/** Like formatPatientSummary, with the age on a line of its own. */
+export function formatTwoLineSummary(
+  localizer: Localizer,
+  patient: Patient,
+  referenceDate: CalendarDate,
+): string {
+  return [
+    formatPatientSummary(localizer, { ...patient, birthDate: null }, referenceDate),
+    formatPatientAge(localizer, patient, referenceDate),
+  ]
+    .filter(Boolean)
+    .join('\n');
+}
+
 /** Returns "14 y 3 m" on `referenceDate`, or null when the age is unknown. */
 export function formatShortPatientAge(
   { t }: Localizer,
@@ -62,4 +76,18 @@ export function formatActivityDate(
   if (date.isSame(today, 'day')) return t('common:dates.today');
   if (date.add(1, 'day').isSame(today, 'day')) return t('common:dates.yesterday');
   return date.isSame(today, 'year') ? formatMonthDay(timestamp) : formatDate(timestamp);
+}
+
+/** Names the records that are deleted together with a patient. */
+export function formatCascadeMessage(
+  { t }: Localizer,
+  analysisCount: number,
+  fileCount: number,
+): string {
+  const analyses = t('patients:analysisCount', { count: analysisCount });
+  const files = t('patients:fileCount', { count: fileCount });
+  if (analysisCount > 0 && fileCount > 0) return t('patients:delete.message', { analyses, files });
+  if (analysisCount > 0) return t('patients:delete.analysesMessage', { analyses });
+  if (fileCount > 0) return t('patients:delete.filesMessage', { files });
+  return t('patients:delete.emptyMessage');
 }

@@ -10,6 +10,11 @@ import { createFakeDependencies } from '../../fakes/createFakeDependencies';
 const PHONE_SIZE = { width: 390, height: 844 };
 export const TABLET_SIZE = { width: 1180, height: 820 };
 
+export function resizeWindow(windowSize) {
+  const dimensions = { ...windowSize, scale: 2, fontScale: 1 };
+  act(() => Dimensions.set({ window: dimensions, screen: dimensions }));
+}
+
 /** Renders the whole app on fakes, by default on a phone with the disclaimer accepted. */
 export async function renderApp({
   dependencies = createFakeDependencies(),
@@ -18,8 +23,7 @@ export async function renderApp({
   windowSize = PHONE_SIZE,
   href = '',
 } = {}) {
-  const dimensions = { ...windowSize, scale: 2, fontScale: 1 };
-  act(() => Dimensions.set({ window: dimensions, screen: dimensions }));
+  resizeWindow(windowSize);
   await dependencies.repository.saveRecords(records);
   await dependencies.settingsStorage.setItem(
     SETTINGS_STORAGE_KEY,

@@ -26,46 +26,62 @@ function PanelBackground(): ReactNode {
 interface BottomPanelProps {
   canSwipeToClose: boolean;
   onClose: () => void;
+  footer: ReactNode;
   children: ReactNode;
 }
 
-export function BottomPanel({ canSwipeToClose, onClose, children }: BottomPanelProps): ReactNode {
+export function BottomPanel({
+  canSwipeToClose,
+  onClose,
+  footer,
+  children,
+}: BottomPanelProps): ReactNode {
   const insets = useSafeAreaInsets();
   const { scrollProps, contentProps } = useFocusReveal();
   const [maxHeight, setMaxHeight] = useState<number>();
   return (
-    <View
-      pointerEvents="box-none"
-      onLayout={({ nativeEvent }) =>
-        setMaxHeight(nativeEvent.layout.height - insets.top - MIN_TOP_GAP)
-      }
-      className="flex-1"
-    >
-      <BottomSheet
-        accessible={false}
-        accessibilityRole={null}
-        accessibilityLabel={null}
-        animationConfigs={ANIMATION_CONFIG}
-        // With topInset a full-height sheet has position 0, to which the library does not move it
-        // when the keyboard shrinks the container.
-        maxDynamicContentSize={maxHeight}
-        enablePanDownToClose={canSwipeToClose}
-        enableContentPanningGesture={false}
-        enableOverDrag={false}
-        onClose={onClose}
-        handleComponent={PanelHandle}
-        backgroundComponent={PanelBackground}
+    <>
+      <View
+        pointerEvents="box-none"
+        onLayout={({ nativeEvent }) =>
+          setMaxHeight(nativeEvent.layout.height - insets.top - MIN_TOP_GAP)
+        }
+        className="flex-1"
       >
-        <BottomSheetScrollView {...scrollProps} keyboardShouldPersistTaps="handled">
-          <View
-            {...contentProps}
-            className="gap-4 px-4"
-            style={{ paddingBottom: insets.bottom + 16 }}
-          >
-            {children}
-          </View>
-        </BottomSheetScrollView>
-      </BottomSheet>
-    </View>
+        <BottomSheet
+          accessible={false}
+          accessibilityRole={null}
+          accessibilityLabel={null}
+          animationConfigs={ANIMATION_CONFIG}
+          // With topInset a full-height sheet has position 0, to which the library does not move it
+          // when the keyboard shrinks the container.
+          maxDynamicContentSize={maxHeight}
+          enablePanDownToClose={canSwipeToClose}
+          enableContentPanningGesture={false}
+          enableOverDrag={false}
+          onClose={onClose}
+          handleComponent={PanelHandle}
+          backgroundComponent={PanelBackground}
+        >
+          <BottomSheetScrollView {...scrollProps} keyboardShouldPersistTaps="handled">
+            <View
+              {...contentProps}
+              className="gap-4 px-4"
+              style={{ paddingBottom: (footer ? 0 : insets.bottom) + 16 }}
+            >
+              {children}
+            </View>
+          </BottomSheetScrollView>
+        </BottomSheet>
+      </View>
+      {footer && (
+        <View
+          className="gap-3 border-t border-border bg-card px-4 pt-3"
+          style={{ paddingBottom: insets.bottom + 12 }}
+        >
+          {footer}
+        </View>
+      )}
+    </>
   );
 }

@@ -6,10 +6,11 @@ import { useFocusReveal } from './useFocusReveal';
 
 interface CenteredPanelProps {
   maxWidth: number;
+  footer?: ReactNode;
   children: ReactNode;
 }
 
-export function CenteredPanel({ maxWidth, children }: CenteredPanelProps): ReactNode {
+export function CenteredPanel({ maxWidth, footer, children }: CenteredPanelProps): ReactNode {
   const insets = useSafeAreaInsets();
   const { scrollProps, contentProps } = useFocusReveal();
   return (
@@ -32,6 +33,7 @@ export function CenteredPanel({ maxWidth, children }: CenteredPanelProps): React
             {children}
           </View>
         </ScrollView>
+        {footer && <View className="gap-3 border-t border-border px-5 py-4">{footer}</View>}
       </View>
     </View>
   );

@@ -2,6 +2,7 @@ import { Portal } from '@gorhom/portal';
 import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, Pressable, StyleSheet, View } from 'react-native';
 
+import { FadeInView } from '../FadeInView';
 import { ThemeScope, useTheme } from '../ThemeScope';
 import { useIsTopOverlay } from './OverlayHost';
 import { useModalLayer } from './useModalLayer';
@@ -29,22 +30,24 @@ export function Overlay({ label, onRequestClose, children }: OverlayProps): Reac
         aria-hidden={!isTopOverlay}
         className="absolute inset-0"
       >
-        <Pressable
-          aria-hidden
-          accessible={false}
-          tabIndex={-1}
-          onPress={() => onRequestClose()}
-          className="absolute inset-0 bg-backdrop"
-        />
-        <KeyboardAvoidingView
-          behavior="padding"
-          pointerEvents="box-none"
-          style={StyleSheet.absoluteFill}
-        >
-          <View pointerEvents="box-none" className="flex-1">
-            {children}
-          </View>
-        </KeyboardAvoidingView>
+        <FadeInView style={StyleSheet.absoluteFill}>
+          <Pressable
+            aria-hidden
+            accessible={false}
+            tabIndex={-1}
+            onPress={() => onRequestClose()}
+            className="absolute inset-0 bg-backdrop"
+          />
+          <KeyboardAvoidingView
+            behavior="padding"
+            pointerEvents="box-none"
+            style={StyleSheet.absoluteFill}
+          >
+            <View pointerEvents="box-none" className="flex-1">
+              {children}
+            </View>
+          </KeyboardAvoidingView>
+        </FadeInView>
       </ThemeScope>
     </Portal>
   );

@@ -1,13 +1,9 @@
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
-import Pencil from 'lucide-react-native/icons/pencil';
 import Share from 'lucide-react-native/icons/share';
 import Trash from 'lucide-react-native/icons/trash';
 import { type ReactNode, useState } from 'react';
-import { View } from 'react-native';
 
 import { ArchiveTaskDialogs } from '@/components/backup/ArchiveTaskDialogs';
 import { ExportPatientSheet } from '@/components/backup/ExportPatientSheet';
-import { Button } from '@/components/ui/Button';
 import { type MenuItem, MenuSheet } from '@/components/ui/MenuSheet';
 import type { Patient } from '@/domain/patient/patient';
 import { usePatientExport } from '@/hooks/backup/usePatientExport';
@@ -15,17 +11,26 @@ import { usePatientDeletion } from '@/hooks/patients/usePatientDeletion';
 import { useLocalizer } from '@/i18n/useLocalizer';
 import { useDialogs } from '@/providers/DialogProvider';
 
+import { CompactPatientHeader } from './CompactPatientHeader';
+import { ExpandedPatientHeader } from './ExpandedPatientHeader';
 import { PatientFormSheet } from './PatientFormSheet';
 
-interface PatientEditControlsProps {
+interface PatientHeaderProps {
   patient: Patient;
-  onDeleted?: () => void;
+  isExpanded?: boolean;
+  /** Leaves the record, from the back button or after deletion. A pane beside the list has none. */
+  onClose?: () => void;
 }
 
-export function PatientEditControls({ patient, onDeleted }: PatientEditControlsProps): ReactNode {
+/** Owns the sheets of both header layouts, so that a rotation keeps an open form or an export. */
+export function PatientHeader({
+  patient,
+  isExpanded = false,
+  onClose,
+}: PatientHeaderProps): ReactNode {
   const { t } = useLocalizer();
   const { showToast } = useDialogs();
-  const requestDeletion = usePatientDeletion(onDeleted);
+  const requestDeletion = usePatientDeletion(onClose);
   const patientExport = usePatientExport();
   const [openSheet, setOpenSheet] = useState<'form' | 'menu' | 'export' | null>(null);
   const closeSheet = (): void => setOpenSheet(null);
@@ -45,21 +50,19 @@ export function PatientEditControls({ patient, onDeleted }: PatientEditControlsP
     },
   ];
 
+  const layoutProps = {
+    patient,
+    onEditPress: () => setOpenSheet('form'),
+    onMenuPress: () => setOpenSheet('menu'),
+  };
+
   return (
-    <View className="flex-row gap-2">
-      <Button
-        variant="outline"
-        icon={Pencil}
-        label={t('common:actions.edit')}
-        onPress={() => setOpenSheet('form')}
-      />
-      <Button
-        isIconOnly
-        variant="outline"
-        icon={Ellipsis}
-        label={t('common:actions.more')}
-        onPress={() => setOpenSheet('menu')}
-      />
+    <>
+      {isExpanded ? (
+        <ExpandedPatientHeader {...layoutProps} />
+      ) : (
+        <CompactPatientHeader {...layoutProps} onBackPress={onClose} />
+      )}
       {openSheet === 'form' && (
         <PatientFormSheet
           patient={patient}
@@ -74,6 +77,6 @@ export function PatientEditControls({ patient, onDeleted }: PatientEditControlsP
         <ExportPatientSheet patient={patient} onExport={patientExport.start} onClose={closeSheet} />
       )}
       <ArchiveTaskDialogs kind="export" task={patientExport} />
-    </View>
+    </>
   );
 }
