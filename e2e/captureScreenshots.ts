@@ -9,12 +9,14 @@ import { LONG_USER_TEXTS } from './scenes/longUserTexts';
 import { PATIENT_SCENES } from './scenes/patientScenes';
 import { SCREEN_SCENES } from './scenes/screenScenes';
 import { SETTINGS_SCENES } from './scenes/settingsScenes';
+import { SHELL_SCENES } from './scenes/shellScenes';
 import { VIEWER_SCENES } from './scenes/viewerScenes';
 import { checkAccessibility } from './support/accessibility';
 import { checkTextLayout } from './support/textLayout';
 
 const SCENES = [
   ...SCREEN_SCENES,
+  ...SHELL_SCENES,
   ...PATIENT_SCENES,
   ...ANALYSIS_SCENES,
   ...FILE_SCENES,

@@ -29,3 +29,8 @@ export function injectPrintFault(page: Page, fault: Fault) {
     };
   }, fault === 'stall');
 }
+
+/** Runs in the page. The next component that formats a number throws while it renders. */
+export function injectRenderFault() {
+  Object.defineProperty(Intl.NumberFormat.prototype, 'format', { value: undefined });
+}

@@ -51,6 +51,11 @@ export const FILE_SCENES: Scene[] = [
       await tapButton('common:actions.rename');
       await captureState('rename');
       await tapButton('common:actions.close');
+      await tapButton('files:row.menu', { name: OTHER_PATIENT_IMAGE.name });
+      await tapButton('files:delete.action');
+      await getButton(page, t('common:actions.delete')).waitFor();
+      await captureState('delete');
+      await tapButton('common:actions.cancel');
       await tapButton('files:import.action');
       await pickFile(context, 'files:import.files', TEXT_FILE);
       await page.getByText(t('files:failure.modelTitle')).waitFor();

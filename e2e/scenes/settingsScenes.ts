@@ -2,8 +2,11 @@ import { readFile } from 'node:fs/promises';
 
 import { injectFileFault } from './faults';
 import type { Scene } from './scene';
-import { openSamplePatient, pickFile } from './steps';
+import { createPatient, openSamplePatient, pickFile } from './steps';
 import { getButton } from '../support/app';
+
+const ARCHIVE_PATH = 'test/compatibility/v1/archive.zip';
+const ARCHIVED_CHART_NUMBER = 'A-2041';
 
 export const SETTINGS_SCENES: Scene[] = [
   {
@@ -16,7 +19,8 @@ export const SETTINGS_SCENES: Scene[] = [
       await captureState('probability');
       await tapButton('common:actions.close');
       await tapButton('backup:restore.label');
-      const bytes = await readFile('test/compatibility/v1/archive.zip');
+      await captureState('restore-menu');
+      const bytes = await readFile(ARCHIVE_PATH);
       await pickFile(context, 'backup:restore.archives', { name: 'archive.zip', bytes });
       await getButton(page, t('common:actions.done')).waitFor();
       await captureState('restored');
@@ -37,6 +41,30 @@ export const SETTINGS_SCENES: Scene[] = [
       await page.reload();
       await page.getByText(t('privacy:lock.title')).waitFor();
       await captureState('locked');
+    },
+  },
+  {
+    name: 'restore',
+    initialState: 'empty',
+    async run(context) {
+      const { page, t, tapButton, tapControl, captureState } = context;
+      const bytes = await readFile(ARCHIVE_PATH);
+      await createPatient(context, 'Ana Souza', ARCHIVED_CHART_NUMBER);
+      if (page.url().includes('/patients/')) await tapButton('common:actions.back');
+      await tapControl('tab', 'common:tabs.settings');
+      await tapButton('backup:restore.label');
+      await pickFile(context, 'backup:restore.archives', { name: 'archive.zip', bytes });
+      await page.getByText(t('backup:conflict.title')).waitFor();
+      await captureState('conflict');
+      await tapButton('backup:conflict.skip');
+      await tapButton('common:actions.done');
+      await tapButton('backup:restore.label');
+      await pickFile(context, 'backup:restore.archives', {
+        name: 'archive.zip',
+        bytes: bytes.subarray(0, 500),
+      });
+      await getButton(page, t('common:actions.done')).waitFor();
+      await captureState('damaged');
     },
   },
   {

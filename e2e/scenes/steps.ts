@@ -23,9 +23,14 @@ export async function openSampleFile(context: SceneContext, fileName: string, pa
   await page.locator('canvas').waitFor();
 }
 
-export async function createPatient({ page, t, tapButton }: SceneContext, name: string) {
+export async function createPatient(
+  { page, t, tapButton }: SceneContext,
+  name: string,
+  chartNumber = '',
+) {
   await tapButton('patients:list.add');
   await page.getByRole('textbox', { name: t('patients:form.name'), exact: true }).fill(name);
+  await page.getByRole('textbox', { name: t('patients:form.chartNumber') }).fill(chartNumber);
   await tapButton('common:actions.save');
   await page.getByRole('heading', { name }).waitFor();
 }
