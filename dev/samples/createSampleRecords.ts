@@ -1,7 +1,7 @@
 import dayjs from 'dayjs';
 
 import type { AnalysisRecord } from '@/domain/analysis/analysisRecord';
-import { toLocalDate } from '@/domain/patient/calendarDate';
+import { toCalendarDate } from '@/domain/patient/calendarDate';
 import type { Patient } from '@/domain/patient/patient';
 import { calculateAnalysis } from '@/helpers/analyses/analysis';
 
@@ -20,7 +20,7 @@ export function createSampleRecords(
       ...analyses.map((analysis) => analysis.daysAgo),
     );
     const createdAt = dayjs(now).subtract(daysAgo, 'day').toISOString();
-    const birthDate = toLocalDate(
+    const birthDate = toCalendarDate(
       dayjs(now)
         .subtract(age.years * 12 + age.months, 'month')
         .subtract(8, 'day')

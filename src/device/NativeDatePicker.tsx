@@ -2,7 +2,7 @@ import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/d
 import { type ReactNode, useEffect, useEffectEvent } from 'react';
 import { Platform } from 'react-native';
 
-import { toLocalDate, toLocalNoon } from '@/domain/patient/calendarDate';
+import { toCalendarDate, toLocalNoon } from '@/domain/patient/calendarDate';
 import { useLocalizer } from '@/i18n/useLocalizer';
 import type { DatePickerProps } from '@/interfaces/NativeComponents';
 
@@ -17,7 +17,7 @@ function AndroidDateDialog({ value, onChange, onClose }: DatePickerProps): React
       positiveButton: { label: t('common:actions.done') },
       negativeButton: { label: t('common:actions.cancel') },
       onValueChange: (_event, date) => {
-        onChange(toLocalDate(date));
+        onChange(toCalendarDate(date));
         onClose();
       },
       onDismiss: onClose,
@@ -37,7 +37,7 @@ function IosDateSpinner({ label, value, scheme, onChange }: DatePickerProps): Re
       locale={localeTag}
       themeVariant={scheme}
       value={toLocalNoon(value)}
-      onValueChange={(_event, date) => onChange(toLocalDate(date))}
+      onValueChange={(_event, date) => onChange(toCalendarDate(date))}
       style={{ alignSelf: 'center' }}
     />
   );

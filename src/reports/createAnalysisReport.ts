@@ -1,6 +1,6 @@
 import { clsx } from 'clsx';
 
-import { toLocalDate } from '@/domain/patient/calendarDate';
+import { toCalendarDate } from '@/domain/patient/calendarDate';
 import type { Patient } from '@/domain/patient/patient';
 import { type Analysis, getResultCardContent } from '@/helpers/analyses/analysis';
 import { createFileName } from '@/helpers/createFileName';
@@ -64,7 +64,7 @@ export function createAnalysisReport(
 ): PdfDocument {
   const { t, localeTag } = localizer;
   const { type } = analysis;
-  const analysisDate = toLocalDate(analysis.createdAt);
+  const analysisDate = toCalendarDate(analysis.createdAt);
   const { mainSections, detailSections, footnote } = getResultCardContent(localizer, analysis);
   const tableRows = detailSections.flatMap(({ tables = [] }) => tables).flatMap(({ rows }) => rows);
   const isDense = tableRows.length > MAX_REGULAR_TABLE_ROW_COUNT;

@@ -9,7 +9,7 @@ import { Button } from '@/components/ui/Button';
 import { FormField } from '@/components/ui/FormField';
 import { Icon } from '@/components/ui/Icon';
 import { useTheme } from '@/components/ui/ThemeScope';
-import { type CalendarDate, toLocalDate } from '@/domain/patient/calendarDate';
+import { type CalendarDate, toCalendarDate } from '@/domain/patient/calendarDate';
 import { useLocalizer } from '@/i18n/useLocalizer';
 import { useDependencies } from '@/providers/dependenciesContext';
 
@@ -68,7 +68,7 @@ export function BirthDateField({ value, errorMessage, onChange }: BirthDateField
       {isPickerOpen && (
         <DatePicker
           label={label}
-          value={value ?? toLocalDate(new Date())}
+          value={value ?? toCalendarDate(new Date())}
           scheme={scheme}
           onChange={onChange}
           onClose={() => setIsPickerOpen(false)}

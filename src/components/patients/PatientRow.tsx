@@ -5,7 +5,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Avatar } from '@/components/ui/Avatar';
 import { PressableCard } from '@/components/ui/PressableCard';
 import { useWindowLayout } from '@/components/ui/useWindowLayout';
-import { toLocalDate } from '@/domain/patient/calendarDate';
+import { toCalendarDate } from '@/domain/patient/calendarDate';
 import type { PatientListItem } from '@/domain/patient/patient';
 import { formatActivityDate, formatShortPatientAge } from '@/helpers/patients/patientText';
 import { useLocalizer } from '@/i18n/useLocalizer';
@@ -27,7 +27,7 @@ export function PatientRow({
 }: PatientRowProps): ReactNode {
   const localizer = useLocalizer();
   const { isTextEnlarged } = useWindowLayout();
-  const today = toLocalDate(new Date());
+  const today = toCalendarDate(new Date());
   const age = formatShortPatientAge(localizer, patient, today);
   const hasChartNumber = patient.chartNumber !== null;
   const activityDate = (

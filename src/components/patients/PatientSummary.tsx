@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { useWindowLayout } from '@/components/ui/useWindowLayout';
-import { toLocalDate } from '@/domain/patient/calendarDate';
+import { toCalendarDate } from '@/domain/patient/calendarDate';
 import type { Patient } from '@/domain/patient/patient';
 import {
   formatBirthDate,
@@ -32,7 +32,7 @@ export function PatientSummary({ patient, isCompact = false }: PatientSummaryPro
   const textClassName = clsx(isCompact && 'text-center');
   const isLongName = patient.name.length > MAX_SHORT_NAME_LENGTH;
   const formatSummary = isCompact && isTextEnlarged ? formatTwoLineSummary : formatPatientSummary;
-  const summary = formatSummary(localizer, patient, toLocalDate(new Date()));
+  const summary = formatSummary(localizer, patient, toCalendarDate(new Date()));
 
   return (
     <View>

@@ -1,4 +1,4 @@
-import { calculateAge, toLocalDate, toLocalNoon } from './calendarDate';
+import { calculateAge, toCalendarDate, toLocalNoon } from './calendarDate';
 
 describe('calculateAge', () => {
   it.each([
@@ -16,7 +16,7 @@ describe('calculateAge', () => {
 });
 
 describe('toLocalNoon', () => {
-  it('round-trips through toLocalDate', () => {
-    expect(toLocalDate(toLocalNoon('2017-10-15'))).toBe('2017-10-15');
+  it('round-trips through toCalendarDate', () => {
+    expect(toCalendarDate(toLocalNoon('2017-10-15'))).toBe('2017-10-15');
   });
 });

@@ -9,7 +9,7 @@ export interface Age {
 }
 
 /** Returns the date of `instant` in the device's time zone. */
-export function toLocalDate(instant: Date | string): CalendarDate {
+export function toCalendarDate(instant: Date | string): CalendarDate {
   return dayjs(instant).format('YYYY-MM-DD');
 }
 

@@ -27,6 +27,23 @@ describe('patientFormSchema', () => {
     expect(parseValues({ name: 'e\u0301'.repeat(100) }).data.name).toBe('é'.repeat(100));
   });
 
+  it.each([
+    ['repeated spaces', 'Ana   Lima'],
+    ['a no-break space', 'Ana\u00a0Lima'],
+    ['a line break', 'Ana\r\nLima'],
+    ['direction marks', '\u202aAna Lima\u202c'],
+  ])('normalizes a name with %s', (_description, name) => {
+    expect(parseValues({ name }).data.name).toBe('Ana Lima');
+  });
+
+  it.each(['#2041', '# 2041', '\u200b2041'])('reads chartNumber %j as 2041', (chartNumber) => {
+    expect(parseValues({ chartNumber }).data.chartNumber).toBe('2041');
+  });
+
+  it('keeps the line breaks of notes', () => {
+    expect(parseValues({ notes: 'First\nSecond' }).data.notes).toBe('First\nSecond');
+  });
+
   it('converts blank optional text to null', () => {
     expect(parseValues({ chartNumber: ' ', notes: '\n' }).data).toMatchObject({
       chartNumber: null,

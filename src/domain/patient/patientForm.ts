@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
-import { toLocalDate } from './calendarDate';
+import { toCalendarDate } from './calendarDate';
+import { normalizeLine } from './normalizeLine';
 import { SEXES } from './patient';
 
 export const PATIENT_LIMITS = {
@@ -20,10 +21,15 @@ export type PatientErrorCode =
   | 'birthDateInFuture'
   | 'notesTooLong';
 
-function createTextSchema(maxLength: number, errorCode: PatientErrorCode): z.ZodString {
+/** The patient list shows "#" before a chart number, so users may type it too. */
+function normalizeChartNumber(text: string): string {
+  return normalizeLine(text).replace(/^# ?/, '');
+}
+
+function createTextSchema(normalizeText: (text: string) => string, maxLength: number, errorCode: PatientErrorCode): z.ZodString {
   return z
     .string()
-    .trim()
+    .overwrite(normalizeText)
     .normalize('NFC')
     .refine((text) => [...text].length <= maxLength, errorCode);
 }
@@ -34,18 +40,18 @@ function convertEmptyToNull(text: string): string | null {
 
 /** Validates the form's values and converts them to PatientFields. */
 export const patientFormSchema = z.object({
-  name: createTextSchema(PATIENT_LIMITS.maxNameLength, 'nameTooLong').min(1, 'nameRequired'),
-  chartNumber: createTextSchema(
+  name: createTextSchema(normalizeLine, PATIENT_LIMITS.maxNameLength, 'nameTooLong').min(1, 'nameRequired'),
+  chartNumber: createTextSchema(normalizeChartNumber, 
     PATIENT_LIMITS.maxChartNumberLength,
     'chartNumberTooLong',
   ).transform(convertEmptyToNull),
   birthDate: z.iso
     .date('birthDateInvalid')
     .refine((date) => date >= `${PATIENT_LIMITS.minBirthYear}-01-01`, 'birthDateInvalid')
-    .refine((date) => date <= toLocalDate(new Date()), 'birthDateInFuture')
+    .refine((date) => date <= toCalendarDate(new Date()), 'birthDateInFuture')
     .nullable(),
   sex: z.enum(SEXES),
-  notes: createTextSchema(PATIENT_LIMITS.maxNotesLength, 'notesTooLong').transform(
+  notes: createTextSchema((text) => text.trim(), PATIENT_LIMITS.maxNotesLength, 'notesTooLong').transform(
     convertEmptyToNull,
   ),
 });

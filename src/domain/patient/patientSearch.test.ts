@@ -17,6 +17,10 @@ describe('splitByMatches', () => {
     expect(getMatches('Ana Maria Souza', 'souza ana')).toEqual(['Ana', 'Souza']);
   });
 
+  it('ignores direction marks in searchText', () => {
+    expect(getMatches('Ana Souza', '\u202aSouza\u202c')).toEqual(['Souza']);
+  });
+
   it('marks nothing for a blank searchText', () => {
     expect(getMatches('Ana', '  ')).toEqual([]);
   });

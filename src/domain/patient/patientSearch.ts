@@ -1,3 +1,4 @@
+import { normalizeLine } from './normalizeLine';
 import type { PatientFields } from './patient';
 
 interface TextSegment {
@@ -21,7 +22,7 @@ export function getSearchableText({ name, chartNumber }: PatientFields): string 
 }
 
 export function getSearchTerms(searchText: string): string[] {
-  return foldText(searchText).match(/\S+/g) ?? [];
+  return foldText(normalizeLine(searchText)).match(/\S+/g) ?? [];
 }
 
 /** Splits `text` into the segments that do and do not match a term of `searchText`. */
