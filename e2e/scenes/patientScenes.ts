@@ -85,7 +85,8 @@ export const PATIENT_SCENES: Scene[] = [
       await page.goto('/');
       await row.waitFor();
       await page.evaluate(injectDatabaseFault, 'fail');
-      await row.tap();
+      await page.getByRole('searchbox').fill('Sample');
+      await getButton(page, t('common:actions.retry')).first().waitFor();
       await captureState('load-error');
       await page.goto('/analyses/deleted');
       await getVisibleText(page, t('common:notFound.title')).waitFor();

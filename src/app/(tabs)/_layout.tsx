@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { TabBar } from '@/components/shell/TabBar';
 import { useHasSideTabs } from '@/hooks/navigation/useHasSideTabs';
 
-export default function TabLayout(): ReactNode {
+export default function TabNavigatorLayout(): ReactNode {
   const tabBarPosition = useHasSideTabs() ? 'left' : 'bottom';
   return (
     <Tabs

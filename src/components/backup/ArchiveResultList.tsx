@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Banner } from '@/components/ui/Banner';
+import { Card } from '@/components/ui/Card';
 import { ARCHIVE_LIMITS } from '@/domain/backup/archiveLimits';
 import { useLocalizer } from '@/i18n/useLocalizer';
 import type { ArchiveOutcome, ArchiveResult } from '@/services/backup/archiveResult';
@@ -36,12 +36,12 @@ function OutcomeGroup({ outcome, names }: { outcome: ArchiveOutcome; names: stri
     maxSize: formatFileSize(ARCHIVE_LIMITS.storedSizeBytes),
   });
   return (
-    <View className="gap-1.5">
+    <Card className="p-1">
       <Banner tone={tone} message={message} />
       {(tone !== 'success' || names.length <= MAX_LISTED_SUCCESS_COUNT) && (
-        <AppText className="pl-9 pr-3">{names.join('\n')}</AppText>
+        <AppText className="py-2 pl-9 pr-3">{names.join('\n')}</AppText>
       )}
-    </View>
+    </Card>
   );
 }
 

@@ -4,6 +4,7 @@ import FolderOpen from 'lucide-react-native/icons/folder-open';
 import FolderOutput from 'lucide-react-native/icons/folder-output';
 import { type ReactNode, useState } from 'react';
 
+import { Banner } from '@/components/ui/Banner';
 import { GroupRow } from '@/components/ui/GroupRow';
 import { type MenuItem, MenuSheet } from '@/components/ui/MenuSheet';
 import { RowGroup } from '@/components/ui/RowGroup';
@@ -18,7 +19,7 @@ import { ChartNumberConflictSheet } from './ChartNumberConflictSheet';
 export function BackupGroup(): ReactNode {
   const { t, formatDate } = useLocalizer();
   const { lastBackupAt } = useSettings().settings;
-  const backup = useBackup();
+  const backup = useBackup(<Banner tone="warning" message={t('backup:notEncrypted')} />);
   const restore = useRestore();
   const [isRestoreMenuOpen, setIsRestoreMenuOpen] = useState(false);
 

@@ -21,6 +21,7 @@ function ChartNumberForm({ onResolve }: Pick<PendingConflict, 'onResolve'>): Rea
         placeholder={t('patients:form.optional')}
         value={text}
         onChangeText={setText}
+        autoCapitalize="characters"
         autoCorrect={false}
         errorMessage={isValid ? undefined : t('patients:errors.chartNumberTooLong', PATIENT_LIMITS)}
       />

@@ -1,4 +1,5 @@
 import FileDown from 'lucide-react-native/icons/file-down';
+import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -6,6 +7,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { ProgressBar } from '@/components/ui/ProgressBar';
+import { useWindowLayout } from '@/components/ui/useWindowLayout';
 import type { MediaFile } from '@/domain/media/mediaFile';
 import { estimateRemainingSeconds } from '@/domain/task/stageProgress';
 import { formatRemainingTime } from '@/helpers/files/importText';
@@ -49,17 +51,19 @@ function ImportProgress({ mediaFile }: { mediaFile: MediaFile }): ReactNode {
 
 export function ImportingFileRow({ mediaFile }: { mediaFile: MediaFile }): ReactNode {
   const { t } = useLocalizer();
+  const { isTextEnlarged } = useWindowLayout();
   const deletion = useMediaFileDeletion();
   return (
     <Card className="gap-3 p-3">
       <FileHeading icon={FileDown} tone="neutral" name={mediaFile.displayName}>
         <Button
+          isIconOnly={isTextEnlarged}
           variant="outline"
+          icon={isTextEnlarged ? X : undefined}
           label={t('common:actions.cancel')}
           aria-label={t('files:progress.cancel', { name: mediaFile.displayName })}
           isBusy={deletion.isPending}
           onPress={() => deletion.mutate(mediaFile)}
-          className="px-3"
         />
       </FileHeading>
       <ImportProgress mediaFile={mediaFile} />

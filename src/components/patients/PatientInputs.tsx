@@ -87,7 +87,7 @@ export function PatientInputs({ control, autoFocus }: PatientInputsProps): React
         placeholder: t('patients:form.optional'),
         multiline: true,
         textAlignVertical: 'top',
-        className: 'h-20',
+        className: 'h-24',
       })}
     </>
   );

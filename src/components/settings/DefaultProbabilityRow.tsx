@@ -42,7 +42,7 @@ export function DefaultProbabilityRow(): ReactNode {
             }))}
             value={settings.defaultProbability}
             onChange={handleChange}
-            chipClassName="min-w-[17%]"
+            chipClassName="min-w-[17%] px-1"
           />
         </Sheet>
       )}

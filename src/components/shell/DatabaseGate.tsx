@@ -1,5 +1,6 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { type ReactNode, useEffect } from 'react';
+import { View } from 'react-native';
 
 import { BrandMark } from '@/components/ui/BrandMark';
 import { ErrorState } from '@/components/ui/ErrorState';
@@ -44,7 +45,7 @@ export function DatabaseGate({ children }: { children: ReactNode }): ReactNode {
   }
   return (
     <Screen className="items-center justify-center">
-      <BrandMark size={96} />
+      <View accessible role="progressbar" aria-label={t('common:loading')}><BrandMark size={96} /></View>
     </Screen>
   );
 }

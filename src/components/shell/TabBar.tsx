@@ -12,7 +12,7 @@ import { Icon } from '@/components/ui/Icon';
 import { useHasSideTabs } from '@/hooks/navigation/useHasSideTabs';
 import { useLocalizer } from '@/i18n/useLocalizer';
 
-const TABS = [
+const TAB_ROUTES = [
   { routeName: 'index', labelKey: 'common:tabs.patients', icon: Users },
   { routeName: 'quick-analysis', labelKey: 'common:tabs.quickAnalysis', icon: Calculator },
   { routeName: 'settings', labelKey: 'common:tabs.settings', icon: Settings },
@@ -37,7 +37,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
     >
       {isVertical && <BrandMark size={44} />}
       <View role="tablist" className={isVertical ? 'w-[92px] gap-2' : 'flex-row'}>
-        {TABS.map(({ routeName, labelKey, icon }) => {
+        {TAB_ROUTES.map(({ routeName, labelKey, icon }) => {
           const isSelected = routeName === currentRouteName;
           const color = isSelected ? 'primary' : 'textMuted';
           return (

@@ -1,8 +1,8 @@
-import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 
 import { AppText } from './AppText';
+import { mergeClassNames } from './mergeClassNames';
 
 interface ChipGroupProps<Value> {
   label: string;
@@ -30,7 +30,7 @@ export function ChipGroup<Value extends string | number>({
             role="radio"
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
-            className={clsx(
+            className={mergeClassNames(
               'min-h-touch grow items-center justify-center rounded-control border px-3 active:opacity-70',
               isSelected ? 'border-primary bg-primarySoft' : 'border-border bg-card',
               chipClassName,

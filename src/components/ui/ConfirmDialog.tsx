@@ -5,6 +5,7 @@ import { useLocalizer } from '@/i18n/useLocalizer';
 
 import { AppText } from './AppText';
 import { Button } from './Button';
+import { DialogTitle } from './DialogTitle';
 import { CenteredPanel } from './overlay/CenteredPanel';
 import { Overlay } from './overlay/Overlay';
 
@@ -36,9 +37,7 @@ export function ConfirmDialog({
     <Overlay label={title} onRequestClose={() => onAnswer(false)}>
       <CenteredPanel maxWidth={420}>
         <View className="gap-2">
-          <AppText role="heading" variant="heading">
-            {title}
-          </AppText>
+          <DialogTitle title={title} />
           <AppText color="textMuted">{message}</AppText>
         </View>
         {details}

@@ -4,8 +4,8 @@ import { View } from 'react-native';
 
 import { useLocalizer } from '@/i18n/useLocalizer';
 
-import { AppText } from './AppText';
 import { Button } from './Button';
+import { DialogTitle } from './DialogTitle';
 import { BottomPanel } from './overlay/BottomPanel';
 import { CenteredPanel } from './overlay/CenteredPanel';
 import { Overlay } from './overlay/Overlay';
@@ -43,9 +43,7 @@ export function Sheet({
   const content = (
     <>
       <View className="-my-2 flex-row items-center gap-2">
-        <AppText role="heading" variant="heading" className="flex-1 py-2">
-          {title}
-        </AppText>
+        <DialogTitle title={title} className="flex-1 py-2" />
         <Button
           isIconOnly
           variant="plain"

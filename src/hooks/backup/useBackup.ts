@@ -1,3 +1,5 @@
+import type { ReactNode } from 'react';
+
 import { useLocalizer } from '@/i18n/useLocalizer';
 import { useDependencies } from '@/providers/dependenciesContext';
 import { useDialogs } from '@/providers/DialogProvider';
@@ -8,7 +10,7 @@ import { backUpAllPatients } from '@/services/backup/backUpAllPatients';
 import { type ArchiveTask, useArchiveTask } from './useArchiveTask';
 import { useSettingsUpdate } from '../settings/useSettingsUpdate';
 
-export function useBackup(): ArchiveTask<void> {
+export function useBackup(confirmationDetails: ReactNode): ArchiveTask<void> {
   const { t } = useLocalizer();
   const context = useServiceContext();
   const { filePicker } = useDependencies();
@@ -22,7 +24,8 @@ export function useBackup(): ArchiveTask<void> {
     }
     const isConfirmed = await requestConfirmation({
       title: t('backup:backUp.label'),
-      message: `${t('backup:backUp.message')}\n\n${t('backup:notEncrypted')}`,
+      message: t('backup:backUp.message'),
+ details: confirmationDetails,
       confirmLabel: t('files:import.directory'),
     });
     const directory = isConfirmed && (await filePicker.pickWritableDirectory());

@@ -16,7 +16,7 @@ export function CenteredPanel({ maxWidth, footer, children }: CenteredPanelProps
   return (
     <View
       pointerEvents="box-none"
-      className="flex-1 items-center justify-center px-6 py-3"
+      className="flex-1 items-center justify-center px-4 py-3"
       style={{ marginTop: insets.top, marginBottom: insets.bottom }}
     >
       <View
