@@ -26,11 +26,13 @@ export function createReconstructionStore(threshold: number): ReconstructionStor
   }));
 }
 
+export type ThresholdError = 'tooHigh' | 'tooLow';
+
 /** Returns why the threshold leaves nothing to show in `series`, or null. */
 export function findThresholdError(
   { mode, threshold, summary }: ReconstructionState,
   series: Pick<SeriesManifest, 'valueRange'>,
-): 'tooHigh' | 'tooLow' | null {
+): ThresholdError | null {
   if (!summary) return null;
   if (threshold > summary.maximumValue) return 'tooHigh';
   return mode === 'isosurface' && threshold <= series.valueRange.minimum ? 'tooLow' : null;

@@ -121,7 +121,7 @@ describe('DICOM viewer', () => {
   it('labels an uncalibrated distance in the list and once it is selected', async () => {
     await renderStudy([DETECTOR_IMAGE], { measurement: {} });
     await pressButton('Saved');
-    await pressButton(/^5\.0\smm\s+Uncalibrated/);
+    await pressButton('Uncalibrated');
     expect(await screen.findByText('Uncalibrated distance')).toBeOnTheScreen();
   });
 

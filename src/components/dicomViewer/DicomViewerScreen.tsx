@@ -1,7 +1,7 @@
 import { clsx } from 'clsx';
 import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
 import { Screen } from '@/components/ui/Screen';
 import { useWindowLayout } from '@/components/ui/useWindowLayout';
@@ -44,17 +44,23 @@ function DicomViewer(study: Study): ReactNode {
       <StudyHeader study={study} onReconstructionPress={handleReconstructionPress}>
         {hasSideToolbar && <View className="-my-1.5 w-[360px]">{toolOptions}</View>}
       </StudyHeader>
-      <StudyNotices
-        study={study}
-        loadStore={view.loadStore}
-        requestDiscard={measurementTool.requestDiscard}
-      />
       <View className="flex-1 flex-row gap-2 px-4 pb-2">
-        {hasSideToolbar && <View>{toolbar}</View>}
-        <PaneGrid {...toolProps} />
+        {hasSideToolbar && (
+          <ScrollView alwaysBounceVertical={false} className="grow-0">
+            {toolbar}
+          </ScrollView>
+        )}
+        <View className="flex-1">
+          <StudyNotices
+            study={study}
+            loadStore={view.loadStore}
+            requestDiscard={measurementTool.requestDiscard}
+          />
+          <PaneGrid {...toolProps} />
+        </View>
       </View>
       {!hasSideToolbar && (
-        <View className={clsx('px-4 pb-3', isWide ? 'flex-row items-center gap-2' : 'gap-1.5')}>
+        <View className={clsx('gap-2 px-4 pb-3', isWide && 'flex-row items-center')}>
           <View className={clsx(isWide && 'flex-1')}>{toolOptions}</View>
           <View className={clsx(isWide && 'flex-1')}>{toolbar}</View>
         </View>

@@ -12,7 +12,7 @@ interface OverlayLabelProps {
 /** Text above an image. Its background keeps it legible on white bone. */
 export function OverlayLabel({ text, color = 'textMuted' }: OverlayLabelProps): ReactNode {
   return (
-    <View className="rounded-md bg-background px-1.5 py-0.5">
+    <View className="rounded bg-background px-1">
       <AppText isNumeric variant="micro" weight="semibold" color={color}>
         {text}
       </AppText>

@@ -36,7 +36,7 @@ export function SliceControls({
   return (
     <View className="bg-card">
       {isCompact && (
-        <View className="-mb-2 flex-row justify-between px-3 pt-1">
+        <View className="-mb-2 flex-row justify-between px-2 pt-1">
           <AppText variant="micro" weight="semibold" color={PLANE_COLORS[plane.name]}>
             {paneLabel}
           </AppText>

@@ -5,7 +5,8 @@ import { View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { MeasurablePane } from '@/components/viewer/MeasurablePane';
-import { isRadiograph } from '@/domain/volume/seriesTraits';
+import { PaneFrame } from '@/components/viewer/PaneFrame';
+import { isCalibrated, isRadiograph } from '@/domain/volume/seriesTraits';
 import { qualifyLength } from '@/helpers/studies/studyText';
 import { usePaneGestures } from '@/hooks/dicomViewer/usePaneGestures';
 import { useSliceLines } from '@/hooks/dicomViewer/useSliceLines';
@@ -40,14 +41,23 @@ export function SlicePane({ view, tool, measurementTool, pane, frame }: SlicePan
   const isMain = pane === visiblePanes[0];
   const isEnlarged = visiblePanes.length === 1;
   const isCompact = frame.width < MIN_REGULAR_WIDTH;
+  // A compact pane has no room for the label of an uncalibrated scale.
+  const hasScaleBar = !isCompact || isCalibrated(series);
   const label = t(isVolume ? `dicomViewer:planes.${pane.name}` : 'dicomViewer:image');
 
   return (
     <View
-      className="absolute overflow-hidden"
+      className="absolute"
       style={{ left: frame.x, top: frame.y, width: frame.width, height: frame.height }}
     >
       <View className="flex-1">
+        <View pointerEvents="none" className="absolute left-2 top-2 max-w-[38%] items-start gap-1">
+          {isVolume && !isCompact && <OverlayLabel text={label} color={PLANE_COLORS[pane.name]} />}
+          {isMain && isVolume && <CrosshairValue view={view} />}
+        </View>
+        <View pointerEvents="none" className="absolute bottom-2 right-2 max-w-[40%]">
+          {isMain && <WindowValues store={sliceStore} />}
+        </View>
         <MeasurablePane
           {...gestures}
           store={pane.store}
@@ -63,13 +73,8 @@ export function SlicePane({ view, tool, measurementTool, pane, frame }: SlicePan
         >
           {isVolume && <CrosshairOverlay view={view} pane={pane} isDimmed={tool === 'measure'} />}
           <SeriesOrientationMarks series={series} store={pane.store} />
-          <ScaleBar series={series} store={pane.store} />
+          {hasScaleBar && <ScaleBar series={series} store={pane.store} />}
         </MeasurablePane>
-        <View pointerEvents="none" className="absolute left-2 top-2 items-start gap-1">
-          {isVolume && !isCompact && <OverlayLabel text={label} color={PLANE_COLORS[pane.name]} />}
-          {isMain && <WindowValues store={sliceStore} />}
-          {isMain && isVolume && <CrosshairValue view={view} />}
-        </View>
         {isVolume && (
           <View className="absolute right-0 top-0">
             <View className="absolute inset-2 rounded-md bg-background" />
@@ -88,13 +93,7 @@ export function SlicePane({ view, tool, measurementTool, pane, frame }: SlicePan
       {pane.depthsMm.length > 1 && (
         <SliceControls store={sliceStore} plane={pane} paneLabel={label} isCompact={isCompact} />
       )}
-      {/* The canvas is below the pane and cannot be clipped, so a wide border covers its corners. */}
-      <View
-        pointerEvents="none"
-        className="absolute -inset-2 rounded-[22px] border-8 border-background"
-      >
-        <View className="flex-1 rounded-card border border-border" />
-      </View>
+      <PaneFrame />
     </View>
   );
 }

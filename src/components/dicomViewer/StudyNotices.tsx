@@ -38,7 +38,12 @@ export function StudyNotices({ study, loadStore, requestDiscard }: StudyNoticesP
   if (notices.length === 0) return null;
 
   return (
-    <ScrollView className="mb-2 max-h-[25%] grow-0" contentContainerClassName="gap-1 px-4">
+    <ScrollView
+      persistentScrollbar
+      alwaysBounceVertical={false}
+      className="mb-2 max-h-[40%] grow-0"
+      contentContainerClassName="gap-1"
+    >
       {notices.map(({ name, message }) => (
         <Banner
           key={name}

@@ -59,7 +59,7 @@ export function StudyToolbar(props: StudyToolbarProps): ReactNode {
 
   return (
     <>
-      <ActionBar actions={actions} isVertical={props.isVertical} className="min-w-20 shrink" />
+      <ActionBar actions={actions} isVertical={props.isVertical} className="min-w-20" />
       {isListOpen && (
         <SavedMeasurementsSheet
           tool={measurementTool}

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { AppText } from '@/components/ui/AppText';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
-import { MeasurementBar } from '@/components/viewer/MeasurementBar';
+import { MEASUREMENT_BAR_HEIGHT, MeasurementBar } from '@/components/viewer/MeasurementBar';
 import { hasHounsfieldUnits, isCalibrated } from '@/domain/volume/seriesTraits';
 import { WINDOW_PRESETS } from '@/domain/volume/valueWindow';
 import type { StudyView } from '@/hooks/dicomViewer/useStudyView';
@@ -50,8 +50,9 @@ function ToolOptionsContent({ view, tool, measurementTool }: ToolProps): ReactNo
 
 /** The measurement bar, the window presets or a hint, at one height so that the panes stay still. */
 export function ToolOptions(props: ToolProps): ReactNode {
+  const { fontScale } = useWindowDimensions();
   return (
-    <View className="min-h-14 justify-center">
+    <View className="justify-center" style={{ minHeight: MEASUREMENT_BAR_HEIGHT * fontScale }}>
       <ToolOptionsContent {...props} />
     </View>
   );

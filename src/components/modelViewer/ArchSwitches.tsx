@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Banner } from '@/components/ui/Banner';
-import { Button } from '@/components/ui/Button';
+import { PaneSwitch } from '@/components/viewer/PaneSwitch';
 import { ViewerProgress } from '@/components/viewer/ViewerProgress';
 import { type Arch, ARCHES } from '@/domain/dentition/arch';
 import type { ModelDisplay } from '@/hooks/modelViewer/useModelDisplay';
@@ -29,15 +29,12 @@ export function ArchSwitches({ ownArch, display }: ArchSwitchesProps): ReactNode
             const otherScan = arch === ownArch ? 'opposing' : 'own';
             const isShown = shownScans !== otherScan;
             return (
-              <Button
+              <PaneSwitch
                 key={arch}
-                role="switch"
-                aria-checked={isShown}
-                variant={isShown ? 'soft' : 'outline'}
-                icon={isShown ? Eye : EyeOff}
                 label={t(`modelViewer:arch.${arch}`)}
-                onPress={() => showScans(isShown ? otherScan : 'both')}
-                className="border border-border px-3"
+                icon={isShown ? Eye : EyeOff}
+                isOn={isShown}
+                onToggle={() => showScans(isShown ? otherScan : 'both')}
               />
             );
           })}

@@ -1,6 +1,7 @@
 import { lazy, type ReactNode, useState } from 'react';
 
 import { CanvasBoundary } from '@/components/viewer/CanvasBoundary';
+import { EdgeFade } from '@/components/viewer/EdgeFade';
 import { MeasurablePane, type MeasurablePaneProps } from '@/components/viewer/MeasurablePane';
 import { OrientationMarks } from '@/components/viewer/OrientationMarks';
 import { ViewerBackdrop } from '@/components/viewer/ViewerBackdrop';
@@ -56,6 +57,7 @@ export function ModelPane({
           onSceneCreate={setScene}
         />
       </CanvasBoundary>
+      <EdgeFade />
       <MeasurablePane
         {...paneProps}
         label={t('modelViewer:paneLabel')}

@@ -35,9 +35,9 @@ function ModelViewer({ scan }: { scan: Scan }): ReactNode {
   return (
     <Screen>
       <TitleBar
-        maxTitleLineCount={1}
+        isFileTitle
         title={scan.displayName}
-        subtitle={joinDetails([patient?.name, formatDate(scan.importedAt)])}
+        subtitle={joinDetails([formatDate(scan.importedAt), patient?.name])}
         onBackPress={navigateBack}
       >
         <Button

@@ -52,6 +52,7 @@ export function ModelWorkspace(props: ModelWorkspaceProps): ReactNode {
       onPress() {
         if (tool.draft?.points.length === 1) tool.discardDraft();
         setIsMeasuring(!isMeasuring);
+        setIsViewPickerOpen(false);
       },
     },
     {

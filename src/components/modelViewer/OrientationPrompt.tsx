@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
+import { NonShrinkingView } from '@/components/viewer/NonShrinkingView';
 import type { OrientationEditor } from '@/hooks/modelViewer/useOrientationEditor';
 import { useLocalizer } from '@/i18n/useLocalizer';
 
@@ -25,9 +26,9 @@ export function OrientationPrompt({ editor, onClose }: OrientationPromptProps): 
       <AppText role="heading" weight="semibold">
         {t('modelViewer:orientation.title')}
       </AppText>
-      <AppText aria-live="polite" color="textMuted" className="min-h-[66px]">
-        {t(`modelViewer:orientation.${editor.step}`)}
-      </AppText>
+      <NonShrinkingView aria-live="polite">
+        <AppText color="textMuted">{t(`modelViewer:orientation.${editor.step}`)}</AppText>
+      </NonShrinkingView>
       <View className="flex-row flex-wrap gap-2">
         <Button
           variant="outline"

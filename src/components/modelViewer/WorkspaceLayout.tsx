@@ -31,7 +31,10 @@ export function WorkspaceLayout(props: WorkspaceLayoutProps): ReactNode {
       <ScrollView
         alwaysBounceVertical={false}
         className={clsx('grow-0', isShort && 'max-w-64')}
-        contentContainerClassName={clsx('items-center gap-2 pb-3', isShort ? 'px-2' : 'px-4 pt-2')}
+        contentContainerClassName={clsx(
+          'items-center gap-2 pb-3',
+          isShort ? 'pl-2 pr-4' : 'px-4 pt-2',
+        )}
       >
         {props.prompt || (
           <>

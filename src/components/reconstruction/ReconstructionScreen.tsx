@@ -20,8 +20,8 @@ import { useLocalizer } from '@/i18n/useLocalizer';
 
 import { CutSlider } from './CutSlider';
 import { ReconstructionPane } from './ReconstructionPane';
-import { ReconstructionToolbar } from './ReconstructionToolbar';
 import { ThresholdControls } from './ThresholdControls';
+import { ViewButtons } from './ViewButtons';
 
 function ReconstructionViewer(study: Study): ReactNode {
   const { t } = useLocalizer();
@@ -44,15 +44,17 @@ function ReconstructionViewer(study: Study): ReactNode {
           onPress={() => reconstruction.resetView()}
         />
       </TitleBar>
-      <StudyNotices study={study} loadStore={reconstruction.loadStore} />
       <View className={clsx('flex-1', hasSidePanel && 'flex-row')}>
-        <ReconstructionPane reconstruction={reconstruction} />
+        <View className={clsx('flex-1 pl-4', hasSidePanel ? 'pb-3' : 'pb-2 pr-4')}>
+          <StudyNotices study={study} loadStore={reconstruction.loadStore} />
+          <ReconstructionPane reconstruction={reconstruction} />
+        </View>
         <ScrollView
           alwaysBounceVertical={false}
           className={clsx('grow-0', hasSidePanel ? 'w-[390px]' : 'w-full max-w-xl self-center')}
           contentContainerClassName="gap-2 px-4 pb-3"
         >
-          <ReconstructionToolbar reconstruction={reconstruction} />
+          <ViewButtons onSelect={reconstruction.showView} />
           <Card className="px-3 py-1">
             <ThresholdControls reconstruction={reconstruction} />
             <CutSlider store={reconstruction.store} />

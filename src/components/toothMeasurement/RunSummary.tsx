@@ -1,17 +1,15 @@
 import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
+import { NonShrinkingView } from '@/components/viewer/NonShrinkingView';
 import type { AnalysisField } from '@/domain/analysis/analysisField';
 import { getFieldArch } from '@/domain/scan/fieldGeometry';
 import { formatFieldDescription, formatFieldTitle } from '@/helpers/analyses/fieldText';
 import type { Localizer } from '@/i18n/localizer';
 import { useLocalizer } from '@/i18n/useLocalizer';
 import type { MeasuringRun } from '@/stores/measuringRunStore';
-import { TYPE_SCALE } from '@/tokens/typography';
-
-const TEXT_HEIGHT = TYPE_SCALE.heading.lineHeight + 3 * TYPE_SCALE.caption.lineHeight;
 
 function getStepTexts(
   localizer: Localizer,
@@ -48,32 +46,32 @@ interface RunSummaryProps {
 
 /** Names the field to measure, says what to tap, and shows the progress along its arch. */
 export function RunSummary({ run, children }: RunSummaryProps): ReactNode {
-  const { fontScale } = useWindowDimensions();
   const { title, description, hint } = getStepTexts(useLocalizer(), run);
   const archFields = run.fields.filter(
     (field) => getFieldArch(field) === getFieldArch(run.activeField),
   );
   return (
     <View className="gap-2">
-      <View className="flex-row items-start gap-2">
-        {/* A constant height keeps the model still between the two taps. */}
-        <View aria-live="polite" className="flex-1" style={{ minHeight: TEXT_HEIGHT * fontScale }}>
-          <AppText role="heading" variant="heading">
-            {title}
-          </AppText>
-          <AppText
-            variant="caption"
-            weight="semibold"
-            color={run.isFinished ? 'primary' : 'warning'}
-          >
-            {description}
-          </AppText>
-          <AppText variant="caption" color="textMuted">
-            {hint}
-          </AppText>
+      <NonShrinkingView aria-live="polite">
+        <View className="flex-row items-start gap-2">
+          <View className="flex-1">
+            <AppText role="heading" variant="heading">
+              {title}
+            </AppText>
+            <AppText
+              variant="caption"
+              weight="semibold"
+              color={run.isFinished ? 'primary' : 'warning'}
+            >
+              {description}
+            </AppText>
+          </View>
+          {children}
         </View>
-        {children}
-      </View>
+        <AppText variant="caption" color="textMuted" className="mt-0.5">
+          {hint}
+        </AppText>
+      </NonShrinkingView>
       <View aria-hidden className="flex-row gap-1">
         {archFields.map((field) => (
           <View

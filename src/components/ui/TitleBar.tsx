@@ -7,8 +7,8 @@ import { useWindowLayout } from './useWindowLayout';
 
 interface TitleBarProps {
   title?: string;
-  /** Set it to 1 for a file name, which would wrap in the middle of a word. */
-  maxTitleLineCount?: number;
+  /** On a phone, a file's name and details are set smaller, so that they fit. */
+  isFileTitle?: boolean;
   subtitle?: string;
   onBackPress: () => void;
   /** The screen's actions, shown at the end of the row. */
@@ -17,15 +17,20 @@ interface TitleBarProps {
 
 export function TitleBar({
   title,
-  maxTitleLineCount = 2,
+  isFileTitle = false,
   subtitle,
   onBackPress,
   children,
 }: TitleBarProps): ReactNode {
-  const { isTextEnlarged, isWide } = useWindowLayout();
+  const { isTextEnlarged, isWide, isTablet } = useWindowLayout();
+  const isDense = isFileTitle && !isTablet;
   const hasSubtitleRow = isTextEnlarged && !isWide && Boolean(children);
   const subtitleText = subtitle !== undefined && (
-    <AppText variant="caption" color="textMuted" numberOfLines={isTextEnlarged ? 2 : 1}>
+    <AppText
+      variant={isDense ? 'micro' : 'caption'}
+      color="textMuted"
+      numberOfLines={isTextEnlarged || isDense ? 2 : 1}
+    >
       {subtitle}
     </AppText>
   );
@@ -35,7 +40,12 @@ export function TitleBar({
         <BackButton onPress={onBackPress} />
         <View className="ml-1 flex-1">
           {title !== undefined && (
-            <AppText role="heading" variant="heading" numberOfLines={maxTitleLineCount}>
+            <AppText
+              role="heading"
+              variant={isDense ? 'body' : 'heading'}
+              weight="semibold"
+              numberOfLines={2}
+            >
               {title}
             </AppText>
           )}

@@ -1,6 +1,6 @@
 import X from 'lucide-react-native/icons/x';
 import { type ReactNode, useState } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
@@ -11,6 +11,9 @@ import { formatMeasurementLabel } from '@/helpers/formatMeasurementLabel';
 import type { MeasurementTool } from '@/hooks/measurements/useMeasurementTool';
 import { useLocalizer } from '@/i18n/useLocalizer';
 import { useDialogs } from '@/providers/DialogProvider';
+
+/** At a font scale of 1. */
+export const MEASUREMENT_BAR_HEIGHT = 54;
 
 interface MeasurementBarProps {
   tool: MeasurementTool;
@@ -23,6 +26,7 @@ export function MeasurementBar({ tool, warning }: MeasurementBarProps): ReactNod
   const localizer = useLocalizer();
   const { t, formatMm } = localizer;
   const { showErrorToast } = useDialogs();
+  const { fontScale } = useWindowDimensions();
   const [isLabelSheetOpen, setIsLabelSheetOpen] = useState(false);
   const { draft, savedQuery } = tool;
   const [pointA, pointB] = draft?.points ?? [];
@@ -41,7 +45,10 @@ export function MeasurementBar({ tool, warning }: MeasurementBarProps): ReactNod
   }
 
   return (
-    <Card className="min-h-14 w-full max-w-md flex-row items-center gap-1 py-1 pr-1.5">
+    <Card
+      className="w-full max-w-md flex-row items-center gap-1 py-1 pr-1"
+      style={{ minHeight: MEASUREMENT_BAR_HEIGHT * fontScale }}
+    >
       <View aria-live="polite" className="flex-1">
         {pointB ? (
           <>

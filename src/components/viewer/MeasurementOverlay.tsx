@@ -50,8 +50,13 @@ export function MeasurementOverlay({
       text: points.length === 2 ? formatLabel(calculateDistanceMm(points[0], points[1])) : '',
     }))
     .sort((a, b) => Number(a.isActive) - Number(b.isActive));
-  const labels = layOutLabels(segments, size, labelOrigin && projectPoint(viewport, labelOrigin));
   const magnifier = draggedPoint && getMagnifier(viewport, draggedPoint);
+  // The magnifier shows the distance of the dragged line.
+  const labels = layOutLabels(
+    segments.filter(({ id }) => id !== draggedPoint?.lineId),
+    size,
+    labelOrigin && projectPoint(viewport, labelOrigin),
+  );
   const marks = (
     <>
       {labels.map(({ segment, center }) => (

@@ -40,8 +40,8 @@ function EdgeMark({
   });
   if (!direction || (isLateralOnly && direction !== 'left' && direction !== 'right')) return null;
   return (
-    <View className={clsx('absolute inset-2', edge.className)}>
-      <View className="min-w-6 items-center rounded-md bg-background px-1.5 py-0.5">
+    <View className={clsx('absolute inset-1.5', edge.className)}>
+      <View className="min-w-[18px] items-center rounded bg-background px-1">
         <AppText variant="caption" weight="bold">
           {t(`viewer:directions.${direction}`)}
         </AppText>

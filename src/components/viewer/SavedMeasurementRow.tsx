@@ -1,7 +1,7 @@
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import { type ReactNode, useState } from 'react';
-import { Pressable } from 'react-native';
+import { Pressable, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
@@ -62,12 +62,19 @@ export function SavedMeasurementRow({
         <AppText weight="semibold" numberOfLines={2}>
           {label}
         </AppText>
-        <AppText variant="caption" color="textMuted">
+        <View className="flex-row flex-wrap items-baseline gap-x-2">
           <AppText isNumeric weight="semibold" color="primary">
-            {`${formatMm(distanceMm)}  `}
+            {formatMm(distanceMm)}
           </AppText>
-          {joinDetails([detail, formatDate(createdAt)])}
-        </AppText>
+          <AppText variant="caption" color="textMuted">
+            {formatDate(createdAt)}
+          </AppText>
+        </View>
+        {Boolean(detail) && (
+          <AppText variant="caption" color="textMuted">
+            {detail}
+          </AppText>
+        )}
       </Pressable>
       {fieldId === null && (
         <Button

@@ -11,7 +11,7 @@ import {
 
 export type UniformValues = Record<string, unknown>;
 
-export interface RowRange {
+interface RowRange {
   firstRow: number;
   rowCount: number;
 }

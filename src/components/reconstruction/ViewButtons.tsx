@@ -2,14 +2,12 @@ import ArrowDownToLine from 'lucide-react-native/icons/arrow-down-to-line';
 import ArrowLeftToLine from 'lucide-react-native/icons/arrow-left-to-line';
 import ArrowRightToLine from 'lucide-react-native/icons/arrow-right-to-line';
 import ArrowUpToLine from 'lucide-react-native/icons/arrow-up-to-line';
-import Radiation from 'lucide-react-native/icons/radiation';
 import ScanFace from 'lucide-react-native/icons/scan-face';
 import type { ReactNode } from 'react';
-import { useStore } from 'zustand';
 
-import { ActionBar, type BarAction } from '@/components/ui/ActionBar';
-import type { Reconstruction } from '@/hooks/reconstruction/useReconstruction';
+import { ActionBar } from '@/components/ui/ActionBar';
 import { useLocalizer } from '@/i18n/useLocalizer';
+import type { StandardView } from '@/rendering/camera/standardViews';
 
 /** Each arrow is the view's line of sight, as seen from the front. */
 const VIEWS = [
@@ -20,26 +18,12 @@ const VIEWS = [
   { view: 'bottom', labelKey: 'reconstruction:views.bottom', icon: ArrowUpToLine },
 ] as const;
 
-export function ReconstructionToolbar({
-  reconstruction: { store, showView },
-}: {
-  reconstruction: Reconstruction;
-}): ReactNode {
+export function ViewButtons({ onSelect }: { onSelect: (view: StandardView) => void }): ReactNode {
   const { t } = useLocalizer();
-  const isMaximumIntensity = useStore(store, ({ mode }) => mode === 'maximumIntensity');
-  const actions: BarAction[] = [
-    ...VIEWS.map(({ view, labelKey, icon }) => ({
-      label: t(labelKey),
-      icon,
-      onPress: () => showView(view),
-    })),
-    {
-      label: t('reconstruction:xRay'),
-      icon: Radiation,
-      isActive: isMaximumIntensity,
-      onPress: () =>
-        store.setState({ mode: isMaximumIntensity ? 'isosurface' : 'maximumIntensity' }),
-    },
-  ];
+  const actions = VIEWS.map(({ view, labelKey, icon }) => ({
+    label: t(labelKey),
+    icon,
+    onPress: () => onSelect(view),
+  }));
   return <ActionBar actions={actions} />;
 }
