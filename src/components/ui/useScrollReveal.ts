@@ -29,6 +29,8 @@ export function useScrollReveal(margins: { top: number; bottom: number }): Scrol
       revealedViewRef.current = view;
       if (!contentRef.current || viewportRef.current.height === 0) return;
       view?.measureLayout(contentRef.current, (_left, top, _width, viewHeight) => {
+        // A measurement can arrive after a later view was revealed, and would scroll away from it.
+        if (view !== revealedViewRef.current) return;
         const { offset, height } = viewportRef.current;
         const bottom = top + Math.min(viewHeight, MAX_REVEALED_HEIGHT) + margins.bottom;
         const y = Math.max(0, clampValue(offset, bottom - height, top - margins.top));
