@@ -30,7 +30,6 @@ export const ANALYSIS_SCENES: Scene[] = [
       await openForm(context, 'bolton');
       await typeLengths(page, [10.4, 6.7, 7.1, 7.8, 6, 8.6, 8.6, 7.9, 18]);
       await captureState('invalid-width');
-      await tapButton('analyses:keypad.hide');
       await scrollToSection(context, 'analyses:bolton.ratio.anterior');
       await captureState('pending-results');
       await discardForm(context);
