@@ -9,7 +9,7 @@ async function loadDatabase(bytes: Uint8Array): Promise<void> {
   });
 }
 
-/** Defines the global loadDatabase, with which benchmarks replace the preview's database file. */
+/** Defines the global loadDatabase, with which benchmarks and scenes replace the database file. */
 export function installDatabaseLoader(): void {
   Object.assign(globalThis, { loadDatabase });
 }

@@ -29,16 +29,22 @@ describe('privacy cover', () => {
     expect(screen.getByLabelText('Content hidden')).toBeOnTheScreen();
   });
 
-  it('is removed on return, without a lock by default', async () => {
+  it('is removed on return', async () => {
     await renderApp();
     await emitAppState('background');
     await emitAppState('active');
     expect(screen.queryByLabelText('Content hidden')).toBeNull();
-    expect(screen.queryByText('Arcada is locked')).toBeNull();
   });
 });
 
 describe('app lock', () => {
+  it('is off by default', async () => {
+    await renderApp();
+    await emitAppState('background');
+    await emitAppState('active');
+    expect(screen.queryByText('Arcada is locked')).toBeNull();
+  });
+
   it('turns on after the owner authenticates', async () => {
     await renderApp({ href: '/settings' });
     await pressControl('switch', 'App lock');

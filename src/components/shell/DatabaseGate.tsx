@@ -45,7 +45,9 @@ export function DatabaseGate({ children }: { children: ReactNode }): ReactNode {
   }
   return (
     <Screen className="items-center justify-center">
-      <View accessible role="progressbar" aria-label={t('common:loading')}><BrandMark size={96} /></View>
+      <View accessible role="progressbar" aria-label={t('common:loading')}>
+        <BrandMark size={96} />
+      </View>
     </Screen>
   );
 }

@@ -1,3 +1,4 @@
+import { clsx } from 'clsx';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Stethoscope from 'lucide-react-native/icons/stethoscope';
 import type { ReactNode } from 'react';
@@ -8,7 +9,7 @@ import { Card } from '@/components/ui/Card';
 import { IconTile } from '@/components/ui/IconTile';
 import { useLocalizer } from '@/i18n/useLocalizer';
 
-export function DisclaimerNotices(): ReactNode {
+export function DisclaimerNotices({ isHorizontal = false }: { isHorizontal?: boolean }): ReactNode {
   const { t } = useLocalizer();
   const notices = [
     {
@@ -23,9 +24,9 @@ export function DisclaimerNotices(): ReactNode {
     },
   ];
   return (
-    <View className="gap-2">
+    <View className={clsx('gap-2', isHorizontal && 'flex-row')}>
       {notices.map(({ icon, title, message }) => (
-        <Card key={title} className="gap-2">
+        <Card key={title} className={clsx('gap-2', isHorizontal && 'flex-1')}>
           <View className="flex-row items-center gap-3">
             <IconTile icon={icon} size={36} />
             <AppText weight="semibold" className="flex-1">

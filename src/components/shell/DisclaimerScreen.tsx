@@ -16,18 +16,19 @@ import { WelcomePanel } from './WelcomePanel';
 
 export function DisclaimerScreen(): ReactNode {
   const { t } = useLocalizer();
-  const { isExpanded, isShort } = useWindowLayout();
+  const { isWide, isExpanded, isShort } = useWindowLayout();
   const { updateSettings } = useSettings();
   const { submit, isSubmitting, hasFailed } = useSubmission(() =>
     updateSettings({ disclaimerAccepted: true }),
   );
   const hasTwoColumns = isExpanded || isShort;
+  const hasNoticeRow = isWide && !hasTwoColumns;
 
   return (
     <Screen className="flex-row">
       {hasTwoColumns && <WelcomePanel className={clsx('my-4 ml-4', isShort ? 'w-2/5' : 'w-1/2')} />}
       <View className="flex-1 items-center justify-center">
-        <View className={clsx('max-h-[920px] w-full max-w-lg shrink', !hasTwoColumns && 'grow')}>
+        <View className={clsx('w-full shrink', hasTwoColumns ? 'max-w-lg' : 'grow')}>
           <ScrollView
             tabIndex={0}
             alwaysBounceVertical={false}
@@ -39,9 +40,9 @@ export function DisclaimerScreen(): ReactNode {
                 {t('common:disclaimer.heading')}
               </AppText>
             )}
-            <DisclaimerNotices />
+            <DisclaimerNotices isHorizontal={hasNoticeRow} />
           </ScrollView>
-          <View className="gap-3 p-4">
+          <View className="w-full max-w-lg gap-3 self-center p-4">
             {hasFailed && <Banner tone="danger" message={t('common:changeError')} />}
             <Button
               label={t('common:disclaimer.accept')}

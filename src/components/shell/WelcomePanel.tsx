@@ -5,20 +5,24 @@ import { useWindowDimensions, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { ArchIllustration } from '@/components/ui/ArchIllustration';
 import { useWindowLayout } from '@/components/ui/useWindowLayout';
+import { clampValue } from '@/domain/math/clampValue';
 import { useLocalizer } from '@/i18n/useLocalizer';
 import { PALETTES } from '@/tokens/colors';
 
-const MAX_ILLUSTRATION_WIDTH = 440;
+/** The height that the disclaimer's text and button take on a phone. */
+const PHONE_TEXT_HEIGHT = 550;
 
 /** The app's name and purpose. Like the app icon, it has the same colors in both schemes. */
 export function WelcomePanel({ className }: { className: string }): ReactNode {
   const { t } = useLocalizer();
   const { height } = useWindowDimensions();
-  const { isWide, isExpanded, isTextEnlarged } = useWindowLayout();
+  const { isWide, isShort, isTextEnlarged } = useWindowLayout();
   const textStyle = { color: PALETTES.light.onPrimary };
   // Enlarged text on a phone needs the room, so that the clinical notice shows without scrolling.
   const hasIllustration = isWide || !isTextEnlarged;
-  const illustrationWidth = Math.min(MAX_ILLUSTRATION_WIDTH, height * (isWide ? 0.52 : 0.3));
+  const illustrationWidth = isWide
+    ? Math.min(height * 0.52, 520)
+    : clampValue(height - PHONE_TEXT_HEIGHT, 140, 264);
 
   return (
     <View
@@ -33,7 +37,7 @@ export function WelcomePanel({ className }: { className: string }): ReactNode {
           {t('common:appName')}
         </AppText>
         <AppText
-          variant={isExpanded ? 'heading' : 'body'}
+          variant={isWide && !isShort ? 'heading' : 'body'}
           weight="regular"
           className="text-center"
           style={textStyle}

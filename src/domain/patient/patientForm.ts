@@ -26,7 +26,11 @@ function normalizeChartNumber(text: string): string {
   return normalizeLine(text).replace(/^# ?/, '');
 }
 
-function createTextSchema(normalizeText: (text: string) => string, maxLength: number, errorCode: PatientErrorCode): z.ZodString {
+function createTextSchema(
+  normalizeText: (text: string) => string,
+  maxLength: number,
+  errorCode: PatientErrorCode,
+): z.ZodString {
   return z
     .string()
     .overwrite(normalizeText)
@@ -40,8 +44,12 @@ function convertEmptyToNull(text: string): string | null {
 
 /** Validates the form's values and converts them to PatientFields. */
 export const patientFormSchema = z.object({
-  name: createTextSchema(normalizeLine, PATIENT_LIMITS.maxNameLength, 'nameTooLong').min(1, 'nameRequired'),
-  chartNumber: createTextSchema(normalizeChartNumber, 
+  name: createTextSchema(normalizeLine, PATIENT_LIMITS.maxNameLength, 'nameTooLong').min(
+    1,
+    'nameRequired',
+  ),
+  chartNumber: createTextSchema(
+    normalizeChartNumber,
     PATIENT_LIMITS.maxChartNumberLength,
     'chartNumberTooLong',
   ).transform(convertEmptyToNull),
@@ -51,9 +59,11 @@ export const patientFormSchema = z.object({
     .refine((date) => date <= toCalendarDate(new Date()), 'birthDateInFuture')
     .nullable(),
   sex: z.enum(SEXES),
-  notes: createTextSchema((text) => text.trim(), PATIENT_LIMITS.maxNotesLength, 'notesTooLong').transform(
-    convertEmptyToNull,
-  ),
+  notes: createTextSchema(
+    (text) => text.trim(),
+    PATIENT_LIMITS.maxNotesLength,
+    'notesTooLong',
+  ).transform(convertEmptyToNull),
 });
 
 export type PatientFormValues = z.input<typeof patientFormSchema>;

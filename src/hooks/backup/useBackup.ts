@@ -25,7 +25,7 @@ export function useBackup(confirmationDetails: ReactNode): ArchiveTask<void> {
     const isConfirmed = await requestConfirmation({
       title: t('backup:backUp.label'),
       message: t('backup:backUp.message'),
- details: confirmationDetails,
+      details: confirmationDetails,
       confirmLabel: t('files:import.directory'),
     });
     const directory = isConfirmed && (await filePicker.pickWritableDirectory());
