@@ -7,11 +7,12 @@ import { OrientationMarks } from '@/components/viewer/OrientationMarks';
 import { ViewerBackdrop } from '@/components/viewer/ViewerBackdrop';
 import type { Mesh } from '@/domain/mesh/mesh';
 import { useVisibleLines } from '@/hooks/modelViewer/useVisibleLines';
-import { type Drag, type LineEditing, startOrbitDrag } from '@/hooks/viewer/drags';
+import { type Drag, startOrbitDrag } from '@/hooks/viewer/drags';
 import { useLocalizer } from '@/i18n/useLocalizer';
 import { getScreenCenter } from '@/rendering/camera/camera';
 import type { ModelScene } from '@/rendering/model/ModelScene';
 import { getKnownAxes, type ModelPose } from '@/rendering/model/modelViews';
+import type { PickPosition } from '@/rendering/pickNearestPosition';
 
 const ModelCanvas = lazy(() => import('./ModelCanvas'));
 
@@ -36,7 +37,7 @@ export function ModelPane({
   const visibleLines = useVisibleLines(store, meshes, paneProps.lines);
   const axes = getKnownAxes(pose);
 
-  const pickPosition: LineEditing['pickPosition'] = (point) =>
+  const pickPosition: PickPosition = (point) =>
     scene && scene.pickPosition(meshes, store.getState(), point);
 
   function startDrag(): Drag {

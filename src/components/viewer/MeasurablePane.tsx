@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import type { Vector3 } from '@/domain/math/vector3';
 import { type LineEditing, startPointDrag } from '@/hooks/viewer/drags';
 import type { ScreenPoint } from '@/rendering/camera/camera';
+import { pickNearestPosition } from '@/rendering/pickNearestPosition';
 
 import { MeasurementOverlay } from './MeasurementOverlay';
 import { ViewerPane, type ViewerPaneProps } from './ViewerPane';
@@ -21,7 +22,7 @@ export function MeasurablePane(props: MeasurablePaneProps): ReactNode {
   const { store, lines, pickPosition, onPointPlace, startDrag } = props;
 
   function placePoint(point: ScreenPoint): void {
-    const position = pickPosition(point);
+    const position = pickNearestPosition(pickPosition, point);
     if (position) onPointPlace?.(position);
   }
 

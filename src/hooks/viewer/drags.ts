@@ -2,6 +2,7 @@ import type { Vector3 } from '@/domain/math/vector3';
 import { type MeasurementLine, replaceLinePoint } from '@/domain/measurement/measurementLine';
 import { getScreenDistance, projectPoint, type ScreenPoint } from '@/rendering/camera/camera';
 import { orbitCamera } from '@/rendering/camera/cameraMotion';
+import type { PickPosition } from '@/rendering/pickNearestPosition';
 import type { ViewportStore } from '@/stores/viewportStore';
 import { TOUCH_TARGET_SIZE } from '@/tokens/layout';
 
@@ -14,8 +15,7 @@ export interface Drag {
 
 export interface LineEditing {
   lines: MeasurementLine[];
-  /** Returns the world position under `point`, or null where there is nothing to measure. */
-  pickPosition: (point: ScreenPoint) => Vector3 | null;
+  pickPosition: PickPosition;
   onLineChange: (lineId: string, points: Vector3[]) => void;
 }
 
