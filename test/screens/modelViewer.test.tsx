@@ -5,7 +5,7 @@ import { startOrbitDrag } from '@/hooks/viewer/drags';
 import { i18n } from '@/i18n/i18n';
 
 import { PATIENT } from './support/analyses';
-import { spyOnPointPlacement } from './support/measurements';
+import { spyOnMeasurementTool } from './support/measurements';
 import { enterText, pressButton, pressControl, renderApp } from './support/renderApp';
 import { TRIANGLE_STL } from '../builders/importFiles';
 import { buildMeasurement } from '../builders/records';
@@ -88,6 +88,16 @@ describe('model viewer', () => {
     expect(await screen.findByText('No measurements yet')).toBeOnTheScreen();
   });
 
+  it('refuses to save a tooth that is dragged past 15.0 mm', async () => {
+    const { dragPoints } = spyOnMeasurementTool('model');
+    await renderWithScan({ measurements: [INCISOR_MEASUREMENTS[0]] });
+    await pressButton('Saved');
+    await pressButton('Tooth 42');
+    dragPoints([0, 0, 0], [15.1, 0, 0]);
+    await pressButton('Save');
+    expect(await screen.findByText(/^Tooth 42: 15.1 mm is outside/)).toBeOnTheScreen();
+  });
+
   it('offers no rename for a tooth measurement', async () => {
     await renderWithScan({ measurements: [INCISOR_MEASUREMENTS[0]] });
     await pressButton('Saved');
@@ -131,7 +141,7 @@ describe('an unsaved measurement', () => {
   const QUESTION = 'The distance of 13.0 mm has not been saved.';
 
   async function renderWithDraft() {
-    const placePoints = spyOnPointPlacement('model');
+    const { placePoints } = spyOnMeasurementTool('model');
     await renderWithScan({ measurements: [{ label: 'Width' }] });
     await screen.findByLabelText('3D model');
     await placePoints([0, 0, 0], [5, 12, 0]);

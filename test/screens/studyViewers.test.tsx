@@ -5,7 +5,7 @@ import * as reconstructionModule from '@/hooks/reconstruction/useReconstruction'
 import { startOrbitDrag } from '@/hooks/viewer/drags';
 import { moveCrosshair } from '@/stores/sliceStore';
 
-import { spyOnPointPlacement } from './support/measurements';
+import { spyOnMeasurementTool } from './support/measurements';
 import { enterText, pressButton, pressControl, renderApp } from './support/renderApp';
 import { buildMeasurement } from '../builders/records';
 import { buildImage, buildMultiFrameImage, buildSlices } from '../builders/studies';
@@ -79,7 +79,7 @@ describe('DICOM viewer', () => {
   it.each(['Back', 'Flip', '3D'])(
     'asks before %s can lose an unsaved measurement',
     async (name) => {
-      const placePoints = spyOnPointPlacement('axial');
+      const { placePoints } = spyOnMeasurementTool('axial');
       await renderStudy([buildMultiFrameImage(10)]);
       await findPane('Axial');
       await placePoints([0, 0, 5], [1, 0, 5]);

@@ -7,7 +7,8 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { TextPromptSheet } from '@/components/ui/TextPromptSheet';
 import { calculateDistanceMm } from '@/domain/measurement/measurement';
-import { formatMeasurementLabel } from '@/helpers/formatMeasurementLabel';
+import { findMeasuredField, formatMeasurementLabel } from '@/helpers/formatMeasurementLabel';
+import { formatLengthError } from '@/helpers/toothMeasurement/formatLengthError';
 import type { MeasurementTool } from '@/hooks/measurements/useMeasurementTool';
 import { useLocalizer } from '@/i18n/useLocalizer';
 import { useDialogs } from '@/providers/DialogProvider';
@@ -37,11 +38,11 @@ export function MeasurementBar({ tool, warning }: MeasurementBarProps): ReactNod
   });
 
   function handleSavePress(): void {
-    if (original?.fieldId) {
-      tool.saveDraft(original.label).catch(() => showErrorToast(t('common:changeError')));
-    } else {
-      setIsLabelSheetOpen(true);
-    }
+    const field = original && findMeasuredField(original);
+    if (!field) return setIsLabelSheetOpen(true);
+    const lengthError = formatLengthError(localizer, field, calculateDistanceMm(pointA, pointB));
+    if (lengthError !== null) showErrorToast(lengthError);
+    else tool.saveDraft(original.label).catch(() => showErrorToast(t('common:changeError')));
   }
 
   return (

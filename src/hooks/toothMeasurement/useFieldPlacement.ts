@@ -1,11 +1,11 @@
-import { type AnalysisField, getFieldRange } from '@/domain/analysis/analysisField';
-import { isInRange } from '@/domain/analysis/lengthRange';
+import type { AnalysisField } from '@/domain/analysis/analysisField';
 import type { Vector3 } from '@/domain/math/vector3';
 import { calculateDistanceMm } from '@/domain/measurement/measurement';
 import type { ArchGuide } from '@/domain/scan/archGuide';
 import type { PointPair } from '@/domain/scan/fieldGeometry';
 import { findPlacementConflict, type PlacementConflict } from '@/domain/scan/placementConflict';
-import { formatFieldTitle, formatRangeLimits } from '@/helpers/analyses/fieldText';
+import { formatFieldTitle } from '@/helpers/analyses/fieldText';
+import { formatLengthError } from '@/helpers/toothMeasurement/formatLengthError';
 import { useLocalizer } from '@/i18n/useLocalizer';
 import { useDialogs } from '@/providers/DialogProvider';
 import type { MeasuringRunStore } from '@/stores/measuringRunStore';
@@ -22,7 +22,7 @@ export function useFieldPlacement(
   snapTappedPoints: (points: PointPair) => PointPair,
 ): FieldPlacement {
   const localizer = useLocalizer();
-  const { t, formatMm } = localizer;
+  const { t } = localizer;
   const { requestConfirmation, showErrorToast } = useDialogs();
   const { actions, fields } = runStore.getState();
 
@@ -30,23 +30,20 @@ export function useFieldPlacement(
     return guide && findPlacementConflict(guide, field, points, runStore.getState().fieldPoints);
   }
 
+  /** `acceptedConflict` is one that the user kept before this drag. It is not asked about again. */
   async function validatePoints(
     field: AnalysisField,
     points: PointPair,
     acceptedConflict?: PlacementConflict | null,
   ): Promise<boolean> {
-    const name = formatFieldTitle(localizer, field);
-    const lengthMm = calculateDistanceMm(...points);
-    const range = getFieldRange(field);
-    if (!isInRange(lengthMm, range)) {
-      const limits = formatRangeLimits(localizer, range);
-      showErrorToast(
-        t('toothMeasurement:outOfRange', { name, length: formatMm(lengthMm), ...limits }),
-      );
+    const lengthError = formatLengthError(localizer, field, calculateDistanceMm(...points));
+    if (lengthError !== null) {
+      showErrorToast(lengthError);
       return false;
     }
     const conflict = findConflict(field, points);
     if (!conflict || conflict.kind === acceptedConflict?.kind) return true;
+    const name = formatFieldTitle(localizer, field);
     return requestConfirmation({
       title: t(`toothMeasurement:conflict.${'otherFdi' in conflict ? 'toothTitle' : 'sideTitle'}`),
       message: t(`toothMeasurement:conflict.${conflict.kind}`, { name, ...conflict }),

@@ -3,15 +3,18 @@ import { act } from '@testing-library/react-native';
 import * as measurementToolModule from '@/hooks/measurements/useMeasurementTool';
 
 /**
- * Jest has no GL context in which to pick a position. Call this before rendering; the function that
- * it returns places points as taps on `plane` do.
+ * Jest has no GL context in which to pick a position. Call this before rendering; its functions
+ * change the draft as taps on `plane` and drags do.
  */
-export function spyOnPointPlacement(plane) {
+export function spyOnMeasurementTool(plane) {
   const toolHook = jest.spyOn(measurementToolModule, 'useMeasurementTool');
-  return async function placePoints(...positions) {
-    for (const position of positions) {
-      const tool = toolHook.mock.results.at(-1).value;
-      await act(async () => void tool.placePoint(plane, position));
-    }
+  const getTool = () => toolHook.mock.results.at(-1).value;
+  return {
+    async placePoints(...positions) {
+      for (const position of positions) {
+        await act(async () => void getTool().placePoint(plane, position));
+      }
+    },
+    dragPoints: (...positions) => act(() => getTool().changeLine('draft', positions)),
   };
 }
