@@ -44,10 +44,15 @@ async function findMarks(paneName) {
 }
 
 describe('DICOM viewer', () => {
-  it('steps one slice, and shows the value under the crosshair', async () => {
+  it('steps one slice', async () => {
     await renderStudy(buildSlices(12));
     await pressButton('Axial: next slice');
     expect(screen.getByText('8 / 12')).toBeOnTheScreen();
+  });
+
+  it('shows the value under the crosshair', async () => {
+    await renderStudy(buildSlices(12));
+    await pressButton('Axial: next slice');
     expect(await screen.findByText('7 HU')).toBeOnTheScreen();
   });
 
@@ -112,10 +117,14 @@ describe('DICOM viewer', () => {
     expect(await screen.findByText('3 / 12')).toBeOnTheScreen();
   });
 
-  it('opens a radiograph in one pane, without marks', async () => {
+  it('marks no direction on a radiograph without an orientation', async () => {
     await renderStudy([DETECTOR_IMAGE]);
     expect(await findMarks('Image')).toEqual([]);
-    expect(screen.getAllByRole('img')).toHaveLength(1);
+  });
+
+  it('opens a radiograph in one pane', async () => {
+    await renderStudy([DETECTOR_IMAGE]);
+    expect(await screen.findAllByRole('img')).toHaveLength(1);
   });
 
   it('labels an uncalibrated distance in the list and once it is selected', async () => {

@@ -32,7 +32,7 @@ export function StudyToolbar(props: StudyToolbarProps): ReactNode {
   const tools: PaneTool[] = [isVolume ? 'crosshair' : 'pan', 'window', 'measure'];
 
   function selectTool(tool: PaneTool): void {
-    if (measurementTool.draft?.points.length === 1) measurementTool.discardDraft();
+    measurementTool.discardSinglePoint();
     props.onToolChange(tool);
   }
 

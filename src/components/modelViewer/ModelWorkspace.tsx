@@ -50,7 +50,7 @@ export function ModelWorkspace(props: ModelWorkspaceProps): ReactNode {
       icon: Ruler,
       isActive: isMeasuring,
       onPress() {
-        if (tool.draft?.points.length === 1) tool.discardDraft();
+        tool.discardSinglePoint();
         setIsMeasuring(!isMeasuring);
         setIsViewPickerOpen(false);
       },

@@ -19,7 +19,8 @@ import { getFieldArch } from '@/domain/scan/fieldGeometry';
 import { joinDetails } from '@/helpers/joinDetails';
 import { createScanSources, listFieldResults } from '@/helpers/toothMeasurement/fieldResults';
 import { navigateBack } from '@/hooks/navigation/navigateBack';
-import { type StartedRun, useRunAutosave } from '@/hooks/toothMeasurement/runMutations';
+import { useRunAutosave } from '@/hooks/toothMeasurement/useRunAutosave';
+import type { StartedRun } from '@/hooks/toothMeasurement/useStartRunMutation';
 import { useLocalizer } from '@/i18n/useLocalizer';
 
 import { ArchWorkspace } from './ArchWorkspace';

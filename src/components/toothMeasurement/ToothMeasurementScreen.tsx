@@ -14,7 +14,7 @@ import { joinDetails } from '@/helpers/joinDetails';
 import { useMediaFileListQuery } from '@/hooks/files/mediaFileQueries';
 import { navigateBack } from '@/hooks/navigation/navigateBack';
 import { usePatientQuery } from '@/hooks/patients/patientQueries';
-import { useStartRunMutation } from '@/hooks/toothMeasurement/runMutations';
+import { useStartRunMutation } from '@/hooks/toothMeasurement/useStartRunMutation';
 import { useLocalizer } from '@/i18n/useLocalizer';
 import { sendScanResult } from '@/stores/scanResultStore';
 

@@ -7,8 +7,8 @@ import type { Vector3 } from '@/domain/math/vector3';
 import { calculateDistanceMm } from '@/domain/measurement/measurement';
 import { type MeasurementLine, replaceLinePoint } from '@/domain/measurement/measurementLine';
 import { useLocalizer } from '@/i18n/useLocalizer';
-import { projectPoint } from '@/rendering/camera/camera';
-import { getMagnifier } from '@/rendering/camera/magnifier';
+import { projectPoint, type Size } from '@/rendering/camera/camera';
+import { getMagnifier, type Magnifier } from '@/rendering/camera/magnifier';
 import { layOutLabels } from '@/rendering/layOutLabels';
 import type { DraggedPoint, ViewportStore } from '@/stores/viewportStore';
 
@@ -26,6 +26,12 @@ function applyDrag(line: MeasurementLine, draggedPoint: DraggedPoint | null): Me
   if (draggedPoint.lineId !== line.id) return { ...line, isActive: false };
   const points = replaceLinePoint(line.points, draggedPoint.pointIndex, draggedPoint.position);
   return { ...line, points, isActive: true };
+}
+
+/** The second subpath winds counterclockwise, which cuts the magnifier out of the pane. */
+function getPathAroundMagnifier(paneSize: Size, { origin, size }: Magnifier): string {
+  const panePath = `M0 0H${paneSize.width}V${paneSize.height}H0Z`;
+  return `${panePath} M${origin.x} ${origin.y}v${size.height}h${size.width}v${-size.height}Z`;
 }
 
 export function MeasurementOverlay({
@@ -83,10 +89,7 @@ export function MeasurementOverlay({
           <>
             <Defs>
               <ClipPath id={clipId}>
-                {/* The second subpath winds counterclockwise, which cuts out the magnifier. */}
-                <Path
-                  d={`M0 0H${size.width}V${size.height}H0Z M${magnifier.origin.x} ${magnifier.origin.y}v${magnifier.size.height}h${magnifier.size.width}v${-magnifier.size.height}Z`}
-                />
+                <Path d={getPathAroundMagnifier(size, magnifier)} />
               </ClipPath>
             </Defs>
             <G clipPath={`url(#${clipId})`}>{marks}</G>

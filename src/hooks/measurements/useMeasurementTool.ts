@@ -34,6 +34,8 @@ export interface MeasurementTool {
   changeLine: (lineId: string, points: Vector3[]) => void;
   selectMeasurement: (measurement: Measurement) => void;
   discardDraft: () => void;
+  /** Discards the draft unless it has both points. */
+  discardSinglePoint: () => void;
   /** Guards an action that would lose the draft. */
   requestDiscard: RequestDiscard;
   saveDraft: (label: string) => Promise<void>;
@@ -95,6 +97,8 @@ export function useMeasurementTool(fileId: string): MeasurementTool {
       setDraft({ fileId, plane, points: [pointA, pointB], original, isChanged: false });
     },
     discardDraft: () => setDraft(null),
+    discardSinglePoint: () =>
+      setDraft((previous) => (previous?.points.length === 1 ? null : previous)),
     async saveDraft(label) {
       if (draft?.points.length !== 2) return;
       const { original, plane } = draft;
