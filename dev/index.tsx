@@ -10,11 +10,13 @@ import { createPreviewDependencies } from './createPreviewDependencies';
 import { installStrictGl } from './gl/installStrictGl';
 import { installDatabaseLoader } from './installDatabaseLoader';
 import { installFontScale } from './installFontScale';
+import { installPaneClickGuard } from './installPaneClickGuard';
 import { SampleLoader } from './samples/SampleLoader';
 
 installStrictGl();
 installDatabaseLoader();
 installFontScale();
+installPaneClickGuard();
 
 const dependencies = createPreviewDependencies();
 

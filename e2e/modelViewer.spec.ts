@@ -80,6 +80,13 @@ test('moves a dragged point, and magnifies it above the finger', async ({ page }
   await expect(getDraftDistance(page)).toHaveText(/^22\.[345]\smm$/);
 });
 
+test('keeps an unsaved measurement after a stray tap', async ({ page }) => {
+  const { small } = await measureSquares(page);
+  await page.touchscreen.tap(small.x, small.y);
+  await getButton(page, 'Keep it').tap();
+  await expect(getDraftDistance(page)).toHaveText(SQUARE_DISTANCE_PATTERN);
+});
+
 test('keeps a saved measurement across a reload', async ({ page }) => {
   await measureSquares(page);
   const distance = await getDraftDistance(page).textContent();

@@ -15,7 +15,7 @@ export function CutSlider({ store }: { store: ReconstructionStore }): ReactNode 
   const percent = useStore(store, ({ cutFraction }) => cutFraction * 100);
   const valueText = formatPercent(percent, 0);
   return (
-    <View className="mt-1 flex-row items-center gap-3">
+    <View className="flex-row items-center gap-3">
       <AppText weight="semibold">{t('reconstruction:cut')}</AppText>
       <AppSlider
         label={t('reconstruction:cut')}

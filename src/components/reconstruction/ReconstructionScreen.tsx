@@ -2,12 +2,11 @@ import { clsx } from 'clsx';
 import Box from 'lucide-react-native/icons/box';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import type { ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 
 import { StudyLoader } from '@/components/dicomViewer/StudyLoader';
 import { StudyNotices } from '@/components/dicomViewer/StudyNotices';
 import { Button } from '@/components/ui/Button';
-import { Card } from '@/components/ui/Card';
 import { Screen } from '@/components/ui/Screen';
 import { StatusMessage } from '@/components/ui/StatusMessage';
 import { TitleBar } from '@/components/ui/TitleBar';
@@ -18,16 +17,13 @@ import { navigateBack } from '@/hooks/navigation/navigateBack';
 import { useReconstruction } from '@/hooks/reconstruction/useReconstruction';
 import { useLocalizer } from '@/i18n/useLocalizer';
 
-import { CutSlider } from './CutSlider';
+import { ReconstructionControls } from './ReconstructionControls';
 import { ReconstructionPane } from './ReconstructionPane';
-import { ThresholdControls } from './ThresholdControls';
-import { ViewButtons } from './ViewButtons';
 
 function ReconstructionViewer(study: Study): ReactNode {
   const { t } = useLocalizer();
-  const { isExpanded, isShort } = useWindowLayout();
+  const { isShort } = useWindowLayout();
   const reconstruction = useReconstruction(study);
-  const hasSidePanel = isExpanded || isShort;
 
   return (
     <Screen>
@@ -44,22 +40,12 @@ function ReconstructionViewer(study: Study): ReactNode {
           onPress={() => reconstruction.resetView()}
         />
       </TitleBar>
-      <View className={clsx('flex-1', hasSidePanel && 'flex-row')}>
-        <View className={clsx('flex-1 pl-4', hasSidePanel ? 'pb-3' : 'pb-2 pr-4')}>
+      <View className={clsx('flex-1', isShort && 'flex-row')}>
+        <View className={clsx('flex-1 pl-4', isShort ? 'pb-3' : 'pb-2 pr-4')}>
           <StudyNotices study={study} loadStore={reconstruction.loadStore} />
           <ReconstructionPane reconstruction={reconstruction} />
         </View>
-        <ScrollView
-          alwaysBounceVertical={false}
-          className={clsx('grow-0', hasSidePanel ? 'w-[390px]' : 'w-full max-w-xl self-center')}
-          contentContainerClassName="gap-2 px-4 pb-3"
-        >
-          <ViewButtons onSelect={reconstruction.showView} />
-          <Card className="px-3 py-1">
-            <ThresholdControls reconstruction={reconstruction} />
-            <CutSlider store={reconstruction.store} />
-          </Card>
-        </ScrollView>
+        <ReconstructionControls reconstruction={reconstruction} />
       </View>
     </Screen>
   );

@@ -25,5 +25,5 @@ export function ViewButtons({ onSelect }: { onSelect: (view: StandardView) => vo
     icon,
     onPress: () => onSelect(view),
   }));
-  return <ActionBar actions={actions} />;
+  return <ActionBar actions={actions} className="grow" />;
 }

@@ -11,7 +11,7 @@ import { formatFieldTitle } from '@/helpers/analyses/fieldText';
 import type { FieldResult } from '@/helpers/toothMeasurement/fieldResults';
 import { useLocalizer } from '@/i18n/useLocalizer';
 
-interface FieldListProps {
+export interface FieldListProps {
   results: FieldResult[];
   activeField: AnalysisField | null;
   onSelect: (field: AnalysisField) => void;

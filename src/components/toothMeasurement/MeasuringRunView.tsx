@@ -1,7 +1,7 @@
 import { clsx } from 'clsx';
 import List from 'lucide-react-native/icons/list';
 import { type ReactNode, useState } from 'react';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { MeshLoader } from '@/components/modelViewer/MeshLoader';
@@ -26,6 +26,7 @@ import { useLocalizer } from '@/i18n/useLocalizer';
 import { ArchWorkspace } from './ArchWorkspace';
 import { FieldList } from './FieldList';
 import { RunNotice } from './RunNotice';
+import { RunPanel } from './RunPanel';
 import { RunSummary } from './RunSummary';
 
 interface MeasuringRunViewProps extends StartedRun {
@@ -37,8 +38,9 @@ export function MeasuringRunView(props: MeasuringRunViewProps): ReactNode {
   const { scans, runStore } = props;
   const localizer = useLocalizer();
   const { t } = localizer;
-  const { isWide, isShort } = useWindowLayout();
-  const hasSidePanel = isWide || isShort;
+  const { isWide, isExpanded, isShort } = useWindowLayout();
+  const hasPanel = isWide || isShort;
+  const isLandscape = isExpanded || isShort;
   const run = useStore(runStore);
   const { hasFailed, retrySave } = useRunAutosave(props);
   const [isListOpen, setIsListOpen] = useState(false);
@@ -59,16 +61,14 @@ export function MeasuringRunView(props: MeasuringRunViewProps): ReactNode {
       segments={arches.map((value) => ({ value, label: t(`modelViewer:arch.${value}`) }))}
       value={arch}
       onChange={run.actions.selectArch}
-      className={clsx(hasSidePanel && 'w-52')}
+      className={clsx(hasPanel && 'min-w-52')}
     />
   );
-  const fieldList = (
-    <FieldList
-      results={results.filter(({ field }) => getFieldArch(field) === arch)}
-      activeField={run.isFinished ? null : run.activeField}
-      onSelect={handleFieldSelect}
-    />
-  );
+  const listProps = {
+    results: results.filter(({ field }) => getFieldArch(field) === arch),
+    activeField: run.isFinished ? null : run.activeField,
+    onSelect: handleFieldSelect,
+  };
   const notice = hasFailed ? (
     <Banner tone="danger" message={t('common:saveError')} className="w-full max-w-md">
       <Button variant="outline" label={t('common:actions.retry')} onPress={retrySave} />
@@ -76,7 +76,7 @@ export function MeasuringRunView(props: MeasuringRunViewProps): ReactNode {
   ) : (
     <RunNotice run={run} results={results} />
   );
-  const compactSummary = !hasSidePanel && (
+  const compactSummary = !hasPanel && (
     <Card className="w-full max-w-md py-3 pr-3">
       <RunSummary run={run}>
         <Button
@@ -97,7 +97,7 @@ export function MeasuringRunView(props: MeasuringRunViewProps): ReactNode {
         subtitle={joinDetails([props.methodName, scan.displayName])}
         onBackPress={navigateBack}
       >
-        {hasSidePanel && archPicker}
+        {hasPanel && archPicker}
         <Button
           variant={run.isFinished ? 'primary' : 'soft'}
           label={t('toothMeasurement:useWidths')}
@@ -106,7 +106,7 @@ export function MeasuringRunView(props: MeasuringRunViewProps): ReactNode {
           className="px-3"
         />
       </TitleBar>
-      <View className="flex-1 flex-row">
+      <View className={clsx('flex-1', isLandscape && 'flex-row')}>
         <MeshLoader key={scan.id} scan={scan}>
           {(mesh) => (
             <ArchWorkspace
@@ -118,17 +118,12 @@ export function MeasuringRunView(props: MeasuringRunViewProps): ReactNode {
             />
           )}
         </MeshLoader>
-        {hasSidePanel && (
-          <Card className="mb-3 mr-4 w-72 gap-2 pb-1">
-            <RunSummary run={run} />
-            <ScrollView className="-mx-2">{fieldList}</ScrollView>
-          </Card>
-        )}
+        {hasPanel && <RunPanel {...listProps} run={run} isBesideModel={isLandscape} />}
       </View>
       {isListOpen && (
         <Sheet title={t('toothMeasurement:list')} onRequestClose={() => setIsListOpen(false)}>
           {archPicker}
-          {fieldList}
+          <FieldList {...listProps} />
         </Sheet>
       )}
     </Screen>

@@ -37,7 +37,7 @@ export function ScanSetup({
   onStart,
 }: ScanSetupProps): ReactNode {
   const { t } = useLocalizer();
-  const { isWide, isShort } = useWindowLayout();
+  const { isWide, isTablet } = useWindowLayout();
   const { submit, isSubmitting, hasFailed } = useSubmission(onStart);
   const [initialFileIds] = useState(() => mediaFiles.map(({ id }) => id));
   const [choice, setChoice] = useState<ArchScans>();
@@ -82,7 +82,7 @@ export function ScanSetup({
             <View className={clsx('gap-4', isWide && 'flex-row')}>
               {ARCHES.map((arch) => (
                 <Card key={arch} className={clsx('gap-3 p-3', isWide && 'flex-1')}>
-                  {isWide && !isShort && <DentitionPreview highlightedTeeth={ARCH_TEETH[arch]} />}
+                  {isTablet && <DentitionPreview highlightedTeeth={ARCH_TEETH[arch]} />}
                   <FormField label={t(`toothMeasurement:setup.${arch}`)}>
                     <ScanPicker
                       label={t(`toothMeasurement:setup.${arch}`)}
@@ -104,8 +104,11 @@ export function ScanSetup({
         ))}
       </ScrollView>
       {hasFailed && <Banner tone="danger" message={t('common:changeError')} className="mx-4" />}
-      <View className="flex-row flex-wrap gap-2 p-4">
-        <ImportFileButton patientId={patientId} className="grow" />
+      <View className="flex-row flex-wrap justify-center gap-2 p-4">
+        <ImportFileButton
+          patientId={patientId}
+          className={clsx((!isWide || scans.length > 0) && 'grow')}
+        />
         {scans.length > 0 && (
           <Button
             label={t('toothMeasurement:setup.start')}

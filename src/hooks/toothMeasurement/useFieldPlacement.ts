@@ -49,6 +49,7 @@ export function useFieldPlacement(
       message: t(`toothMeasurement:conflict.${conflict.kind}`, { name, ...conflict }),
       confirmLabel: t('toothMeasurement:conflict.confirm'),
       cancelLabel: t('toothMeasurement:conflict.cancel'),
+      isDestructive: true,
     });
   }
 

@@ -6,9 +6,8 @@ import { useStore } from 'zustand';
 import { AppSlider } from '@/components/ui/AppSlider';
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
-import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { hasHounsfieldUnits } from '@/domain/volume/seriesTraits';
-import { getThresholdScale, THRESHOLD_PRESETS } from '@/domain/volume/threshold';
+import { getThresholdScale } from '@/domain/volume/threshold';
 import type { Reconstruction } from '@/hooks/reconstruction/useReconstruction';
 import { useLocalizer } from '@/i18n/useLocalizer';
 
@@ -16,7 +15,7 @@ import { ThresholdSheet } from './ThresholdSheet';
 
 const SLIDER_STEP_COUNT = 400;
 
-export function ThresholdControls({
+export function ThresholdSlider({
   reconstruction: { store, series },
 }: {
   reconstruction: Reconstruction;
@@ -60,18 +59,6 @@ export function ThresholdControls({
           onSlidingChange={(isSliding) => store.setState({ isSliding })}
         />
       </View>
-      {isHounsfield && (
-        <SegmentedControl
-          label={t('reconstruction:threshold.presets')}
-          segments={[
-            { value: THRESHOLD_PRESETS.softTissue, label: t('dicomViewer:presets.softTissue') },
-            { value: THRESHOLD_PRESETS.bone, label: t('dicomViewer:presets.bone') },
-            { value: THRESHOLD_PRESETS.teeth, label: t('reconstruction:threshold.teeth') },
-          ]}
-          value={threshold}
-          onChange={setThreshold}
-        />
-      )}
       {isSheetOpen && (
         <ThresholdSheet
           threshold={threshold}
