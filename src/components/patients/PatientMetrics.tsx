@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { MetricTile } from '@/components/ui/MetricTile';
+import { useWindowLayout } from '@/components/ui/useWindowLayout';
 import { BOLTON_SCOPES, boltonResultsSchema } from '@/domain/analysis/calculateBolton';
 import { sumSizeBytes } from '@/domain/media/sumSizeBytes';
 import { formatQuantityValue } from '@/helpers/analyses/quantity';
@@ -18,6 +19,9 @@ export function PatientMetrics({ patientId }: { patientId: string }): ReactNode 
   const boltonResults = bolton && boltonResultsSchema.parse(bolton.results);
   const { data: mediaFiles = [] } = useMediaFileListQuery(patientId);
   const totalSizeBytes = sumSizeBytes(mediaFiles);
+  const { isExpanded, isTextEnlarged } = useWindowLayout();
+  // Three tiles of enlarged text do not fit a narrow pane, and the Files tab shows the count too.
+  const hasFileTile = isExpanded || !isTextEnlarged;
 
   return (
     <View className="flex-row gap-3">
@@ -33,12 +37,14 @@ export function PatientMetrics({ patientId }: { patientId: string }): ReactNode 
           suffix={boltonResults && '%'}
         />
       ))}
-      <MetricTile
-        icon={FolderOpen}
-        label={t('patients:detail.files')}
-        value={String(mediaFiles.length)}
-        suffix={totalSizeBytes > 0 ? `· ${formatFileSize(totalSizeBytes)}` : undefined}
-      />
+      {hasFileTile && (
+        <MetricTile
+          icon={FolderOpen}
+          label={t('patients:detail.files')}
+          value={String(mediaFiles.length)}
+          suffix={totalSizeBytes > 0 ? `· ${formatFileSize(totalSizeBytes)}` : undefined}
+        />
+      )}
     </View>
   );
 }

@@ -31,7 +31,7 @@ export function PatientSummary({ patient, isCompact = false }: PatientSummaryPro
   const variants = isCompact ? COMPACT_VARIANTS : EXPANDED_VARIANTS;
   const textClassName = clsx(isCompact && 'text-center');
   const isLongName = patient.name.length > MAX_SHORT_NAME_LENGTH;
-  const formatSummary = isCompact && isTextEnlarged ? formatTwoLineSummary : formatPatientSummary;
+  const formatSummary = isTextEnlarged ? formatTwoLineSummary : formatPatientSummary;
   const summary = formatSummary(localizer, patient, toCalendarDate(new Date()));
 
   return (
