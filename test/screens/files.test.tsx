@@ -146,6 +146,17 @@ describe('stored files', () => {
     expect(await screen.findByText('Before treatment')).toBeOnTheScreen();
   });
 
+  it('keeps a changed file name when discarding is declined', async () => {
+    await renderFilesTab({ mediaFiles: [mediaFile] });
+    await pressButton('Actions for Upper.stl');
+    await pressButton('Rename');
+    await enterText('File name', 'Before treatment');
+    await pressButton('Close');
+    await pressButton('Keep editing');
+
+    expect(await screen.findByLabelText('File name')).toHaveDisplayValue('Before treatment');
+  });
+
   it.each(['ready', 'failed'])('names the measurements that go with a %s file', async (status) => {
     await renderFilesTab({
       mediaFiles: [{ ...mediaFile, status }],

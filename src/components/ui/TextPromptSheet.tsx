@@ -4,6 +4,8 @@ import { useLocalizer } from '@/i18n/useLocalizer';
 
 import { Banner } from './Banner';
 import { Button } from './Button';
+import { ConfirmDialog } from './ConfirmDialog';
+import { getDiscardConfirmation } from './getDiscardConfirmation';
 import { Sheet } from './Sheet';
 import { TextField } from './TextField';
 import { useSubmission } from './useSubmission';
@@ -16,9 +18,16 @@ interface TextPromptFormProps {
   /** Receives trimmed, non-empty text. If it rejects, the sheet shows an error and stays open. */
   onSave: (text: string) => Promise<unknown>;
   onClose: () => void;
+  onDirtyChange: (isDirty: boolean) => void;
 }
 
-function TextPromptForm({ label, initialText, onSave, onClose }: TextPromptFormProps): ReactNode {
+function TextPromptForm({
+  label,
+  initialText,
+  onSave,
+  onClose,
+  onDirtyChange,
+}: TextPromptFormProps): ReactNode {
   const { t } = useLocalizer();
   const [text, setText] = useState(initialText);
   const trimmedText = text.trim();
@@ -29,6 +38,11 @@ function TextPromptForm({ label, initialText, onSave, onClose }: TextPromptFormP
     onClose();
   });
 
+  function handleTextChange(nextText: string): void {
+    setText(nextText);
+    onDirtyChange(nextText !== initialText);
+  }
+
   return (
     <>
       <TextField
@@ -36,7 +50,7 @@ function TextPromptForm({ label, initialText, onSave, onClose }: TextPromptFormP
         selectTextOnFocus
         label={label}
         value={text}
-        onChangeText={setText}
+        onChangeText={handleTextChange}
         onSubmitEditing={() => submit()}
         returnKeyType="done"
         errorMessage={isValid ? undefined : t('common:textLengthError', { max: MAX_TEXT_LENGTH })}
@@ -52,14 +66,31 @@ function TextPromptForm({ label, initialText, onSave, onClose }: TextPromptFormP
   );
 }
 
+interface TextPromptSheetProps extends Omit<TextPromptFormProps, 'onDirtyChange'> {
+  title: string;
+}
+
 /** Asks for one short text, such as a file's name or a measurement's label. */
-export function TextPromptSheet({
-  title,
-  ...formProps
-}: TextPromptFormProps & { title: string }): ReactNode {
+export function TextPromptSheet({ title, ...formProps }: TextPromptSheetProps): ReactNode {
+  const localizer = useLocalizer();
+  const [isDirty, setIsDirty] = useState(false);
+  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+  const { onClose } = formProps;
   return (
-    <Sheet title={title} onRequestClose={formProps.onClose}>
-      <TextPromptForm {...formProps} />
-    </Sheet>
+    <>
+      <Sheet
+        title={title}
+        canSwipeToClose={!isDirty}
+        onRequestClose={isDirty ? () => setIsConfirmingDiscard(true) : onClose}
+      >
+        <TextPromptForm {...formProps} onDirtyChange={setIsDirty} />
+      </Sheet>
+      {isConfirmingDiscard && (
+        <ConfirmDialog
+          {...getDiscardConfirmation(localizer)}
+          onAnswer={(isConfirmed) => (isConfirmed ? onClose() : setIsConfirmingDiscard(false))}
+        />
+      )}
+    </>
   );
 }
