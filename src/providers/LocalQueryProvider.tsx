@@ -9,14 +9,21 @@ export function invalidateRecordQueries(queryClient: QueryClient): Promise<void>
 }
 
 function createQueryClient(): QueryClient {
-  const queryClient: QueryClient = new QueryClient({
-    // A write also changes counts, storage used and last activity. Local reads are cheap, so each
-    // mutation refreshes all record queries instead of naming the affected ones.
-    mutationCache: new MutationCache({ onSettled: () => invalidateRecordQueries(queryClient) }),
+  const mutationCache: MutationCache = new MutationCache({
+    onSettled(_data, _error, _variables, _result, mutation) {
+      mutationCache.remove(mutation);
+      // A write also changes counts, storage used and last activity. Local reads are cheap, so each
+      // mutation refreshes all record queries instead of naming the affected ones.
+      return invalidateRecordQueries(queryClient);
+    },
+  });
+  const queryClient = new QueryClient({
+    mutationCache,
     defaultOptions: {
       // With gcTime 0, a screen never opens on an outdated copy of a record.
       queries: { networkMode: 'always', retry: false, staleTime: Infinity, gcTime: 0 },
-      mutations: { networkMode: 'always', gcTime: 0 },
+      // With a finite gcTime, a timer polls each pending mutation whose screen has closed.
+      mutations: { networkMode: 'always', gcTime: Infinity },
     },
   });
   return queryClient;
