@@ -17,6 +17,14 @@ const timestampSchema = z.iso.datetime({ precision: 3 });
 const jsonSchema = z.unknown().default(null);
 const recordFields = { id: z.uuid(), updatedAt: timestampSchema };
 
+/** Stops at the first invalid record. z.array describes each one, which can exhaust the memory. */
+function createListSchema<Item>(itemSchema: z.ZodType<Item>): z.ZodType<Item[]> {
+  return z
+    .array(z.unknown())
+    .refine((items) => items.every((item) => itemSchema.safeParse(item).success))
+    .pipe(z.array(itemSchema));
+}
+
 const patientSchema = z.object({
   ...recordFields,
   name: z.string().trim().min(1),
@@ -56,15 +64,15 @@ const mediaFileSchema = z.object({
   importedAt: timestampSchema,
   /** The size in bytes of each file in the media directory. Empty when they are not included. */
   storedFiles: z.record(z.string().regex(STORED_FILE_NAME_PATTERN), z.int().nonnegative()),
-  measurements: z.array(measurementSchema),
+  measurements: createListSchema(measurementSchema),
 });
 
 const manifestSchema = z
   .object({
     formatVersion: z.literal(ARCHIVE_FORMAT_VERSION),
     patient: patientSchema,
-    analyses: z.array(analysisSchema),
-    mediaFiles: z.array(mediaFileSchema),
+    analyses: createListSchema(analysisSchema),
+    mediaFiles: createListSchema(mediaFileSchema),
   })
   .refine(({ analyses, mediaFiles }) => {
     const records = [
