@@ -34,8 +34,14 @@ const createScreenProject = (platform) => ({
   preset: `jest-expo/${platform}`,
   testMatch: [SCREEN_TEST_PATTERN],
   transform: { '\\.mjs$': 'babel-jest' },
-  setupFiles: ['react-native-gesture-handler/jestSetup'],
-  setupFilesAfterEnv: ['<rootDir>/test/setup/setUpScreenTests.ts'],
+  setupFiles: [
+    'react-native-gesture-handler/jestSetup',
+    '@testing-library/react-native/dont-cleanup-after-each',
+  ],
+  setupFilesAfterEnv: [
+    '<rootDir>/test/setup/mockLibraries.ts',
+    '<rootDir>/test/setup/setUpScreenTests.ts',
+  ],
 });
 
 module.exports = {

@@ -2,7 +2,7 @@ import initSqlJs from 'sql.js';
 
 import type { SqlConnection } from '@/database/SqlConnection';
 
-export interface SqlJsConnection extends SqlConnection {
+interface SqlJsConnection extends SqlConnection {
   /** Returns the database file. sql.js reopens the database to do so, which resets its pragmas. */
   exportBytes(): Uint8Array;
 }

@@ -75,7 +75,7 @@ describe('launch', () => {
   });
 
   it('recovers from a rendering error through the error boundary', async () => {
-    const consoleError = jest.spyOn(console, 'error').mockImplementation();
+    const consoleError = jest.mocked(console.error).mockImplementationOnce(() => {});
     const dependencies = createFakeDependencies();
     dependencies.getDeviceLanguageCodes.mockImplementation(() => {
       throw new Error('Locale service unavailable');
@@ -85,7 +85,7 @@ describe('launch', () => {
     await pressButton('Try again');
 
     expect(await screen.findByText('No patients yet')).toBeOnTheScreen();
-    consoleError.mockRestore();
+    consoleError.mockClear();
   });
 
   it.each(['/unknown', '/patients/unknown'])('shows "Not found" at %s', async (href) => {

@@ -1,49 +1,16 @@
-import { notifyManager } from '@tanstack/react-query';
-import { act, configure } from '@testing-library/react-native';
-
-// Jest has no require.context; this builds the same context from the route files.
-jest.mock('@/routeContext', () => ({
-  routeContext: jest
-    .requireActual('expo-router/internal/testing')
-    .requireContext(`${__dirname}/../../src/app`),
-}));
-
-jest.mock('expo-linking', () => ({
-  ...jest.requireActual('expo-linking'),
-  createURL: (path: string) => `arcada://${path}`,
-}));
-jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
-jest.mock('react-native-reanimated', () => ({
-  ...jest.requireActual('react-native-reanimated/mock'),
-  // Like this mock's animations, camera moves then end at once, inside of the test's act() scope.
-  useReducedMotion: () => true,
-}));
-jest.mock('@gorhom/bottom-sheet', () => ({
-  __esModule: true,
-  ...jest.requireActual('@gorhom/bottom-sheet/mock'),
-}));
-jest.mock(
-  'react-native-safe-area-context',
-  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
-);
-// Metro bundles this source file; in the CommonJS build, some gesture callbacks are not worklets.
-jest.mock('react-native-gesture-handler/ReanimatedSwipeable', () =>
-  jest.requireActual('react-native-gesture-handler/src/components/ReanimatedSwipeable'),
-);
-jest.mock('@shopify/flash-list', () => ({
-  FlashList: jest.requireActual('../fakes/FakeFlashList').FakeFlashList,
-}));
-// When Node's Buffer exists, this library takes Expo's UTF-8-only TextDecoder for a complete one.
-jest.mock('@exodus/bytes/encoding.js', () => {
-  const nodeBuffer = globalThis.Buffer;
-  globalThis.Buffer = undefined;
-  const encoding = jest.requireActual('@exodus/bytes/encoding.js');
-  globalThis.Buffer = nodeBuffer;
-  return encoding;
-});
+import { cleanupAsync, configure } from '@testing-library/react-native';
 
 // With an empty Jest cache, the first render transforms React Native's lazily required modules.
 configure({ asyncUtilTimeout: 90_000 });
 
-// Queries notify their components from a timer, which is outside of the test's act() scopes.
-notifyManager.setNotifyFunction((notify) => act(notify));
+const consoleSpies = [jest.spyOn(console, 'error'), jest.spyOn(console, 'warn')];
+
+// Testing Library's own clean-up yields to the event loop first, so timers would fire outside act().
+afterEach(cleanupAsync);
+
+// A test that expects a message calls mockClear on the console method.
+afterEach(() => {
+  const messages = consoleSpies.flatMap(({ mock }) => mock.calls);
+  consoleSpies.forEach((spy) => spy.mockClear());
+  expect(messages).toEqual([]);
+});
