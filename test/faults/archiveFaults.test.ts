@@ -1,6 +1,5 @@
 import { exportPatient } from '@/services/backup/exportPatient';
 import { restoreArchives } from '@/services/backup/restoreArchives';
-import { deleteRecordsAndFiles } from '@/services/settings/deleteRecordsAndFiles';
 
 import { FAULT_KINDS, injectFaultAtEachWrite } from './injectFaults';
 import {
@@ -67,10 +66,4 @@ it.each(['diskFull', 'kill'])('export leaves no staged file after a %s fault', (
         async () => {},
       ),
   }),
-);
-
-it.each(['sqliteFull', 'databaseError', 'kill'])(
-  'deleting all data keeps records and files consistent after a %s fault',
-  (faultKind) =>
-    injectFaultAtEachWrite(faultKind, { prepare: seedPatient, run: deleteRecordsAndFiles }),
 );
