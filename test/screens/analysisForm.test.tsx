@@ -57,6 +57,14 @@ describe('analysis form', () => {
     expect(screen.getByText('12 more to save')).toBeOnTheScreen();
   });
 
+  it('warns once about two contralateral teeth that are in different rows', async () => {
+    await renderAnalysisForm('bolton');
+    await enterText('Tooth 12', '6');
+    await enterText('Tooth 22', '7.9');
+    await pressButton('Next');
+    expect(screen.getByText(/contralateral/)).toHaveTextContent(/^Tooth 12, tooth 22: more than/);
+  });
+
   it('names the range of an out-of-range width', async () => {
     await renderAnalysisForm('moyers');
     pressKeys('151');
