@@ -18,6 +18,18 @@ interface MethodTopicsProps {
 export function MethodTopics({ type, topics, textVariant }: MethodTopicsProps): ReactNode {
   const { t } = useLocalizer();
   const { isWide } = useWindowLayout();
+
+  function renderParagraph(text: string): ReactNode {
+    const isEquation = text.includes(' = ');
+    return (
+      <View key={text} className={clsx(isEquation && 'rounded-control bg-fill px-3 py-2')}>
+        <AppText selectable variant={textVariant} weight={isEquation ? 'medium' : 'regular'}>
+          {text}
+        </AppText>
+      </View>
+    );
+  }
+
   return topics.map((topic) => (
     <Fragment key={topic}>
       <DashedRule />
@@ -26,13 +38,7 @@ export function MethodTopics({ type, topics, textVariant }: MethodTopicsProps): 
           {t(`methods:headings.${topic}`)}
         </AppText>
         <View className={clsx('gap-2', isWide && 'flex-1')}>
-          {t(`methods:${type}.${topic}`)
-            .split('\n')
-            .map((paragraph) => (
-              <AppText key={paragraph} selectable variant={textVariant}>
-                {paragraph}
-              </AppText>
-            ))}
+          {t(`methods:${type}.${topic}`).split('\n').map(renderParagraph)}
         </View>
       </View>
     </Fragment>

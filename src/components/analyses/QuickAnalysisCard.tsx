@@ -34,10 +34,15 @@ function MethodSummary({ type }: { type: AnalysisType }): ReactNode {
   );
 }
 
+interface QuickAnalysisCardProps {
+  type: AnalysisType;
+  className: string;
+}
+
 /** Opens the form of `type` without a patient. On a tablet it draws the teeth to measure. */
-export function QuickAnalysisCard({ type }: { type: AnalysisType }): ReactNode {
+export function QuickAnalysisCard({ type, className }: QuickAnalysisCardProps): ReactNode {
   const { t } = useLocalizer();
-  const { isWide, isExpanded, isTablet } = useWindowLayout();
+  const { isExpanded, isTablet } = useWindowLayout();
   const isPreviewBeside = isTablet && !isExpanded;
   const measuredTeeth = getToothFields(getMethod(type).fields).map(({ fdi }) => fdi);
   return (
@@ -45,14 +50,10 @@ export function QuickAnalysisCard({ type }: { type: AnalysisType }): ReactNode {
       aria-label={t(`analyses:${type}.name`)}
       accessibilityHint={t(`analyses:${type}.purpose`)}
       onPress={() => router.navigate({ pathname: '/analyses/new', params: { type } })}
-      className={clsx(
-        'p-4',
-        isPreviewBeside ? 'gap-4' : 'flex-col items-stretch',
-        isWide && !isPreviewBeside ? 'w-2/5 grow' : 'w-full',
-      )}
+      className={clsx('p-4', isPreviewBeside ? 'gap-4' : 'flex-col items-stretch', className)}
     >
       {isTablet && (
-        <View className={isPreviewBeside ? 'flex-1 self-stretch' : 'grow'}>
+        <View className={clsx(isPreviewBeside && 'flex-1 self-stretch')}>
           <DentitionPreview highlightedTeeth={measuredTeeth} />
         </View>
       )}

@@ -12,15 +12,20 @@ import { QuickAnalysisCard } from './QuickAnalysisCard';
 
 export function QuickAnalysisScreen(): ReactNode {
   const { t } = useLocalizer();
-  const { isTablet } = useWindowLayout();
+  const { isWide, isExpanded, isShort } = useWindowLayout();
+  const hasTwoColumns = isExpanded || (isWide && isShort);
   return (
     <TabScreen>
       <ScrollView contentContainerClassName="grow px-4 pb-4">
         <TabHeader title={t('common:tabs.quickAnalysis')} />
         <AppText color="textMuted">{t('analyses:quick.message')}</AppText>
-        <View className={clsx('mt-4 flex-row flex-wrap gap-3', isTablet && 'grow content-stretch')}>
+        <View className={clsx('mt-4 gap-3', hasTwoColumns ? 'flex-row flex-wrap' : 'grow')}>
           {ANALYSIS_TYPES.map((type) => (
-            <QuickAnalysisCard key={type} type={type} />
+            <QuickAnalysisCard
+              key={type}
+              type={type}
+              className={clsx(isWide && 'grow', hasTwoColumns && 'w-2/5')}
+            />
           ))}
         </View>
       </ScrollView>

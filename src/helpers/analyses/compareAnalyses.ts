@@ -4,6 +4,7 @@ import { getQuadrantArch } from '@/domain/dentition/tooth';
 import type { Localizer } from '@/i18n/localizer';
 
 import type { Analysis } from './analysis';
+import { getChartRows, getSpaceFields, getToothFields } from './chartLayout';
 import { formatFieldTitle } from './fieldText';
 import { formatQuantityValue, type Quantity } from './quantity';
 import type { ResultSection, ResultTable, ResultTableRow } from './resultSection';
@@ -82,23 +83,38 @@ export function compareResults(localizer: Localizer, pair: AnalysisPair): Result
   return { title: t('comparison:results'), tables, note: t('comparison:resultsNote') };
 }
 
+/** Returns two groups of equal size: the arches, or the teeth of the only arch and the spaces. */
+function groupFields(
+  { t }: Localizer,
+  fields: AnalysisField[],
+): { heading: string; fields: AnalysisField[] }[] {
+  if (getChartRows(fields).length === 1) {
+    return [
+      { heading: t('comparison:widths'), fields: getToothFields(fields) },
+      { heading: t('comparison:spaces'), fields: getSpaceFields(fields) },
+    ];
+  }
+  return ARCHES.map((arch) => ({
+    heading: t(`analyses:arch.${arch}`),
+    fields: fields.filter(({ quadrant }) => getQuadrantArch(quadrant) === arch),
+  }));
+}
+
 export function compareInputs(
   localizer: Localizer,
   { earlier, later }: AnalysisPair,
 ): ResultSection {
   const { t } = localizer;
-  const tables = ARCHES.map((arch) => {
-    const rows = later.method.fields
-      .filter(({ quadrant }) => getQuadrantArch(quadrant) === arch)
-      .map((field) =>
-        createRow(
-          localizer,
-          formatFieldTitle(localizer, field),
-          getLength(earlier, field),
-          getLength(later, field),
-        ),
-      );
-    return createTable(localizer, t(`analyses:arch.${arch}`), rows);
+  const tables = groupFields(localizer, later.method.fields).map(({ heading, fields }) => {
+    const rows = fields.map((field) =>
+      createRow(
+        localizer,
+        formatFieldTitle(localizer, field),
+        getLength(earlier, field),
+        getLength(later, field),
+      ),
+    );
+    return createTable(localizer, heading, rows);
   });
   return { title: t('comparison:inputs'), tables, note: t('comparison:inputsNote') };
 }

@@ -9,7 +9,7 @@ interface ChartArrangementProps {
   fields: AnalysisField[];
   toothChart: ReactNode;
   spaceGrid?: ReactNode;
-  results: ReactNode;
+  renderResults: (isBesideChart: boolean) => ReactNode;
 }
 
 /** Stacks its parts, except that on a tablet the results go beside a chart of one row. */
@@ -17,7 +17,7 @@ export function ChartArrangement({
   fields,
   toothChart,
   spaceGrid,
-  results,
+  renderResults,
 }: ChartArrangementProps): ReactNode {
   const { isTablet } = useWindowLayout();
   if (isTablet && getChartRows(fields).length === 1) {
@@ -25,7 +25,7 @@ export function ChartArrangement({
       <>
         <View className="flex-row gap-3">
           <View className="flex-1">{toothChart}</View>
-          <View className="flex-1">{results}</View>
+          <View className="flex-1">{renderResults(true)}</View>
         </View>
         {spaceGrid}
       </>
@@ -35,7 +35,7 @@ export function ChartArrangement({
     <>
       {toothChart}
       {spaceGrid}
-      {results}
+      {renderResults(false)}
     </>
   );
 }

@@ -4,7 +4,6 @@ import { View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { useTheme } from '@/components/ui/ThemeScope';
-import { useWindowLayout } from '@/components/ui/useWindowLayout';
 import type { SpaceField } from '@/domain/analysis/analysisField';
 import { type Arch, ARCHES } from '@/domain/dentition/arch';
 import { ARCH_QUADRANTS, mapQuadrants } from '@/domain/dentition/tooth';
@@ -17,13 +16,14 @@ import type { Tone } from '@/tokens/colors';
 import { DrawingView } from './DrawingView';
 import { QuadrantTile } from './QuadrantTile';
 
-const ARCH_HEIGHTS = { phone: 60, tablet: 118 };
+const ARCH_HEIGHTS = { narrow: 60, wide: 118 };
 
 interface SpaceGridProps {
   method: MethodDescription;
   results: object | null;
   activeSpace?: SpaceField;
-  /** Says how to measure. On a phone, the arches are drawn beside it or not at all. */
+  /** A wide grid draws each arch between its quadrants, and a narrow one beside `instructions`. */
+  isWide: boolean;
   instructions?: string;
   renderSpace: (field: SpaceField) => ReactNode;
   /** Shown below the grid. */
@@ -35,13 +35,13 @@ export function SpaceGrid({
   method,
   results,
   activeSpace,
+  isWide,
   instructions,
   renderSpace,
   children,
 }: SpaceGridProps): ReactNode {
   const localizer = useLocalizer();
   const { colors } = useTheme();
-  const { isTablet } = useWindowLayout();
   const fields = getSpaceFields(method.fields);
   if (fields.length === 0) return null;
   const quadrantResults = mapQuadrants((quadrant) =>
@@ -54,7 +54,7 @@ export function SpaceGrid({
 
   function renderDrawing(arch: Arch): ReactNode {
     const drawing = getArchDrawing(arch, method.fields, getSpaceTone, colors);
-    const height = ARCH_HEIGHTS[isTablet ? 'tablet' : 'phone'];
+    const height = ARCH_HEIGHTS[isWide ? 'wide' : 'narrow'];
     return <DrawingView key={arch} drawing={drawing} height={height} />;
   }
 
@@ -69,16 +69,16 @@ export function SpaceGrid({
       />
     ));
     return (
-      <View key={arch} className={isTablet ? 'flex-row items-center gap-4' : 'flex-row gap-2'}>
+      <View key={arch} className={isWide ? 'flex-row items-center gap-4' : 'flex-row gap-2'}>
         {rightTile}
-        {isTablet && <View className="w-48">{renderDrawing(arch)}</View>}
+        {isWide && <View className="w-48">{renderDrawing(arch)}</View>}
         {leftTile}
       </View>
     );
   }
 
   return (
-    <Card className={isTablet ? 'gap-2' : 'gap-2 p-3'}>
+    <Card className={isWide ? 'gap-2' : 'gap-2 p-3'}>
       <AppText role="heading" weight="semibold" color="textMuted">
         {formatSpaceHeading(localizer, method)}
       </AppText>
@@ -86,7 +86,7 @@ export function SpaceGrid({
       {children}
       {instructions !== undefined && (
         <View className="flex-row items-center gap-3">
-          {!isTablet && <View className="w-24">{ARCHES.map(renderDrawing)}</View>}
+          {!isWide && <View className="w-24">{ARCHES.map(renderDrawing)}</View>}
           <AppText variant="caption" color="textMuted" className="flex-1">
             {instructions}
           </AppText>

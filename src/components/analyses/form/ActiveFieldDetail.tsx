@@ -1,6 +1,6 @@
 import Pointer from 'lucide-react-native/icons/pointer';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { IconTile } from '@/components/ui/IconTile';
@@ -23,7 +23,8 @@ import { DrawingView } from '../chart/DrawingView';
 import { ToothSilhouette } from '../chart/ToothSilhouette';
 import { FigureText } from '../results/QuantityText';
 
-const PICTURE_HEIGHTS = { regular: 120, besideEnlargedText: 80 };
+const PICTURE_HEIGHTS = { regular: 120, compact: 80 };
+const MIN_REGULAR_WINDOW_HEIGHT = 800;
 
 function ToothHint({ fdi }: { fdi: number }): ReactNode {
   const { t, formatMm } = useLocalizer();
@@ -58,7 +59,8 @@ function SpaceLocation({ field, height }: { field: SpaceField; height: number })
 function FieldDetail({ field }: { field: AnalysisField }): ReactNode {
   const localizer = useLocalizer();
   const { isExpanded, isTextEnlarged } = useWindowLayout();
-  const pictureHeight = PICTURE_HEIGHTS[isTextEnlarged ? 'besideEnlargedText' : 'regular'];
+  const isCompact = useWindowDimensions().height < MIN_REGULAR_WINDOW_HEIGHT || isTextEnlarged;
+  const pictureHeight = PICTURE_HEIGHTS[isCompact ? 'compact' : 'regular'];
   const text = useAnalysisForm((state) => selectFieldText(state, field, localizer));
   return (
     <>

@@ -1,5 +1,5 @@
 import { clsx } from 'clsx';
-import { Children, type ReactNode, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
 import { MeasureOnScanButton } from '@/components/toothMeasurement/MeasureOnScanButton';
@@ -14,11 +14,13 @@ import { useSettings } from '@/providers/SettingsProvider';
 import { createAnalysisFormStore } from '@/stores/analysisFormStore';
 
 import { CopyBoltonButton } from './CopyBoltonButton';
+import { DockedKeypadPanel } from './DockedKeypadPanel';
+import { FillActions } from './FillActions';
 import { FormHeader } from './FormHeader';
 import { FormScrollView } from './FormScrollView';
-import { DockedKeypadPanel, SideKeypadPanel } from './KeypadPanel';
 import { LiveFigures } from './LiveFigures';
 import { LiveDetails, LiveResults } from './LiveResults';
+import { SideKeypadPanel } from './SideKeypadPanel';
 import { SpaceInputs } from './SpaceInputs';
 import { ToothWidthChart } from './ToothWidthChart';
 import { ChartArrangement } from '../chart/ChartArrangement';
@@ -31,25 +33,11 @@ interface AnalysisFormProps {
   analysis?: Analysis;
 }
 
-/** The buttons that fill the form, side by side where they fit. */
-function FillActions({ children }: { children: ReactNode }): ReactNode {
-  const { isTablet } = useWindowLayout();
-  const buttons = Children.toArray(children);
-  if (!isTablet || buttons.length === 0) return buttons;
-  return (
-    <View className="flex-row gap-3">
-      {Children.map(buttons, (button) => (
-        <View className="flex-1">{button}</View>
-      ))}
-    </View>
-  );
-}
-
 /** Owns the form's store but does not subscribe to it, so that a key press does not re-render it. */
 export function AnalysisForm({ type, patient, analysis }: AnalysisFormProps): ReactNode {
   const method = getMethod(type);
   const { defaultProbability } = useSettings().settings;
-  const { isWide, isExpanded, isShort, isTablet } = useWindowLayout();
+  const { isWide, isExpanded, isShort, isTablet, isTextEnlarged } = useWindowLayout();
   const hasSideKeypad = isExpanded || isShort;
   const hasSpaces = getSpaceFields(method.fields).length > 0;
   // On a tablet, only two arches together with their spaces push the results out of view.
@@ -62,13 +50,14 @@ export function AnalysisForm({ type, patient, analysis }: AnalysisFormProps): Re
   const copyButton = patient && method.canCopyBoltonWidths && (
     <CopyBoltonButton patientId={patient.id} />
   );
-  const isMeasureButtonInHeader = isWide && (hasSideKeypad || !copyButton);
+  const isCopyButtonInHeader = isExpanded && !isTextEnlarged;
+  const isMeasureButtonInHeader = isWide && (isCopyButtonInHeader || isShort || !copyButton);
 
   return (
     <AnalysisFormContext value={store}>
       <Screen excludedEdge={hasSideKeypad ? undefined : 'bottom'}>
         <FormHeader type={type} patient={patient} analysisId={analysis?.id}>
-          {isExpanded && copyButton}
+          {isCopyButtonInHeader && copyButton}
           {isMeasureButtonInHeader && measureButton}
         </FormHeader>
         <View className={clsx('flex-1', hasSideKeypad && 'flex-row')}>
@@ -76,13 +65,13 @@ export function AnalysisForm({ type, patient, analysis }: AnalysisFormProps): Re
             <FormScrollView>
               <FillActions>
                 {!isMeasureButtonInHeader && measureButton}
-                {!isExpanded && copyButton}
+                {!isCopyButtonInHeader && copyButton}
               </FillActions>
               <ChartArrangement
                 fields={method.fields}
                 toothChart={<ToothWidthChart fields={getToothFields(method.fields)} />}
                 spaceGrid={hasSpaces && <SpaceInputs />}
-                results={<LiveResults />}
+                renderResults={(isBesideChart) => <LiveResults isBesideChart={isBesideChart} />}
               />
               <LiveDetails />
             </FormScrollView>

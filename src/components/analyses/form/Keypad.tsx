@@ -10,7 +10,7 @@ import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
 import { DECIMAL_KEY } from '@/domain/analysis/lengthEntry';
 import { useLocalizer } from '@/i18n/useLocalizer';
-import { useAnalysisFormActions } from '@/providers/analysisFormContext';
+import { useAnalysisForm, useAnalysisFormActions } from '@/providers/analysisFormContext';
 
 const BACKSPACE_KEY = 'backspace';
 
@@ -24,6 +24,7 @@ const KEY_ROWS = [
 function KeypadKey({ keyName }: { keyName: string }): ReactNode {
   const { t } = useLocalizer();
   const { pressKey, pressBackspace } = useAnalysisFormActions();
+  const isDisabled = useAnalysisForm(({ activeField }) => activeField === null);
   const isBackspace = keyName === BACKSPACE_KEY;
   const labels: Partial<Record<string, string>> = {
     [DECIMAL_KEY]: t('analyses:keypad.decimal'),
@@ -34,8 +35,12 @@ function KeypadKey({ keyName }: { keyName: string }): ReactNode {
     <Pressable
       role="button"
       aria-label={labels[keyName] ?? keyName}
+      disabled={isDisabled}
       onPress={() => (isBackspace ? pressBackspace() : pressKey(keyName))}
-      className="flex-1 items-center justify-center rounded-control bg-fill active:bg-border"
+      className={clsx(
+        'flex-1 items-center justify-center rounded-control bg-fill active:bg-border',
+        isDisabled && 'opacity-40',
+      )}
     >
       {isBackspace ? (
         <Icon icon={Delete} size={22} />

@@ -8,7 +8,7 @@ import { useRevealView } from './FormScrollView';
 import { ResultSections } from '../results/ResultSections';
 
 /** When entry ends, the last input loses focus and the main results scroll into view. */
-export function LiveResults(): ReactNode {
+export function LiveResults({ isBesideChart }: { isBesideChart: boolean }): ReactNode {
   const store = useAnalysisFormStore();
   const revealView = useRevealView();
   const containerRef = useRef<View>(null);
@@ -26,7 +26,7 @@ export function LiveResults(): ReactNode {
 
   return (
     <View ref={containerRef} collapsable={false} className="grow">
-      <ResultSections sections={sections} />
+      <ResultSections sections={sections} isBesideChart={isBesideChart} />
     </View>
   );
 }

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 
+import { useWindowLayout } from '@/components/ui/useWindowLayout';
 import { getSpaceFields } from '@/helpers/analyses/chartLayout';
 import { useLocalizer } from '@/i18n/useLocalizer';
 import { useAnalysisForm } from '@/providers/analysisFormContext';
@@ -10,6 +11,7 @@ import { SpaceGrid } from '../chart/SpaceGrid';
 
 export function SpaceInputs(): ReactNode {
   const localizer = useLocalizer();
+  const { isTablet } = useWindowLayout();
   const method = useAnalysisForm((state) => state.method);
   const results = useAnalysisForm((state) => state.results);
   const activeSpace = useAnalysisForm(({ activeField }) =>
@@ -20,6 +22,7 @@ export function SpaceInputs(): ReactNode {
       method={method}
       results={results}
       activeSpace={activeSpace}
+      isWide={isTablet}
       instructions={method.getSpaceInstructions?.(localizer)}
       renderSpace={(field) => <LengthInput field={field} />}
     >

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
+import { useWindowLayout } from '@/components/ui/useWindowLayout';
 import { type Analysis, getResultCardContent } from '@/helpers/analyses/analysis';
 import { formatRowCaption } from '@/helpers/analyses/chartLayout';
 import { formatLength } from '@/helpers/analyses/quantity';
@@ -16,6 +17,7 @@ import { MethodTopics } from '../MethodTopics';
 /** A saved analysis: its stored results, its inputs, the method's norm and version, and the disclaimer. */
 export function ResultCard({ analysis }: { analysis: Analysis }): ReactNode {
   const localizer = useLocalizer();
+  const { isWide } = useWindowLayout();
   const { method, results, values } = analysis;
   const { mainSections, detailSections, footnote } = getResultCardContent(localizer, analysis);
 
@@ -25,6 +27,7 @@ export function ResultCard({ analysis }: { analysis: Analysis }): ReactNode {
       <SpaceGrid
         method={method}
         results={results}
+        isWide={isWide}
         renderSpace={(field) => (
           <AppText isNumeric weight="semibold">
             {formatLength(localizer, values.lengthsMm[field.id])}
@@ -41,7 +44,9 @@ export function ResultCard({ analysis }: { analysis: Analysis }): ReactNode {
             getCaption={(row) => formatRowCaption(localizer, row, values.lengthsMm)}
           />
         }
-        results={<ResultSections sections={detailSections} />}
+        renderResults={(isBesideChart) => (
+          <ResultSections sections={detailSections} isBesideChart={isBesideChart} />
+        )}
       />
       <Card className="gap-2.5">
         <AppText role="heading" weight="semibold" color="textMuted">

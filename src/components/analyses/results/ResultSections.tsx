@@ -14,16 +14,18 @@ import { ResultTableView } from './ResultTableView';
 import { ResultTiles } from './ResultTiles';
 import { VerdictBadge } from './VerdictBadge';
 
-function SectionCard({ section }: { section: ResultSection }): ReactNode {
+function SectionCard({
+  section,
+  className,
+}: {
+  section: ResultSection;
+  className: string;
+}): ReactNode {
   const { isWide, isTextEnlarged } = useWindowLayout();
   const canPairTables = isWide && !isTextEnlarged;
   const { title, verdict, figure, gauge, tiles, rows, tables, note } = section;
   return (
-    <Card
-      role="group"
-      aria-label={title}
-      className={clsx('gap-1.5', isWide && !tables ? 'w-2/5 min-w-72 grow' : 'w-full')}
-    >
+    <Card role="group" aria-label={title} className={clsx('gap-1.5', className)}>
       <View className="min-h-6 flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
         <AppText role="heading" weight="semibold" color="textMuted" className="shrink">
           {title}
@@ -65,12 +67,25 @@ function SectionCard({ section }: { section: ResultSection }): ReactNode {
   );
 }
 
-export function ResultSections({ sections }: { sections: ResultSection[] }): ReactNode {
+interface ResultSectionsProps {
+  sections: ResultSection[];
+  /** Stacks the cards and stretches them to the height of the chart that they are beside. */
+  isBesideChart?: boolean;
+}
+
+export function ResultSections({ sections, isBesideChart }: ResultSectionsProps): ReactNode {
+  const { isWide } = useWindowLayout();
   if (sections.length === 0) return null;
+
+  function getCardClassName({ tables }: ResultSection): string {
+    if (isBesideChart) return 'grow';
+    return isWide && !tables ? 'w-2/5 min-w-72 grow' : 'w-full';
+  }
+
   return (
-    <View className="grow flex-row flex-wrap content-stretch gap-3">
+    <View className={clsx('gap-3', isBesideChart ? 'grow' : 'flex-row flex-wrap')}>
       {sections.map((section) => (
-        <SectionCard key={section.title} section={section} />
+        <SectionCard key={section.title} section={section} className={getCardClassName(section)} />
       ))}
     </View>
   );

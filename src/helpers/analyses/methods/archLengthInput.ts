@@ -49,7 +49,7 @@ function createArchSpaceFields(arch: Arch): Required<SpaceField>[] {
 const SPACE_FIELDS = ARCHES.flatMap(createArchSpaceFields);
 const FIELDS = [...ARCH_LENGTH_TEETH.map(createToothField), ...SPACE_FIELDS];
 
-function getArchFields(arch: Arch): AnalysisField[] {
+export function getArchFields(arch: Arch): AnalysisField[] {
   return FIELDS.filter(({ quadrant }) => getQuadrantArch(quadrant) === arch);
 }
 

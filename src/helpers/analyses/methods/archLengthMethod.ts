@@ -7,7 +7,7 @@ import {
 import { ARCHES } from '@/domain/dentition/arch';
 import type { Localizer } from '@/i18n/localizer';
 
-import { ARCH_LENGTH_INPUT, countMissingFields } from './archLengthInput';
+import { ARCH_LENGTH_INPUT, countMissingFields, getArchFields } from './archLengthInput';
 import { joinDetails } from '../../joinDetails';
 import type { ComparedGroup, Headline, MethodDescription } from '../methodDescription';
 import { formatQuantity, toSignedLength } from '../quantity';
@@ -57,6 +57,13 @@ function getSections(
       })),
     };
     if (result) return { ...section, verdict: classifyDiscrepancy(localizer, result.discrepancy) };
+    const hasLength = getArchFields(arch).some(({ id }) => lengthsMm[id] !== undefined);
+    if (!hasLength) {
+      return {
+        ...section,
+        verdict: { label: t('analyses:archLength.notMeasured'), tone: 'neutral' },
+      };
+    }
     const missingCount = countMissingFields(lengthsMm, arch);
     return { ...section, note: t('analyses:archLength.incomplete', { missingCount }) };
   });

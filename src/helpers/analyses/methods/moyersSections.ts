@@ -17,7 +17,9 @@ export function getPredictionMm(results: MoyersResults, arch: Arch): number {
 }
 
 /** Returns how the table cell was derived, or undefined for a cell of the chart itself. */
-function getDerivation(results?: MoyersResults): 'interpolated' | 'extrapolated' | undefined {
+function getDerivation(
+  results?: Partial<MoyersResults>,
+): 'interpolated' | 'extrapolated' | undefined {
   return results?.tableOrigin === 'transcribed' ? undefined : results?.tableOrigin;
 }
 
@@ -45,7 +47,7 @@ function createPredictionSections(
 function createTableSection(
   localizer: Localizer,
   probability: MoyersProbability,
-  results?: MoyersResults,
+  results?: Partial<MoyersResults>,
 ): ResultSection {
   const { t, formatPercent } = localizer;
   const derivation = getDerivation(results);
@@ -90,12 +92,14 @@ export function getMoyersPendingSections(
       createTableSection(localizer, probability),
     ];
   }
+  const incisorSum = sumWidths(incisors, LOWER_INCISORS);
   return [
     {
       title: t('analyses:moyers.incisorSum'),
       verdict: { label: t('analyses:moyers.outOfRange'), tone: 'danger' },
-      figure: { value: sumWidths(incisors, LOWER_INCISORS), unit: 'mm' },
+      figure: { value: incisorSum, unit: 'mm' },
       note: t('analyses:moyers.outOfRangeNote', formatRangeLimits(localizer, MOYERS_SUM_RANGE)),
     },
+    { ...createTableSection(localizer, probability, { incisorSum }), isDetail: false },
   ];
 }

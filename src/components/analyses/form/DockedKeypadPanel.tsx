@@ -1,10 +1,9 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import type { ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button } from '@/components/ui/Button';
-import { Card } from '@/components/ui/Card';
 import { useWindowLayout } from '@/components/ui/useWindowLayout';
 import { useLocalizer } from '@/i18n/useLocalizer';
 import { useAnalysisForm, useAnalysisFormActions } from '@/providers/analysisFormContext';
@@ -12,28 +11,6 @@ import { useAnalysisForm, useAnalysisFormActions } from '@/providers/analysisFor
 import { ActiveFieldDetail } from './ActiveFieldDetail';
 import { FormStatus } from './FormStatus';
 import { Keypad } from './Keypad';
-
-/** The keypad beside the form, in a landscape window. */
-export function SideKeypadPanel(): ReactNode {
-  const { isShort } = useWindowLayout();
-  return (
-    <Card className={isShort ? 'mb-1 mr-4 w-[280px] p-0' : 'mb-4 mr-4 w-[300px] p-0'}>
-      <ScrollView
-        keyboardShouldPersistTaps="always"
-        alwaysBounceVertical={false}
-        contentContainerClassName={isShort ? 'grow justify-between gap-1 p-2' : 'grow gap-3 p-4'}
-      >
-        <FormStatus />
-        {!isShort && (
-          <View className="grow items-center justify-center gap-3">
-            <ActiveFieldDetail />
-          </View>
-        )}
-        <Keypad isCompact={isShort} />
-      </ScrollView>
-    </Card>
-  );
-}
 
 /** The keypad below the form. Without an active field it collapses to the form's status. */
 export function DockedKeypadPanel(): ReactNode {
