@@ -60,6 +60,14 @@ test('replaces a tapped width with the next reading', async ({ page }) => {
   await expect(getLengthInput(page, 'Tooth 42')).toHaveValue('5.8');
 });
 
+test('refocuses the active tooth when leaving the form is cancelled', async ({ page }) => {
+  await startQuickAnalysis(page, 'Moyers');
+  await typeLengths(page, [6]);
+  await getButton(page, 'Back').tap();
+  await getButton(page, 'Keep editing').tap();
+  await expect(getLengthInput(page, 'Tooth 41')).toBeFocused();
+});
+
 test('keeps the active tooth in view through a rotation', async ({ page }) => {
   await startQuickAnalysis(page, 'Bolton');
   await typeLengths(page, Array(23).fill(8));

@@ -12,6 +12,8 @@ export interface AnalysisFormActions {
   selectPreviousField(): void;
   /** After the last field, selects the first one that blocks saving, or none. */
   selectNextField(): void;
+  /** Returns the focus to the active field, which a caliper cannot type into without it. */
+  requestFocus(): void;
   /** `key` is a digit or DECIMAL_KEY. The first key replaces the active field's value. */
   pressKey(key: string): void;
   pressBackspace(): void;
@@ -32,6 +34,8 @@ export interface AnalysisFormState extends FormEvaluation {
   activeField: AnalysisField | null;
   /** Where the active field's unfinished text comes from, or null when it has none. */
   entrySource: 'keypad' | 'keyboard' | null;
+  /** The active field's input takes the focus whenever this changes. */
+  focusRequestCount: number;
   actions: AnalysisFormActions;
 }
 
@@ -86,6 +90,10 @@ function createActions(
     finishEntry(fields[Math.max(activeIndex - 1, 0)]);
   }
 
+  function requestFocus(): void {
+    setState({ focusRequestCount: getState().focusRequestCount + 1 });
+  }
+
   function isTypingIn(field: AnalysisField): boolean {
     return getState().activeField === field && getState().entrySource === 'keyboard';
   }
@@ -99,6 +107,7 @@ function createActions(
       const { activeField } = getState();
       finishEntry(activeField ? findNextField(activeField) : fields[0]);
     },
+    requestFocus,
     pressKey(key) {
       const { activeField } = getState();
       if (!activeField) return;
@@ -131,6 +140,7 @@ function createActions(
         scanSources: [...(draft.scanSources ?? []), ...scanSources],
       });
       finishEntry(findBlockingField());
+      requestFocus();
     },
   };
 }
@@ -149,6 +159,7 @@ export function createAnalysisFormStore(
     draft,
     activeField: evaluation.missingFields[0] ?? null,
     entrySource: null,
+    focusRequestCount: 0,
     actions: createActions(method, store),
   }));
 }

@@ -42,7 +42,9 @@ export function useAnalysisSave(type: AnalysisType, existingAnalysisId?: string)
   });
 
   usePreventRemove(isDirty && !isSaved, async ({ data }) => {
-    if (!isSubmitting && (await confirmDiscard())) navigation.dispatch(data.action);
+    if (isSubmitting) return;
+    if (await confirmDiscard()) navigation.dispatch(data.action);
+    else store.getState().actions.requestFocus();
   });
 
   // An effect, because usePreventRemove blocks navigation until the render in which isSaved is set.

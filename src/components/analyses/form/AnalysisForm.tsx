@@ -1,4 +1,5 @@
 import { clsx } from 'clsx';
+import { useFocusEffect } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
@@ -46,6 +47,8 @@ export function AnalysisForm({ type, patient, analysis }: AnalysisFormProps): Re
     const probability = method.hasProbability ? defaultProbability : undefined;
     return createAnalysisFormStore(method, analysis?.values ?? { lengthsMm: {}, probability });
   });
+  useFocusEffect(store.getState().actions.requestFocus);
+
   const measureButton = patient && <MeasureOnScanButton type={type} patientId={patient.id} />;
   const copyButton = patient && method.canCopyBoltonWidths && (
     <CopyBoltonButton patientId={patient.id} />

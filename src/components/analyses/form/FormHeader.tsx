@@ -10,7 +10,7 @@ import { joinDetails } from '@/helpers/joinDetails';
 import { useAnalysisSave } from '@/hooks/analyses/useAnalysisSave';
 import { navigateBack } from '@/hooks/navigation/navigateBack';
 import { useLocalizer } from '@/i18n/useLocalizer';
-import { useAnalysisForm } from '@/providers/analysisFormContext';
+import { useAnalysisForm, useAnalysisFormActions } from '@/providers/analysisFormContext';
 import { selectSaveStatus } from '@/stores/analysisFormSelectors';
 
 import { PatientPickerSheet } from './PatientPickerSheet';
@@ -27,6 +27,7 @@ export function FormHeader({ type, patient, analysisId, children }: FormHeaderPr
   const localizer = useLocalizer();
   const { t } = localizer;
   const { isWide, isTextEnlarged } = useWindowLayout();
+  const { requestFocus } = useAnalysisFormActions();
   const canSave = useAnalysisForm((state) => state.canSave);
   const statusLabel = useAnalysisForm((state) => selectSaveStatus(state, localizer).label);
   const { saveToPatient, isSaving, hasFailed } = useAnalysisSave(type, analysisId);
@@ -40,6 +41,11 @@ export function FormHeader({ type, patient, analysisId, children }: FormHeaderPr
   function handlePatientPick({ id }: Patient): void {
     setIsPickerOpen(false);
     void saveToPatient(id);
+  }
+
+  function handlePickerCancel(): void {
+    setIsPickerOpen(false);
+    requestFocus();
   }
 
   return (
@@ -57,7 +63,7 @@ export function FormHeader({ type, patient, analysisId, children }: FormHeaderPr
       </TitleBar>
       {hasFailed && <Banner tone="danger" message={t('common:saveError')} className="mx-4 mb-3" />}
       {isPickerOpen && (
-        <PatientPickerSheet onPick={handlePatientPick} onCancel={() => setIsPickerOpen(false)} />
+        <PatientPickerSheet onPick={handlePatientPick} onCancel={handlePickerCancel} />
       )}
     </>
   );

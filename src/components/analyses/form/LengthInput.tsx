@@ -34,6 +34,7 @@ export const LengthInput = memo(function LengthInput({
     isEntering: isBeingEntered(state, field.id),
     isRequired: state.requiredFields.includes(field),
   }));
+  const focusRequestCount = useAnalysisForm((state) => state.focusRequestCount);
   const isWarning = issue === 'contralateralMismatch';
   const isInvalid = issue !== null && !isWarning;
 
@@ -43,7 +44,7 @@ export const LengthInput = memo(function LengthInput({
     isFocusRequestedRef.current = !input.isFocused();
     input.focus();
     revealView(input);
-  }, [isActive, revealView]);
+  }, [isActive, focusRequestCount, revealView]);
 
   function handleFocus(): void {
     // The event for a requested focus can arrive after the keypad has moved on to a later field.
