@@ -46,7 +46,8 @@ const createScreenProject = (platform) => ({
 
 module.exports = {
   testTimeout: 300_000,
-  workerIdleMemoryLimit: '2GB',
+  // Each screen test file grows a worker's heap, and freeing a large one outlasts Jest's exit timeout.
+  workerIdleMemoryLimit: '400MB',
   projects: [
     {
       ...sharedConfig,
