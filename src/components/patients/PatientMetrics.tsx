@@ -17,8 +17,8 @@ export function PatientMetrics({ patientId }: { patientId: string }): ReactNode 
   const { t, formatFileSize } = localizer;
   const bolton = useLatestBoltonAnalysis(patientId);
   const boltonResults = bolton && boltonResultsSchema.parse(bolton.results);
-  const { data: mediaFiles = [] } = useMediaFileListQuery(patientId);
-  const totalSizeBytes = sumSizeBytes(mediaFiles);
+  const { data: mediaFiles } = useMediaFileListQuery(patientId);
+  const totalSizeBytes = sumSizeBytes(mediaFiles ?? []);
   const { isExpanded, isTextEnlarged } = useWindowLayout();
   // Three tiles of enlarged text do not fit a narrow pane, and the Files tab shows the count too.
   const hasFileTile = isExpanded || !isTextEnlarged;
@@ -41,7 +41,7 @@ export function PatientMetrics({ patientId }: { patientId: string }): ReactNode 
         <MetricTile
           icon={FolderOpen}
           label={t('patients:detail.files')}
-          value={String(mediaFiles.length)}
+          value={mediaFiles?.length.toString() ?? '—'}
           suffix={totalSizeBytes > 0 ? `· ${formatFileSize(totalSizeBytes)}` : undefined}
         />
       )}
