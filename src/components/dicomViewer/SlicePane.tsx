@@ -55,7 +55,7 @@ export function SlicePane({ view, tool, measurementTool, pane, frame }: SlicePan
           {isVolume && !isCompact && <OverlayLabel text={label} color={PLANE_COLORS[pane.name]} />}
           {isMain && isVolume && <CrosshairValue view={view} />}
         </View>
-        <View pointerEvents="none" className="absolute bottom-2 right-2 max-w-[40%]">
+        <View pointerEvents="none" className="absolute bottom-2 right-2 max-w-[42%]">
           {isMain && <WindowValues store={sliceStore} />}
         </View>
         <MeasurablePane

@@ -43,7 +43,7 @@ export function ReconstructionPane({
         onDoubleTap={reconstruction.resetView}
       >
         {!thresholdError && <SeriesOrientationMarks series={series} store={viewportStore} />}
-        {isLoaded && !thresholdError && <ScaleBar series={series} store={viewportStore} />}
+        {isLoaded && <ScaleBar series={series} store={viewportStore} />}
       </ViewerPane>
       {isLoaded && <RefinementProgress reconstruction={reconstruction} />}
       {thresholdError && <NoSurfaceMessage error={thresholdError} />}
