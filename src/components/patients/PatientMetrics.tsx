@@ -7,7 +7,7 @@ import { MetricTile } from '@/components/ui/MetricTile';
 import { useWindowLayout } from '@/components/ui/useWindowLayout';
 import { BOLTON_SCOPES, boltonResultsSchema } from '@/domain/analysis/calculateBolton';
 import { sumSizeBytes } from '@/domain/media/sumSizeBytes';
-import { formatQuantityValue } from '@/helpers/analyses/quantity';
+import { formatQuantityValue, NO_VALUE_TEXT } from '@/helpers/analyses/quantity';
 import { useLatestBoltonAnalysis } from '@/hooks/analyses/analysisQueries';
 import { useMediaFileListQuery } from '@/hooks/files/mediaFileQueries';
 import { useLocalizer } from '@/i18n/useLocalizer';
@@ -41,7 +41,7 @@ export function PatientMetrics({ patientId }: { patientId: string }): ReactNode 
         <MetricTile
           icon={FolderOpen}
           label={t('patients:detail.files')}
-          value={mediaFiles?.length.toString() ?? '—'}
+          value={mediaFiles?.length.toString() ?? NO_VALUE_TEXT}
           suffix={totalSizeBytes > 0 ? `· ${formatFileSize(totalSizeBytes)}` : undefined}
         />
       )}
