@@ -49,7 +49,7 @@ export function CompactPatientHeader({
       <ScrollView
         tabIndex={0}
         alwaysBounceVertical={false}
-        contentContainerClassName="grow justify-center gap-2 px-4 pb-3 pt-1.5"
+        contentContainerClassName="gap-2 px-4 pb-3 pt-1.5"
       >
         <PatientSummary isCompact patient={patient} />
         {patient.notes !== null && <PatientNotes isCompact notes={patient.notes} />}
