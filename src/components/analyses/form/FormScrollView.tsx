@@ -5,7 +5,7 @@ import { type ScrollReveal, useScrollReveal } from '@/components/ui/useScrollRev
 import { createRequiredContext } from '@/providers/createRequiredContext';
 
 /** Leaves room for the tooth above an input, and for a message below it. */
-const REVEAL_MARGINS = { top: 110, bottom: 48 };
+const REVEAL_MARGINS = { top: 110, bottom: 68 };
 
 const [RevealContext, useRevealView] = createRequiredContext<ScrollReveal['revealView']>('Reveal');
 

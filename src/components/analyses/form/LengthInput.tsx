@@ -34,7 +34,9 @@ export const LengthInput = memo(function LengthInput({
     isEntering: isBeingEntered(state, field.id),
     isRequired: state.requiredFields.includes(field),
   }));
-  const focusRequestCount = useAnalysisForm((state) => state.focusRequestCount);
+  const focusRequestCount = useAnalysisForm((state) =>
+    state.activeField === field ? state.focusRequestCount : null,
+  );
   const isWarning = issue === 'contralateralMismatch';
   const isInvalid = issue !== null && !isWarning;
 
