@@ -93,6 +93,7 @@ export function MeasuringRunView(props: MeasuringRunViewProps): ReactNode {
   return (
     <Screen>
       <TitleBar
+        isFileTitle
         title={t('toothMeasurement:title')}
         subtitle={joinDetails([props.methodName, scan.displayName])}
         onBackPress={navigateBack}
