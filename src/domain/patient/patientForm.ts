@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { toCalendarDate } from './calendarDate';
+import { normalizeChartNumber } from './chartNumber';
 import { normalizeLine } from './normalizeLine';
 import { SEXES } from './patient';
 
@@ -20,11 +21,6 @@ export type PatientErrorCode =
   | 'birthDateInvalid'
   | 'birthDateInFuture'
   | 'notesTooLong';
-
-/** The patient list shows "#" before a chart number, so users may type it too. */
-function normalizeChartNumber(text: string): string {
-  return normalizeLine(text).replace(/^# ?/, '');
-}
 
 function createTextSchema(
   normalizeText: (text: string) => string,
