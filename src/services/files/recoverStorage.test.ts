@@ -1,3 +1,5 @@
+import type { RecordBatch } from '@/interfaces/Repository';
+
 import { recoverStorage } from './recoverStorage';
 import { buildArchive, restoreArchiveBytes } from '../../../test/builders/archives';
 import { TRIANGLE_STL } from '../../../test/builders/importFiles';
@@ -18,6 +20,10 @@ beforeEach(async () => {
 
 function addStoredFile(directory) {
   fileStore.files.set(`${directory}/mesh.bin`, new Uint8Array(1));
+}
+
+function importModel() {
+  return importEntries([fileStore.createPickedFile('scan.stl', TRIANGLE_STL)]);
 }
 
 describe('recoverStorage', () => {
@@ -62,7 +68,7 @@ describe('recoverStorage', () => {
   });
 
   it.each([
-    ['an import', () => importEntries([fileStore.createPickedFile('scan.stl', TRIANGLE_STL)])],
+    ['an import', importModel],
     ['a restore', (archiveBytes) => restoreArchiveBytes(context, archiveBytes)],
   ])('delays the first write of %s until it ends', async (_description, startTask) => {
     const { archiveBytes } = await buildArchive();
@@ -80,5 +86,35 @@ describe('recoverStorage', () => {
 
     expect(earlyCopyCount).toBe(0);
     expect(copyPickedFile).toHaveBeenCalledTimes(1);
+  });
+
+  it('keeps a model whose import finishes as recovery starts', async () => {
+    const saveRecords = repository.saveRecords.bind(repository);
+    let recovery;
+    jest.spyOn(repository, 'saveRecords').mockImplementation(async (batch: RecordBatch) => {
+      if (batch.mediaFiles[0]?.status === 'ready') {
+        recovery = recoverStorage(context);
+        await new Promise(setImmediate);
+      }
+      return saveRecords(batch);
+    });
+
+    await importModel();
+    await recovery;
+
+    expect(await repository.listAllMediaFiles('ready')).toHaveLength(2);
+  });
+
+  it('does not cancel an import that starts after it', async () => {
+    let completion;
+    jest.spyOn(repository, 'listAllMediaFiles').mockImplementationOnce(async () => {
+      completion = importModel();
+      return [importingFile];
+    });
+
+    await recoverStorage(context);
+    await completion;
+
+    expect(await repository.listAllMediaFiles('ready')).toHaveLength(2);
   });
 });

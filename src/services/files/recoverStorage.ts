@@ -1,7 +1,7 @@
 import type { ImportErrorCode } from '@/domain/media/importErrorCode';
 import { getMediaDirectory, MEDIA_ROOT_DIRECTORY } from '@/domain/media/mediaFile';
 
-import { cancelAllImports } from './activeImports';
+import { cancelImports } from './activeImports';
 import { deleteUnreferencedPaths } from './deleteUnreferencedPaths';
 import { STAGING_ROOT_DIRECTORY } from './staging';
 import type { ServiceContext } from '../ServiceContext';
@@ -15,9 +15,16 @@ async function failInterruptedImports({ repository }: ServiceContext): Promise<v
   const error: ImportErrorCode = 'interrupted';
   const mediaFiles = await repository.listAllMediaFiles('importing');
   // Imports outlive the React tree when Android recreates the activity in the same process.
-  await cancelAllImports();
+  // The imports of one selection share importedAt, including those that start after this list.
+  await cancelImports((record) =>
+    mediaFiles.some(({ importedAt }) => importedAt === record.importedAt),
+  );
+  // An import that was saving its result could not be cancelled.
+  const interruptedIds = await repository.excludeReadyFileIds(mediaFiles.map(({ id }) => id));
   await repository.saveRecords({
-    mediaFiles: mediaFiles.map((mediaFile) => ({ ...mediaFile, status: 'failed', error })),
+    mediaFiles: mediaFiles
+      .filter(({ id }) => interruptedIds.includes(id))
+      .map((mediaFile) => ({ ...mediaFile, status: 'failed', error })),
   });
 }
 
