@@ -149,6 +149,10 @@ module.exports = defineConfig([
           selector,
           message: 'Text that users see comes from src/i18n/resources.',
         })),
+        {
+          selector: 'JSXExpressionContainer > Literal[value=" "]',
+          message: 'React Native cannot render text, even a space, outside a text component.',
+        },
       ],
     },
   },

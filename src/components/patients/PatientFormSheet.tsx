@@ -36,7 +36,6 @@ export function PatientFormSheet({ patient, onSaved, onClose }: PatientFormSheet
       onRequestClose={handleCloseRequest}
       footer={
         <>
-          {' '}
           {hasFailed && <Banner tone="danger" message={t('common:saveError')} />}
           <Button label={t('common:actions.save')} isBusy={isSubmitting} onPress={() => submit()} />
         </>
