@@ -3,6 +3,7 @@ import { act, screen, waitFor, within } from '@testing-library/react-native';
 import * as modelDisplayModule from '@/hooks/modelViewer/useModelDisplay';
 import { startOrbitDrag } from '@/hooks/viewer/drags';
 import { i18n } from '@/i18n/i18n';
+import * as measuringRunModule from '@/stores/measuringRunStore';
 
 import { PATIENT } from './support/analyses';
 import { spyOnMeasurementTool } from './support/measurements';
@@ -214,5 +215,33 @@ describe('measuring teeth', () => {
 
     await pressButton('Replace');
     expect(screen.getByLabelText('Tooth 42')).toHaveDisplayValue('5.0');
+  });
+});
+
+describe('a tooth that could not be saved', () => {
+  async function renderWithFailedSave() {
+    const createRunStore = jest.spyOn(measuringRunModule, 'createMeasuringRunStore');
+    const { repository } = await renderWithScan({ href: MOYERS_FORM });
+    await pressButton('Measure on scan');
+    await pressButton('Start measuring');
+    await screen.findByRole('heading', { name: 'Tooth 42' });
+
+    jest.spyOn(repository, 'saveRecords').mockRejectedValue(new Error('SQLITE_FULL'));
+    const { actions } = createRunStore.mock.results.at(-1).value.getState();
+    const { pointA, pointB } = buildMeasurement('');
+    act(() => actions.completeField([pointA, pointB]));
+    await screen.findByRole('button', { name: 'Try again' });
+  }
+
+  it('asks before Back discards it', async () => {
+    await renderWithFailedSave();
+    await pressButton('Back');
+    expect(await screen.findByRole('button', { name: 'Discard' })).toBeOnTheScreen();
+  });
+
+  it('still fills the form', async () => {
+    await renderWithFailedSave();
+    await pressButton('Use widths');
+    expect(await screen.findByDisplayValue('5.0')).toBeOnTheScreen();
   });
 });

@@ -42,7 +42,7 @@ export function MeasuringRunView(props: MeasuringRunViewProps): ReactNode {
   const hasPanel = isWide || isShort;
   const isLandscape = isExpanded || isShort;
   const run = useStore(runStore);
-  const { hasFailed, retrySave } = useRunAutosave(props);
+  const { hasFailed, retrySave, markLengthsAsUsed } = useRunAutosave(props);
   const [isListOpen, setIsListOpen] = useState(false);
 
   const arch = getFieldArch(run.activeField);
@@ -53,6 +53,11 @@ export function MeasuringRunView(props: MeasuringRunViewProps): ReactNode {
   function handleFieldSelect(field: AnalysisField): void {
     run.actions.selectField(field);
     setIsListOpen(false);
+  }
+
+  function handleUseWidthsPress(): void {
+    markLengthsAsUsed();
+    props.onUseWidths(createScanSources(scans, run));
   }
 
   const archPicker = arches.length > 1 && (
@@ -103,7 +108,7 @@ export function MeasuringRunView(props: MeasuringRunViewProps): ReactNode {
           variant={run.isFinished ? 'primary' : 'soft'}
           label={t('toothMeasurement:useWidths')}
           isDisabled={results.every(({ lengthMm }) => lengthMm === undefined)}
-          onPress={() => props.onUseWidths(createScanSources(scans, run))}
+          onPress={handleUseWidthsPress}
           className="px-3"
         />
       </TitleBar>
