@@ -1,5 +1,6 @@
 import { File } from 'expo-file-system';
 import { copyAsync, getFreeDiskStorageAsync } from 'expo-file-system/legacy';
+import { Platform } from 'react-native';
 
 import { DiskFullError } from '@/interfaces/FileStore';
 
@@ -28,7 +29,10 @@ function copyPickedFile(nativeCopy) {
   return deviceFileStore.copyPickedFile(PICKED_FILE, 'staging/a');
 }
 
-afterEach(() => jest.resetAllMocks());
+afterEach(() => {
+  jest.resetAllMocks();
+  jest.restoreAllMocks();
+});
 
 it('copies a content URI again as a stream when the first copy is empty', async () => {
   await copyPickedFile(async (destination) => (destination.size = 0));
@@ -53,3 +57,17 @@ it('keeps the error of a failed write when there is free space', async () => {
 
   await expect(copyPickedFile(() => Promise.reject(new Error('EIO')))).rejects.toThrow('EIO');
 });
+
+it.each([
+  ['ios', 1_000_000, 128_000_000],
+  ['ios', 500_000_000, 500_000_000],
+  ['android', 1_000_000, 1_000_000],
+] as const)(
+  'on %s, reads %d bytes from getFreeDiskStorageAsync as %d',
+  async (os, reportedBytes, expected) => {
+    jest.replaceProperty(Platform, 'OS', os);
+    getFreeDiskStorageAsync.mockResolvedValue(reportedBytes);
+
+    expect(await deviceFileStore.getFreeBytes()).toBe(expected);
+  },
+);

@@ -116,7 +116,11 @@ export const deviceFileStore: FileStore = {
     return info.exists ? info.size : 0;
   },
 
-  getFreeBytes: getFreeDiskStorageAsync,
+  async getFreeBytes() {
+    const freeBytes = await getFreeDiskStorageAsync();
+    // On iOS that figure is cached on a long-lived URL, so it can miss space that was just freed.
+    return Platform.OS === 'ios' ? Math.max(freeBytes, Paths.availableDiskSpace) : freeBytes;
+  },
 
   async clearCache() {
     for (const entry of listIosPickerCopies()) entry.delete();
