@@ -66,7 +66,7 @@ export function MeasuringRunView(props: MeasuringRunViewProps): ReactNode {
       segments={arches.map((value) => ({ value, label: t(`modelViewer:arch.${value}`) }))}
       value={arch}
       onChange={run.actions.selectArch}
-      className={clsx(hasPanel && 'min-w-52')}
+      className={clsx(hasPanel && 'w-52')}
     />
   );
   const listProps = {
