@@ -68,6 +68,17 @@ test('refocuses the active tooth when leaving the form is cancelled', async ({ p
   await expect(getLengthInput(page, 'Tooth 41')).toBeFocused();
 });
 
+test('shows the incisors and all four quadrants when a Moyers entry ends', async ({ page }) => {
+  await startQuickAnalysis(page, 'Moyers');
+  await typeLengths(page, [6, 5.5, 5.5, 6, 23.4, 22.6, 21.5]);
+  await expect(getLengthInput(page, 'Lower left space')).toBeInViewport({ ratio: 0.99 });
+  await tapKeypad(page, '208');
+  await expect(getVisibleText(page, 'Patient’s right')).toBeInViewport();
+  for (const input of await page.getByRole('textbox').all()) {
+    await expect(input).toBeInViewport({ ratio: 0.99 });
+  }
+});
+
 test('keeps the active tooth in view through a rotation', async ({ page }) => {
   await startQuickAnalysis(page, 'Bolton');
   await typeLengths(page, Array(23).fill(8));

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
@@ -22,6 +22,7 @@ interface SpaceGridProps {
   method: MethodDescription;
   results: object | null;
   activeSpace?: SpaceField;
+  quadrantsRef?: Ref<View>;
   /** A wide grid draws each arch between its quadrants, and a narrow one beside `instructions`. */
   isWide: boolean;
   instructions?: string;
@@ -35,6 +36,7 @@ export function SpaceGrid({
   method,
   results,
   activeSpace,
+  quadrantsRef,
   isWide,
   instructions,
   renderSpace,
@@ -82,7 +84,9 @@ export function SpaceGrid({
       <AppText role="heading" weight="semibold" color="textMuted">
         {formatSpaceHeading(localizer, method)}
       </AppText>
-      {ARCHES.map(renderArch)}
+      <View ref={quadrantsRef} collapsable={false} className="gap-2">
+        {ARCHES.map(renderArch)}
+      </View>
       {children}
       {instructions !== undefined && (
         <View className="flex-row items-center gap-3">

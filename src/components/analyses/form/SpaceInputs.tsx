@@ -7,6 +7,7 @@ import { useAnalysisForm } from '@/providers/analysisFormContext';
 
 import { FieldMessages } from './FieldMessages';
 import { LengthInput } from './LengthInput';
+import { useResultReveal } from './useResultReveal';
 import { SpaceGrid } from '../chart/SpaceGrid';
 
 export function SpaceInputs(): ReactNode {
@@ -17,11 +18,13 @@ export function SpaceInputs(): ReactNode {
   const activeSpace = useAnalysisForm(({ activeField }) =>
     activeField?.kind === 'space' ? activeField : undefined,
   );
+  const quadrantsRef = useResultReveal({ isEnabled: method.getQuadrantResult !== undefined });
   return (
     <SpaceGrid
       method={method}
       results={results}
       activeSpace={activeSpace}
+      quadrantsRef={quadrantsRef}
       isWide={isTablet}
       instructions={method.getSpaceInstructions?.(localizer)}
       renderSpace={(field) => <LengthInput field={field} />}
