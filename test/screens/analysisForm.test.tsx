@@ -62,7 +62,7 @@ describe('analysis form', () => {
     await enterText('Tooth 12', '6');
     await enterText('Tooth 22', '7.9');
     await pressButton('Next');
-    expect(screen.getByText(/contralateral/)).toHaveTextContent(/^Tooth 12, tooth 22: more than/);
+    expect(screen.getByText(/contralateral/)).toHaveTextContent(/^Teeth 12, 22: more than/);
   });
 
   it('names the range of an out-of-range width', async () => {

@@ -4,6 +4,8 @@ import { hasWidths, type ToothWidth } from '@/domain/analysis/toothWidth';
 import { getToothType } from '@/domain/dentition/tooth';
 import type { Localizer } from '@/i18n/localizer';
 
+import { getSpaceFields, getToothFields } from './chartLayout';
+
 const MAX_LISTED_TOOTH_COUNT = 4;
 
 /** Names are composed of capitalized terms, whose order differs by language. */
@@ -25,9 +27,16 @@ export function formatFieldTitle({ t }: Localizer, field: AnalysisField): string
   return toSentenceCase(t('analyses:space.regionTitle', { quadrant, region }));
 }
 
-/** Returns "Tooth 12, tooth 22". `fields` must not be empty. */
+/** Returns "Teeth 12, 22, upper right space". `fields` must not be empty. */
 export function formatFieldList(localizer: Localizer, fields: AnalysisField[]): string {
-  return toSentenceCase(fields.map((field) => formatFieldTitle(localizer, field)).join(', '));
+  const teeth = getToothFields(fields).map(({ fdi }) => fdi);
+  const titles = getSpaceFields(fields).map((field) => formatFieldTitle(localizer, field));
+  if (teeth.length > 0) {
+    titles.unshift(
+      localizer.t('analyses:tooth.list', { count: teeth.length, teeth: teeth.join(', ') }),
+    );
+  }
+  return toSentenceCase(titles.join(', '));
 }
 
 /** Returns "Upper right lateral incisor" or "From the distal of 12 to the mesial of 16". */
