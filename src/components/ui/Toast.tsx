@@ -16,6 +16,7 @@ export interface ToastProps {
   isError: boolean;
 }
 
+/** The border separates a toast in the light theme from the viewers, which are always dark. */
 export function Toast({ message, isError }: ToastProps): ReactNode {
   const insets = useSafeAreaInsets();
   return (
@@ -23,7 +24,7 @@ export function Toast({ message, isError }: ToastProps): ReactNode {
       pointerEvents="none"
       style={[styles.container, { bottom: insets.bottom + BOTTOM_OFFSET }]}
     >
-      <View className="max-w-full flex-row items-center gap-2 rounded-control bg-text px-4 py-3">
+      <View className="max-w-full flex-row items-center gap-2 rounded-control border border-inputBorder bg-text px-4 py-3">
         <Icon icon={isError ? CircleAlert : CircleCheck} color="background" size={18} />
         <AppText
           role={isError ? 'alert' : 'status'}
