@@ -1,3 +1,7 @@
+import { truncate, writeFile } from 'node:fs/promises';
+
+import { test } from '@playwright/test';
+
 import { injectFileFault } from './faults';
 import { LONG_FILE_NAME } from './longUserTexts';
 import type { Scene, SceneContext } from './scene';
@@ -6,6 +10,7 @@ import { encodeDicomImage } from '../../dev/encoders/encodeDicomImage';
 import { getButton } from '../support/app';
 import { openFile } from '../support/files';
 
+const LARGE_FILE_SIZE_BYTES = 110_000_000;
 const TEXT_FILE = { name: 'Upper arch.stl', bytes: Buffer.from('This is not a model.') };
 const OTHER_PATIENT_IMAGE = {
   name: LONG_FILE_NAME,
@@ -16,6 +21,16 @@ const OTHER_PATIENT_IMAGE = {
     attributes: { PatientName: 'Lima^Rui', PatientBirthDate: '20100312' },
   }),
 };
+
+/** Picks a sparse file by its path, because Playwright accepts no buffer above 50 MB. */
+async function pickLargeModel({ page, tapButton }: SceneContext) {
+  const path = test.info().outputPath('Lower arch.stl');
+  await writeFile(path, '');
+  await truncate(path, LARGE_FILE_SIZE_BYTES);
+  const fileChooser = page.waitForEvent('filechooser');
+  await tapButton('files:import.files');
+  await (await fileChooser).setFiles(path);
+}
 
 /** Reports the error and loading states of the viewer of the sample file `fileName`. */
 async function captureViewerFaults(context: SceneContext, fileName: string) {
@@ -55,6 +70,11 @@ export const FILE_SCENES: Scene[] = [
       await tapButton('files:delete.action');
       await getButton(page, t('common:actions.delete')).waitFor();
       await captureState('delete');
+      await tapButton('common:actions.cancel');
+      await tapButton('files:import.action');
+      await pickLargeModel(context);
+      await page.getByText(t('files:largeModel.title')).waitFor();
+      await capturePendingState('large-model');
       await tapButton('common:actions.cancel');
       await tapButton('files:import.action');
       await pickFile(context, 'files:import.files', TEXT_FILE);

@@ -1,12 +1,29 @@
+import { randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
+
+import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
+
+import { MANIFEST_ENTRY_NAME } from '@/domain/backup/archiveManifest';
 
 import { injectFileFault } from './faults';
 import type { Scene } from './scene';
 import { createPatient, openSamplePatient, pickFile } from './steps';
 import { getButton } from '../support/app';
+import { getPatientRow } from '../support/patients';
 
 const ARCHIVE_PATH = 'test/compatibility/v1/archive.zip';
+const ARCHIVED_PATIENT_NAME = 'Inês Araújo';
 const ARCHIVED_CHART_NUMBER = 'A-2041';
+
+/** Returns `archiveBytes` with each analysis twice, one of an unknown method, and no conflict. */
+function addAnalysesToArchive(archiveBytes: Uint8Array) {
+  const entries = unzipSync(archiveBytes);
+  const manifest = JSON.parse(strFromU8(entries[MANIFEST_ENTRY_NAME]));
+  const addedAnalyses = [...manifest.analyses, { ...manifest.analyses[0], type: 'unknown' }];
+  manifest.analyses.push(...addedAnalyses.map((analysis) => ({ ...analysis, id: randomUUID() })));
+  manifest.patient.chartNumber = null;
+  return zipSync({ ...entries, [MANIFEST_ENTRY_NAME]: strToU8(JSON.stringify(manifest)) });
+}
 
 export const SETTINGS_SCENES: Scene[] = [
   {
@@ -28,7 +45,10 @@ export const SETTINGS_SCENES: Scene[] = [
       await tapButton('backup:backUp.label');
       await page.getByText(t('backup:backUp.message')).waitFor();
       await captureState('backup');
-      await tapButton('common:actions.cancel');
+      await tapButton('files:import.directory');
+      await getButton(page, t('common:actions.done')).waitFor();
+      await captureState('backup-summary');
+      await tapButton('common:actions.done');
       await tapButton('settings:deleteAll.label');
       await captureState('delete-all');
       await tapButton('common:actions.close');
@@ -65,6 +85,20 @@ export const SETTINGS_SCENES: Scene[] = [
       });
       await getButton(page, t('common:actions.done')).waitFor();
       await captureState('damaged');
+      await tapButton('common:actions.done');
+      await tapButton('backup:restore.label');
+      await pickFile(context, 'backup:restore.archives', {
+        name: 'archive.zip',
+        bytes: addAnalysesToArchive(bytes),
+      });
+      await tapButton('common:actions.done');
+      await tapControl('tab', 'common:tabs.patients');
+      await getPatientRow(page, ARCHIVED_PATIENT_NAME).tap();
+      await page.getByText(t('analyses:list.unreadableMessage')).scrollIntoViewIfNeeded();
+      await captureState('unreadable-analysis');
+      await tapButton('comparison:action');
+      await page.getByRole('radiogroup', { name: t('comparison:method') }).waitFor();
+      await captureState('comparison-methods');
     },
   },
   {
