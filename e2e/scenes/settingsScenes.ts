@@ -19,7 +19,10 @@ const ARCHIVED_CHART_NUMBER = 'A-2041';
 function addAnalysesToArchive(archiveBytes: Uint8Array) {
   const entries = unzipSync(archiveBytes);
   const manifest = JSON.parse(strFromU8(entries[MANIFEST_ENTRY_NAME]));
-  const addedAnalyses = [...manifest.analyses, { ...manifest.analyses[0], type: 'unknown' }];
+  // The latest analysis is the first row, which the list renders in every window size.
+  const createdAt = new Date().toISOString();
+  const unreadableAnalysis = { ...manifest.analyses[0], type: 'unknown', createdAt };
+  const addedAnalyses = [...manifest.analyses, unreadableAnalysis];
   manifest.analyses.push(...addedAnalyses.map((analysis) => ({ ...analysis, id: randomUUID() })));
   manifest.patient.chartNumber = null;
   return zipSync({ ...entries, [MANIFEST_ENTRY_NAME]: strToU8(JSON.stringify(manifest)) });
@@ -94,7 +97,7 @@ export const SETTINGS_SCENES: Scene[] = [
       await tapButton('common:actions.done');
       await tapControl('tab', 'common:tabs.patients');
       await getPatientRow(page, ARCHIVED_PATIENT_NAME).tap();
-      await page.getByText(t('analyses:list.unreadableMessage')).scrollIntoViewIfNeeded();
+      await page.getByText(t('analyses:list.unreadableTitle')).waitFor();
       await captureState('unreadable-analysis');
       await tapButton('comparison:action');
       await page.getByRole('radiogroup', { name: t('comparison:method') }).waitFor();
