@@ -11,7 +11,9 @@ export interface ByteRange {
 
 export type HandleChunk = (bytes: Uint8Array) => Promise<void>;
 
-const CHUNK_SIZE_BYTES = 64 * 1024;
+/** Checksumming this much takes under 10 ms on Hermes. */
+const CHUNK_SIZE_BYTES = 512 * 1024;
+const DEFLATED_CHUNK_SIZE_BYTES = 64 * 1024;
 /** Inflating and checksumming this much output takes under 10 ms on Hermes. */
 const INFLATED_CHUNK_SIZE_BYTES = 32 * 1024;
 /** Deflate expands up to 1032 times, so the input size is what bounds the duration of a step. */
@@ -26,10 +28,11 @@ export async function streamBytes(
   source: ByteSource,
   range: ByteRange,
   onChunk: HandleChunk,
+  chunkSizeBytes = CHUNK_SIZE_BYTES,
 ): Promise<void> {
   const endOffset = Math.min(range.offset + range.byteLength, source.sizeBytes);
-  for (let offset = range.offset; offset < endOffset; offset += CHUNK_SIZE_BYTES) {
-    await onChunk(await source.readBytes(offset, Math.min(CHUNK_SIZE_BYTES, endOffset - offset)));
+  for (let offset = range.offset; offset < endOffset; offset += chunkSizeBytes) {
+    await onChunk(await source.readBytes(offset, Math.min(chunkSizeBytes, endOffset - offset)));
   }
 }
 
@@ -55,7 +58,7 @@ export async function streamInflatedBytes(
     return onChunk(concatenateBytes(pendingParts.splice(0)));
   };
 
-  await streamBytes(source, range, async (input) => {
+  const inflateChunk: HandleChunk = async (input) => {
     if (idleInputSizeBytes >= MAX_IDLE_INPUT_SIZE_BYTES) {
       throw new ZipError(
         'damaged_archive',
@@ -77,5 +80,6 @@ export async function streamInflatedBytes(
       if (pendingSizeBytes >= INFLATED_CHUNK_SIZE_BYTES) await flushOutput();
     }
     await flushOutput();
-  });
+  };
+  await streamBytes(source, range, inflateChunk, DEFLATED_CHUNK_SIZE_BYTES);
 }
