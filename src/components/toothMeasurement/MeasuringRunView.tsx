@@ -100,7 +100,7 @@ export function MeasuringRunView(props: MeasuringRunViewProps): ReactNode {
       <TitleBar
         isFileTitle
         title={t('toothMeasurement:title')}
-        subtitle={joinDetails([props.methodName, scan.displayName])}
+        subtitle={joinDetails([hasPanel && props.methodName, scan.displayName])}
         onBackPress={navigateBack}
       >
         {hasPanel && archPicker}
