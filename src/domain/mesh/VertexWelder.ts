@@ -1,6 +1,8 @@
 import type { IndexedTriangles } from './mesh';
 import { ModelError } from './modelError';
 import { isValidVertex, MAX_VERTEX_DISTANCE_MM } from './modelLimits';
+import { runInBatches } from './runInBatches';
+import type { ReportProgress } from '../task/progress';
 
 /** A connected surface has about half as many vertices as triangles. */
 const EXPECTED_VERTICES_PER_TRIANGLE = 0.55;
@@ -29,9 +31,33 @@ export class VertexWelder {
   }
 
   /** `corners` holds nine coordinates per triangle. */
-  addTriangles(corners: Float32Array): void {
+  async addTriangles(corners: Float32Array, reportProgress: ReportProgress): Promise<void> {
+    // The arrays grow once, to one vertex per corner. Unwritten pages take no memory.
+    if (this.vertexCount * 3 + corners.length > this.positions.length) {
+      const maxVertexCount = this.indices.length;
+      this.nextLinks = await copyArray(
+        this.nextLinks,
+        new Uint32Array(maxVertexCount),
+        reportProgress,
+      );
+      this.positions = await copyArray(
+        this.positions,
+        new Float32Array(maxVertexCount * 3),
+        reportProgress,
+      );
+    }
+    this.weldCorners(corners);
+  }
+
+  getTriangles(): IndexedTriangles {
+    return {
+      positions: this.positions.subarray(0, this.vertexCount * 3),
+      indices: this.indices.subarray(0, this.cornerCount),
+    };
+  }
+
+  private weldCorners(corners: Float32Array): void {
     const coordinateCount = corners.length;
-    if (this.vertexCount * 3 + coordinateCount > this.positions.length) this.reserveAllVertices();
     const { indices, firstLinks, nextLinks, positions } = this;
     const bucketMask = firstLinks.length - 1;
     let { cornerCount, vertexCount } = this;
@@ -66,22 +92,17 @@ export class VertexWelder {
     this.cornerCount = cornerCount;
     this.vertexCount = vertexCount;
   }
+}
 
-  getTriangles(): IndexedTriangles {
-    return {
-      positions: this.positions.subarray(0, this.vertexCount * 3),
-      indices: this.indices.subarray(0, this.cornerCount),
-    };
-  }
-
-  /** Grows once, to one vertex per corner: a copy blocks, but unwritten pages take no memory. */
-  private reserveAllVertices(): void {
-    const { indices, nextLinks, positions } = this;
-    this.nextLinks = new Uint32Array(indices.length);
-    this.nextLinks.set(nextLinks);
-    this.positions = new Float32Array(indices.length * 3);
-    this.positions.set(positions);
-  }
+async function copyArray<Values extends Uint32Array | Float32Array>(
+  source: Values,
+  target: Values,
+  reportProgress: ReportProgress,
+): Promise<Values> {
+  await runInBatches(source.length, reportProgress, (startIndex, endIndex) =>
+    target.set(source.subarray(startIndex, endIndex), startIndex),
+  );
+  return target;
 }
 
 function createCoordinateError(triangleIndex: number): ModelError {

@@ -33,7 +33,7 @@ interface ParsedChunk {
 /** Passes the file's triangles to `addTriangles` in batches, as nine coordinates each. */
 export async function parseAsciiStl(
   source: ByteSource,
-  addTriangles: (corners: Float32Array) => void,
+  addTriangles: (corners: Float32Array) => Promise<void>,
   reportProgress: ReportProgress,
 ): Promise<void> {
   const cornerBuffer = new Float32Array(Math.ceil(ASCII_CHUNK_BYTES / RECORD_BYTES) * 9);
@@ -50,7 +50,7 @@ export async function parseAsciiStl(
     if (chunk.remainder === 'invalid' || (chunk.parsedBytes === 0 && !isLastChunk)) {
       throw new ModelError('model_malformed', `Invalid ASCII STL statement at offset ${offset}`);
     }
-    addTriangles(chunk.corners);
+    await addTriangles(chunk.corners);
     lastStatement = chunk.lastStatement ?? lastStatement;
     isComplete = lastStatement === 'endsolid' && chunk.remainder === 'whitespace';
     await reportProgress(offset / source.sizeBytes);

@@ -17,13 +17,13 @@ const SURPLUS_SAMPLE_COUNT = 256;
 /** Passes the file's triangles to `addTriangles` in batches, as nine coordinates each. */
 export async function parseBinaryStl(
   source: ByteSource,
-  addTriangles: (corners: Float32Array) => void,
+  addTriangles: (corners: Float32Array) => Promise<void>,
   reportProgress: ReportProgress,
 ): Promise<void> {
   const triangleCount = await readTriangleCount(source);
   for (let startIndex = 0; startIndex < triangleCount; startIndex += BATCH_SIZE) {
     const recordCount = Math.min(BATCH_SIZE, triangleCount - startIndex);
-    addTriangles(extractCorners(await readRecords(source, startIndex, recordCount)));
+    await addTriangles(extractCorners(await readRecords(source, startIndex, recordCount)));
     await reportProgress((startIndex + recordCount) / triangleCount);
   }
 }

@@ -26,7 +26,15 @@ export async function parseStl(
 
   // The shortest ASCII facet is longer than a binary record, so this bounds both formats.
   const welder = new VertexWelder(Math.floor(sizeBytes / RECORD_BYTES));
-  await PARSERS[format](source, (corners) => welder.addTriangles(corners), reportProgress);
+  let parsedFraction = 0;
+  await PARSERS[format](
+    source,
+    (corners) => welder.addTriangles(corners, () => reportProgress(parsedFraction)),
+    (fraction) => {
+      parsedFraction = fraction;
+      return reportProgress(fraction);
+    },
+  );
   const triangles = welder.getTriangles();
   if (triangles.indices.length === 0) throw new ModelError('model_empty', 'STL triangleCount is 0');
   return triangles;
