@@ -1,7 +1,7 @@
 type EntryHandle = FileSystemFileHandle | FileSystemDirectoryHandle;
 
 /** Keeps the app's files apart from those of expo-sqlite in the origin private file system. */
-const ROOT_DIRECTORY_NAME = 'documents';
+export const ROOT_DIRECTORY_NAME = 'documents';
 
 export async function resolveParent(
   path: string,
