@@ -1,6 +1,7 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { buildAnalysisRecord, buildMediaFile, buildPatient } from '../builders/records';
+import { createFakeDependencies } from '../fakes/createFakeDependencies';
 import { enterText, pressButton, renderApp, TABLET_SIZE } from './support/renderApp';
 
 const patient = buildPatient({ name: 'João Conceição', chartNumber: '2041' });
@@ -58,5 +59,31 @@ describe('patient list', () => {
 
     expect(await screen.findByRole('heading', { name: 'João Conceição' })).toBeOnTheScreen();
     expect(screen.getByText('Maria Lima')).toBeOnTheScreen();
+  });
+});
+
+describe('a long patient list', () => {
+  it('loads the next page when its end is reached during a refresh', async () => {
+    const patients = Array.from({ length: 51 }, (_, index) =>
+      buildPatient({ name: `Patient ${index}`, updatedAt: new Date(1e12 - index).toISOString() }),
+    );
+    const dependencies = createFakeDependencies();
+    const { repository } = dependencies;
+    const listPatients = repository.listPatients.bind(repository);
+    let finishRecovery, finishRefresh;
+    jest
+      .spyOn(dependencies.fileStore, 'clearCache')
+      .mockReturnValue(new Promise((resolve) => (finishRecovery = resolve)));
+    await renderApp({ dependencies, records: { patients } });
+    const lastRow = await screen.findByText('Patient 49');
+
+    const refresh = new Promise((resolve) => (finishRefresh = resolve));
+    jest
+      .spyOn(repository, 'listPatients')
+      .mockImplementation((query) => refresh.then(() => listPatients(query)));
+    await act(async () => finishRecovery());
+    fireEvent(lastRow, 'endReached');
+    await act(async () => finishRefresh());
+    expect(await screen.findByText('Patient 50')).toBeOnTheScreen();
   });
 });

@@ -10,6 +10,7 @@ import { StatusMessage } from '@/components/ui/StatusMessage';
 import { SwipeToDelete } from '@/components/ui/SwipeToDelete';
 import type { Patient, PatientListItem } from '@/domain/patient/patient';
 import { usePatientListQuery } from '@/hooks/patients/patientQueries';
+import { useNextPageRequest } from '@/hooks/patients/useNextPageRequest';
 import { usePatientDeletion } from '@/hooks/patients/usePatientDeletion';
 import { useLocalizer } from '@/i18n/useLocalizer';
 
@@ -24,6 +25,7 @@ export function PatientList({ selectedPatientId, onPatientPress }: PatientListPr
   const { t } = useLocalizer();
   const [searchText, setSearchText] = useState('');
   const query = usePatientListQuery(searchText);
+  const requestNextPage = useNextPageRequest(query);
   const requestDeletion = usePatientDeletion();
 
   function renderRow({ item: patient }: { item: PatientListItem }): ReactElement {
@@ -58,7 +60,7 @@ export function PatientList({ selectedPatientId, onPatientPress }: PatientListPr
       <CardList
         data={patients}
         renderItem={renderRow}
-        onEndReached={() => query.fetchNextPage({ cancelRefetch: false })}
+        onEndReached={requestNextPage}
         onEndReachedThreshold={2}
         keyboardDismissMode="on-drag"
         contentContainerStyle={{ paddingBottom: FLOATING_BUTTON_INSET }}
