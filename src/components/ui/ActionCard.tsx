@@ -1,10 +1,9 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 
-import { AppText } from './AppText';
 import { IconTile } from './IconTile';
 import { PressableCard } from './PressableCard';
+import { RowLabel } from './RowLabel';
 
 export interface ActionCardProps {
   label: string;
@@ -31,16 +30,7 @@ export function ActionCard({
       className={className}
     >
       <IconTile icon={icon} tone={isDestructive ? 'danger' : 'primary'} size={40} />
-      <View className="flex-1">
-        <AppText weight="semibold" color={isDestructive ? 'danger' : 'text'}>
-          {label}
-        </AppText>
-        {description !== undefined && (
-          <AppText variant="caption" color="textMuted">
-            {description}
-          </AppText>
-        )}
-      </View>
+      <RowLabel label={label} description={description} isDestructive={isDestructive} />
     </PressableCard>
   );
 }

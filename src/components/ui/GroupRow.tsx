@@ -9,6 +9,7 @@ import type { Tone } from '@/tokens/colors';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { IconTile } from './IconTile';
+import { RowLabel } from './RowLabel';
 
 interface RowContentProps {
   icon: LucideIcon;
@@ -29,16 +30,7 @@ function RowContent({
   return (
     <View className="flex-row items-center gap-3 px-4 py-3">
       <IconTile icon={icon} tone={tone} size={36} />
-      <View className="flex-1">
-        <AppText weight="semibold" color={tone === 'danger' ? 'danger' : 'text'}>
-          {label}
-        </AppText>
-        {description !== undefined && (
-          <AppText variant="caption" color="textMuted">
-            {description}
-          </AppText>
-        )}
-      </View>
+      <RowLabel label={label} description={description} isDestructive={tone === 'danger'} />
       {value !== undefined && <AppText color="textMuted">{value}</AppText>}
       {children}
     </View>
